@@ -1,0 +1,3 @@
+import type { OperationDefinitions } from './definition';
+
+export const coachOperations = {} satisfies OperationDefinitions;
