@@ -4,6 +4,12 @@ import { idSchema, timestampSchema } from '../fields';
 export const targetTypeSchema = z.enum(['post', 'video']);
 export type TargetType = z.infer<typeof targetTypeSchema>;
 
+/** The post or video that comments and reactions belong to. */
+export interface FeedbackTarget {
+  type: TargetType;
+  id: string;
+}
+
 export const reactionKindSchema = z.enum(['fire', 'like', 'clap', 'muscle']);
 export type ReactionKind = z.infer<typeof reactionKindSchema>;
 
@@ -11,6 +17,11 @@ export type ReactionKind = z.infer<typeof reactionKindSchema>;
 export const feedbackCountsSchema = z.object({
   reaction_counts: z.record(reactionKindSchema, z.number().int()),
   comment_count: z.number().int(),
+  /**
+   * The users that reaction_counts includes; absent until the first recount. With it, a list needs
+   * no query for the viewer's reactions, and an optimistic reaction is never counted twice.
+   */
+  reactor_ids: z.record(reactionKindSchema, z.array(idSchema)).optional(),
 });
 export type FeedbackCounts = z.infer<typeof feedbackCountsSchema>;
 
