@@ -1,3 +1,21 @@
+import { z } from 'zod';
+import { idSchema } from '../fields';
 import type { OperationDefinitions } from './definition';
 
-export const messageOperations = {} satisfies OperationDefinitions;
+export const messageOperations = {
+  /** Creates the caller's thread with recipientId, unless it exists. */
+  openThread: {
+    input: z.object({ teamId: idSchema, recipientId: idSchema }),
+    output: z.object({ threadId: idSchema }),
+  },
+  /** Sets read_at on the other participant's messages, up to and including messageId. */
+  markThreadRead: {
+    input: z.object({ threadId: idSchema, messageId: idSchema }),
+    output: z.null(),
+  },
+  /**
+   * Public so that a sign-out without a connection can finish later. deviceId is a random UUID
+   * that only the device and its account know.
+   */
+  detachDevice: { input: z.object({ deviceId: z.uuid() }), output: z.null(), isPublic: true },
+} satisfies OperationDefinitions;
