@@ -1,7 +1,18 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../fields';
+import { createOptionalTextSchema, createTextSchema, idSchema, timestampSchema } from '../fields';
+import { MAX_POSITION_LENGTH, MAX_TEAM_NAME_LENGTH } from '../limits';
 import { sportSchema } from '../sports';
 import { roleSchema } from './user';
+
+export const teamNameSchema = createTextSchema(MAX_TEAM_NAME_LENGTH, 'Enter a team name.');
+export const positionSchema = createOptionalTextSchema(MAX_POSITION_LENGTH);
+
+/** The typed confirmation of a team's deletion ignores case and spacing. */
+export function matchesTeamName(typedName: string, teamName: string): boolean {
+  const normalizeName = (name: string): string =>
+    name.normalize('NFKC').replace(/\s/g, '').replace(/[‘’]/g, "'").toLowerCase();
+  return normalizeName(typedName) === normalizeName(teamName);
+}
 
 /** teams/{teamId} */
 export const teamSchema = z.object({
