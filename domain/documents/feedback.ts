@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../fields';
+import { createTextSchema, idSchema, timestampSchema } from '../fields';
+import { MAX_COMMENT_LENGTH } from '../limits';
 
 export const targetTypeSchema = z.enum(['post', 'video']);
 export type TargetType = z.infer<typeof targetTypeSchema>;
@@ -43,6 +44,8 @@ export const commentSchema = z.object({
   created_at: timestampSchema,
 });
 export type Comment = z.infer<typeof commentSchema>;
+
+export const commentBodySchema = createTextSchema(MAX_COMMENT_LENGTH, 'Write a comment first.');
 
 /** reactions/{target_type}_{target_id}_{user_id}_{kind} */
 export const reactionSchema = z.object({
