@@ -45,3 +45,8 @@ export function assertUploadSize(kind: UploadKind, sizeBytes: number): void {
 export function isVideoTooLong(durationSec: number): boolean {
   return Math.round(durationSec) > MAX_VIDEO_DURATION_SEC;
 }
+
+/** The value of a video's duration_s: whole seconds, and at least 1. */
+export function getStoredDurationSec(durationSec: number): number {
+  return Math.max(1, Math.round(durationSec));
+}

@@ -22,7 +22,7 @@ export const mediaRecordSchema = z.object({
   thread_id: idSchema.nullable(),
   video_id: idSchema.nullable().default(null),
   status: z.enum(['uploading', 'ready', 'deleting']),
-  /** The declared size while status is "uploading", and the stored size afterwards. */
+  /** The uploaded size, which counts toward the owner's storage limit. */
   size_bytes: z.number().int().default(0),
   image_size: imageSizeSchema.nullable().default(null),
   /** When the cleanup job next checks that the file is complete and still referenced. */
