@@ -24,7 +24,6 @@ export function updateThreadSummary(db: Firestore, threadId: string): Promise<vo
       .orderBy('created_at', 'desc')
       .limit(1);
     const [lastMessage] = await listDocuments(lastMessageQuery, dmMessageSchema, transaction);
-    if (!lastMessage) return;
 
     const unreadCounts: Record<string, number> = {};
     for (const userId of [thread.coach_id, thread.player_id]) {
@@ -34,11 +33,13 @@ export function updateThreadSummary(db: Firestore, threadId: string): Promise<vo
     }
 
     transaction.update(reference, {
-      last_message_at: Timestamp.fromMillis(lastMessage.created_at),
-      last_message: {
-        sender_id: lastMessage.sender_id,
-        preview: lastMessage.body && truncateText(lastMessage.body, MAX_PREVIEW_LENGTH),
-      },
+      last_message_at: lastMessage ? Timestamp.fromMillis(lastMessage.created_at) : null,
+      last_message: lastMessage
+        ? {
+            sender_id: lastMessage.sender_id,
+            preview: lastMessage.body && truncateText(lastMessage.body, MAX_PREVIEW_LENGTH),
+          }
+        : null,
       unread_counts: unreadCounts,
       unread_user_ids: Object.keys(unreadCounts),
     });

@@ -1,0 +1,78 @@
+import { AppError } from '@clubform/domain/errors';
+import { doc, getDocFromServer, runTransaction, type DocumentData } from 'firebase/firestore';
+import { uploadImage } from '../media/uploadImage';
+import { runOnline } from '../runOnline';
+import type { Services } from '../services';
+import { buildDocument, getDocumentPath } from './outboxDocuments';
+import type { OutboxItem } from './outboxItem';
+import { isTransientError, type OutboxSender, type SendOptions } from './outboxSender';
+
+type SenderServices = Pick<Services, 'db' | 'callOperation' | 'mediaStore' | 'fileSystem'>;
+
+export function createFirestoreOutboxSender(
+  services: SenderServices,
+  userId: string,
+): OutboxSender {
+  const { db, callOperation, fileSystem } = services;
+
+  /** Creates the thread and uploads the image, as needed. Returns the image's key. */
+  async function prepareMessage(
+    item: OutboxItem<'message'>,
+    options: SendOptions,
+  ): Promise<string | null> {
+    if (item.opens_thread) {
+      await callOperation('openThread', { teamId: item.team_id, recipientId: item.recipient_id });
+    }
+    if (item.image_file_name === null) return null;
+    const uri = await fileSystem.getPersistedUri(item.image_file_name);
+    const image = await uploadImage(services, {
+      kind: 'message_image',
+      uri,
+      threadId: item.thread_id,
+      ...options,
+    });
+    return image.key;
+  }
+
+  // setDoc would add the write to the SDK's own queue, which shows it to listeners as if it were
+  // sent and cannot be cancelled. A transaction commits now or fails.
+  function createDocument(item: OutboxItem, data: DocumentData): Promise<unknown> {
+    const reference = doc(db, getDocumentPath(item));
+    return runOnline(() =>
+      runTransaction(db, async (transaction) => void transaction.set(reference, data), {
+        maxAttempts: 1,
+      }),
+    );
+  }
+
+  async function hasOwnDocument(item: OutboxItem): Promise<boolean> {
+    try {
+      const snapshot = await runOnline(() => getDocFromServer(doc(db, getDocumentPath(item))));
+      return snapshot.get(item.kind === 'message' ? 'sender_id' : 'author_id') === userId;
+    } catch (error) {
+      if (isTransientError(error)) throw error;
+      // The rules deny reading a post or comment that does not exist.
+      return false;
+    }
+  }
+
+  return {
+    async send(item, options) {
+      try {
+        const imageKey = item.kind === 'message' ? await prepareMessage(item, options) : null;
+        if (options.signal.aborted) throw new AppError('cancelled', `item ${item.id} was aborted`);
+        await createDocument(item, buildDocument(item, userId, imageKey));
+      } catch (error) {
+        // The rules also deny a repeated write whose first acknowledgement was lost.
+        if (options.signal.aborted || isTransientError(error) || !(await hasOwnDocument(item)))
+          throw error;
+      }
+    },
+
+    async deleteFiles(item) {
+      if (item.kind === 'message' && item.image_file_name !== null) {
+        await fileSystem.deletePersistedFile(item.image_file_name);
+      }
+    },
+  };
+}
