@@ -1,4 +1,15 @@
 import type { accountOperations } from '@clubform/domain/operations/accountOperations';
+import { redeemSignInCode } from '../auth/redeemSignInCode';
+import { requestSignInCode } from '../auth/requestSignInCode';
+import { verifyEmail } from '../auth/verifyEmail';
 import type { OperationHandlers } from '../core/operationHandler';
+import { createProfile } from './createProfile';
+import { deleteAccount } from './deleteAccount';
 
-export const accountHandlers: OperationHandlers<typeof accountOperations> = {};
+export const accountHandlers: OperationHandlers<typeof accountOperations> = {
+  requestSignInCode,
+  redeemSignInCode,
+  verifyEmail,
+  createProfile,
+  deleteAccount,
+};

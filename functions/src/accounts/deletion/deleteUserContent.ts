@@ -1,0 +1,63 @@
+import { FieldValue, type Query } from 'firebase-admin/firestore';
+import type { BackendContext } from '../../core/backendContext';
+import { deleteDocuments } from '../../core/documents';
+import { deleteMedia } from '../../media/deleteMedia';
+import { deleteThreadCascade } from '../../messages/deleteThreadCascade';
+import { deleteNotificationsForTarget } from '../../notifications/deleteNotificationsForTarget';
+import { deleteFeedback } from '../../timeline/deleteFeedback';
+import { deleteVideoCascade } from '../../videos/deleteVideoCascade';
+import { deleteAuthoredFeedback } from './deleteAuthoredFeedback';
+import { getDeletionReference } from './deletionRecords';
+import { processDocuments } from './processDocuments';
+
+/** Collections keyed to a user by user_id, in which nothing else depends on a document. */
+const PRIVATE_COLLECTIONS = [
+  'coach_messages',
+  'coach_sessions',
+  'practice_logs',
+  'practice_summaries',
+  'notifications',
+  'former_memberships',
+];
+
+async function deletePost(context: BackendContext, postId: string): Promise<void> {
+  const reference = context.db.doc(`posts/${postId}`);
+  // With deleted_at set the rules refuse new feedback, and a resumed run still finds the post.
+  await reference.update({ body: '', video_id: null, deleted_at: FieldValue.serverTimestamp() });
+  await deleteFeedback(context, 'post', postId);
+  await deleteNotificationsForTarget(context, postId);
+  await reference.delete();
+}
+
+/** Deletes what the user created in one team, or in every team when team_id is null. */
+export async function deleteUserContent(
+  context: BackendContext,
+  scope: { user_id: string; team_id: string | null },
+): Promise<void> {
+  const { db } = context;
+  const deletionReference = getDeletionReference(db, scope);
+
+  function createQuery(collectionId: string, userField: string): Query {
+    const query = db.collection(collectionId).where(userField, '==', scope.user_id);
+    return scope.team_id === null ? query : query.where('team_id', '==', scope.team_id);
+  }
+
+  await processDocuments(createQuery('posts', 'author_id'), (id) => deletePost(context, id));
+  for (const collectionId of ['videos', 'video_deletions']) {
+    await processDocuments(createQuery(collectionId, 'owner_id'), (id) =>
+      deleteVideoCascade(context, id),
+    );
+  }
+  await deleteAuthoredFeedback(context, createQuery('comments', 'author_id'), deletionReference);
+  await deleteAuthoredFeedback(context, createQuery('reactions', 'user_id'), deletionReference);
+  for (const participantField of ['coach_id', 'player_id']) {
+    await processDocuments(createQuery('dm_threads', participantField), (id) =>
+      deleteThreadCascade(context, id),
+    );
+  }
+  await processDocuments(createQuery('media', 'owner_id'), (key) => deleteMedia(context, key));
+  await deleteDocuments(createQuery('notifications', 'actor_id'));
+  for (const collectionId of PRIVATE_COLLECTIONS) {
+    await deleteDocuments(createQuery(collectionId, 'user_id'));
+  }
+}
