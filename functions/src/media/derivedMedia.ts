@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import type { DerivedKind } from '@clubform/domain/documents/media';
 import type { Video } from '@clubform/domain/documents/video';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
@@ -22,6 +21,7 @@ export async function storeDerivedFile(
   filePath: string,
 ): Promise<string> {
   const key = randomUUID();
+  const bytes = await readFile(filePath);
   await createMediaRecord(db, {
     key,
     kind,
@@ -29,9 +29,9 @@ export async function storeDerivedFile(
     team_id: video.team_id,
     thread_id: null,
     video_id: video.id,
-    size_bytes: (await stat(filePath)).size,
+    size_bytes: bytes.length,
   });
-  await storage.write(getContentObjectKey(key), createReadStream(filePath), CONTENT_TYPES[kind]);
+  await storage.write(getContentObjectKey(key), bytes, CONTENT_TYPES[kind]);
   return key;
 }
 

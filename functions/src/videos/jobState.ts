@@ -1,5 +1,6 @@
 import { ANALYSIS_TIMEOUT_MS } from '@clubform/domain/limits';
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { publishDerivedFile } from '../media/derivedMedia';
 import type { AnalysisJob } from './queueAnalysis';
 import { findVideo, getVideoReference, type StoredVideo } from './storedVideo';
 
@@ -19,16 +20,27 @@ export function claimJob(db: Firestore, job: AnalysisJob): Promise<StoredVideo |
   });
 }
 
-/** Commits applyChanges only while job is the video's running job, and returns whether it was. */
+/** Returns null once job has ended, was replaced, or its video was deleted. */
+export async function findVideoOfRunningJob(
+  db: Firestore,
+  job: AnalysisJob,
+  transaction: Transaction,
+): Promise<StoredVideo | null> {
+  const video = await findVideo(db, job.videoId, transaction);
+  return video?.job_id === job.jobId && video.status === 'analyzing' ? video : null;
+}
+
+/** Updates the video and publishes derivedKeys, unless job is no longer running. Returns whether it did. */
 export function updateRunningJob(
   db: Firestore,
   job: AnalysisJob,
-  applyChanges: (transaction: Transaction, video: StoredVideo) => void | Promise<void>,
+  videoFields: Partial<StoredVideo>,
+  derivedKeys: string[] = [],
 ): Promise<boolean> {
   return db.runTransaction(async (transaction) => {
-    const video = await findVideo(db, job.videoId, transaction);
-    if (video?.job_id !== job.jobId || video.status !== 'analyzing') return false;
-    await applyChanges(transaction, video);
+    if (!(await findVideoOfRunningJob(db, job, transaction))) return false;
+    transaction.update(getVideoReference(db, job.videoId), videoFields);
+    for (const key of derivedKeys) publishDerivedFile(db, transaction, key);
     return true;
   });
 }
