@@ -28,6 +28,8 @@ export async function deleteVideoRow(db: Firestore, videoId: string): Promise<vo
       analysis?.keypoints_key,
     ];
     transaction.set(db.doc(`video_deletions/${videoId}`), {
+      owner_id: video.owner_id,
+      team_id: video.team_id,
       media_keys: compact(keys),
       cleanup_at: Timestamp.now(),
     });

@@ -1,0 +1,55 @@
+import { formatPlaybackTime } from '@clubform/domain/dates';
+import type { Video } from '@clubform/domain/documents/video';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { Badge } from '@/components/ui/Badge';
+import { ClipFrame, ClipStatus } from './ClipFrame';
+import { describeVideoStatus } from './describeVideoStatus';
+
+function VideoBadges({ video }: { video: Video }): ReactElement {
+  const { status, score } = video;
+  if (status !== 'analyzed' && status !== 'failed') {
+    const progress = status === 'uploading' ? undefined : video.analysis_progress;
+    return <ClipStatus label={describeVideoStatus(video)} progress={progress} />;
+  }
+  return (
+    <>
+      <Badge
+        tone="on-scrim"
+        label={score === null ? describeVideoStatus(video) : String(score)}
+        icon={score === null ? CircleAlert : Sparkles}
+        iconTone="accent"
+        className="absolute right-2 top-2"
+      />
+      {video.rendition && (
+        <Badge
+          tone="on-scrim"
+          label={formatPlaybackTime(video.duration_s)}
+          className="absolute bottom-2 right-2"
+        />
+      )}
+    </>
+  );
+}
+
+interface VideoThumbnailProps {
+  video: Video;
+  /** Sets the size. The default is a square as wide as its parent. */
+  className?: string;
+  /** false for a thumbnail too small for badges. */
+  hasBadges?: boolean;
+}
+
+/** A clip's picture, with its score and duration or the progress toward them. */
+export function VideoThumbnail({
+  video,
+  className = 'aspect-square w-full',
+  hasBadges = true,
+}: VideoThumbnailProps): ReactElement {
+  return (
+    <ClipFrame thumbKey={video.thumb_key} className={className}>
+      {hasBadges && <VideoBadges video={video} />}
+    </ClipFrame>
+  );
+}
