@@ -35,6 +35,11 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/$(collectionId)/$(documentId)).data;
     }
 
+    // The SDK repeats a delete whose acknowledgement was lost.
+    function isRepeatedDelete() {
+      return request.auth != null && resource == null;
+    }
+
     // Field validation
 
     function hasExactFields(fields) {
@@ -199,7 +204,7 @@ service cloud.firestore {
       allow read: if isMember(resource.data.team_id);
       allow create: if isOwnerInTeam(request.resource.data, 'author_id')
         && isValidComment(request.resource.data);
-      allow delete: if isOwnerInTeam(resource.data, 'author_id');
+      allow delete: if isRepeatedDelete() || isOwnerInTeam(resource.data, 'author_id');
     }
 
     match /reactions/{reactionId} {
@@ -216,7 +221,9 @@ service cloud.firestore {
       // The id fixes every field, so an update only repeats the same reaction.
       allow create, update: if isOwnerInTeam(request.resource.data, 'user_id')
         && isValidReaction(request.resource.data);
-      allow delete: if isOwnerInTeam(resource.data, 'user_id');
+      // A reaction's id is predictable, so only its owner learns whether it exists.
+      allow delete: if (isRepeatedDelete() && reactionId.split('_')[2] == request.auth.uid)
+        || isOwnerInTeam(resource.data, 'user_id');
     }
 
     match /reports/{reportId} {
@@ -297,7 +304,7 @@ service cloud.firestore {
       allow update: if isOwnerInTeam(resource.data, 'user_id')
         && changesOnly(['practiced_on', 'minutes', 'note'])
         && hasValidEntry(request.resource.data);
-      allow delete: if isOwnerInTeam(resource.data, 'user_id');
+      allow delete: if isRepeatedDelete() || isOwnerInTeam(resource.data, 'user_id');
     }
 
     match /practice_summaries/{summaryId} {

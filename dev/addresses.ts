@@ -9,9 +9,16 @@ export const DEV_PORTS = {
   media: 9199,
   push: 9198,
   smtp: 2525,
-  preview: 8081,
 } as const;
 
 export function getFunctionUrl(host: string, functionName: string): string {
   return `http://${host}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/us-central1/${functionName}`;
 }
+
+export const PREVIEW_PORT = 8081;
+export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+
+export const DEV_APP_CONFIG = {
+  firebase: { apiKey: 'demo-api-key', projectId: DEV_PROJECT_ID, appId: 'demo-app' },
+  contactEmail: 'help@school.example',
+};

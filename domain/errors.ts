@@ -32,6 +32,8 @@ const ERROR_MESSAGES = {
 
   invite_code_not_found: 'Code not found.',
   only_coach: "You're the only coach. Make someone else a coach or delete the team first.",
+  deletion_in_progress:
+    "We're still deleting what you shared with this team. Try again in a few minutes.",
   team_limit_reached: "You're in as many teams as one account can be. Leave one first.",
 
   video_too_long: `Choose a clip that's ${MAX_VIDEO_DURATION_SEC} seconds or shorter.`,

@@ -20,7 +20,10 @@ export const userSchema = z.object({
   display_name: z.string(),
   avatar_key: idSchema.nullable(),
   notification_settings: notificationSettingsSchema,
-  blocked_user_ids: z.array(idSchema),
+  // The rules cannot check the elements of a list, so a malformed one is dropped here.
+  blocked_user_ids: z
+    .array(z.unknown())
+    .transform((ids) => ids.filter((id) => typeof id === 'string')),
   account_type: roleSchema,
   time_zone: z.string(),
   team_ids: z.array(idSchema),

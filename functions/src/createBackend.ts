@@ -8,26 +8,35 @@ import type { CloudFunctions } from './core/cloudFunctions';
 import { createGrowthFunctions } from './growth/growthFunctions';
 import { createMediaFunctions } from './media/mediaFunctions';
 import { createMessageFunctions } from './messages/messageFunctions';
-import { createNotificationFunctions } from './notifications/notificationFunctions';
+import { createModerationFunctions } from './moderation/moderationFunctions';
 import { createTimelineFunctions } from './timeline/timelineFunctions';
 import { createVideoFunctions } from './videos/videoFunctions';
 
+// Longer than any task runs, so that the queue keeps counting a running task against its limit.
+const DISPATCH_DEADLINE_SEC = 540;
+
 const taskQueue: TaskQueue = {
-  enqueue: (name, payload) => getFunctions().taskQueue(name).enqueue(payload),
+  enqueue: (name, payload) =>
+    getFunctions()
+      .taskQueue(name)
+      .enqueue(payload, { dispatchDeadlineSeconds: DISPATCH_DEADLINE_SEC }),
 };
 
 /** Declares every Cloud Function. createDependencies runs once per instance, at start-up. */
-export function createBackend(createDependencies: () => BackendDependencies): CloudFunctions {
+export function createBackend(
+  createDependencies: () => BackendDependencies,
+  { maxConcurrentAnalysisCount }: { maxConcurrentAnalysisCount: number },
+): CloudFunctions {
   const getContext: GetContext = once(() => ({ ...createDependencies(), taskQueue }));
   onInit(getContext);
   return {
     ...createApiFunction(getContext),
     ...createAccountFunctions(getContext),
     ...createMediaFunctions(getContext),
-    ...createVideoFunctions(getContext),
+    ...createVideoFunctions(getContext, maxConcurrentAnalysisCount),
     ...createTimelineFunctions(getContext),
     ...createMessageFunctions(getContext),
-    ...createNotificationFunctions(getContext),
+    ...createModerationFunctions(getContext),
     ...createGrowthFunctions(getContext),
   };
 }

@@ -1,0 +1,33 @@
+import { AppError } from '@clubform/domain/errors';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '@/tests/support/renderScreen';
+import { ConfirmSheet } from './ConfirmSheet';
+
+async function confirmDeletion(onConfirm) {
+  const onClose = jest.fn();
+  await renderScreen(
+    <ConfirmSheet
+      isOpen
+      title="Delete this clip?"
+      message="Its comments go too."
+      confirmLabel="Delete"
+      onConfirm={onConfirm}
+      onClose={onClose}
+    />,
+  );
+  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  return onClose;
+}
+
+it('closes after onConfirm resolves', async () => {
+  const onClose = await confirmDeletion(async () => {});
+
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+});
+
+it('stays open with the cause when onConfirm rejects', async () => {
+  const onClose = await confirmDeletion(() => Promise.reject(new AppError('offline', 'offline')));
+
+  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});

@@ -1,0 +1,88 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPRING } from '@/constants/motion';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { useBottomPadding } from './Screen';
+import { Text } from './Text';
+
+const ENTRY_OFFSET = 320;
+const DISMISS_DRAG_DISTANCE = 80;
+const SLIDE_SPRING = { ...SPRING, overshootClamping: true };
+const FILL_FROM_BOTTOM: ViewStyle = { flex: 1, justifyContent: 'flex-end' };
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose(): void;
+  /** Mounted only while open. Keep a form's state inside it, or typing lags by one render. */
+  children: ReactNode;
+}
+
+function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding() + 8;
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => offset.set(withSpring(0, SLIDE_SPRING)), [offset]);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      offset.set(withSpring(0, SLIDE_SPRING));
+      if (event.translationY > DISMISS_DRAG_DISTANCE) onClose();
+    });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={FILL_FROM_BOTTOM}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        className="absolute inset-0 bg-scrim/70"
+      />
+      <Animated.View style={[{ flexShrink: 1, marginTop: top + 24 }, slideStyle]}>
+        <View className="shrink rounded-t-3xl border-t border-border bg-card">
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              <View className="mt-2 h-1 w-9 self-center rounded-full bg-muted/40" />
+              <View className="flex-row items-center gap-2 py-1 pl-5 pr-2">
+                <Text role="heading" variant="subheading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon={X} label="Close" onPress={onClose} />
+              </View>
+            </View>
+          </GestureDetector>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <View className="gap-4 px-5" style={{ paddingBottom }}>
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet for short forms, menus and confirmations. */
+export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement | null {
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  if (!isOpen) return null;
+  return (
+    <Overlay label={panelProps.title} onClose={panelProps.onClose}>
+      <SheetPanel {...panelProps} />
+    </Overlay>
+  );
+}

@@ -1,0 +1,28 @@
+import type { User } from '@clubform/domain/documents/user';
+import { useMemo } from 'react';
+import { getMembershipQuery, getTeamQuery } from '@/services/session/sessionQueries';
+import { useSessionStore } from '@/stores/sessionStore';
+import { useLiveQuery, type QueryResult } from '../queries/useLiveQuery';
+import type { TeamSession } from './useSession';
+
+export interface ActiveTeam {
+  session: TeamSession | null;
+  /** The query that session is waiting for. */
+  pendingQuery: QueryResult<unknown>;
+}
+
+/** Loads the selected team, or the user's first team when they are not in the selected one. */
+export function useActiveTeam(user: User | null): ActiveTeam {
+  const selectedTeamId = useSessionStore((state) => state.selectedTeamId);
+  const teamId = user?.team_ids.find((id) => id === selectedTeamId) ?? user?.team_ids[0];
+  const teamQuery = useLiveQuery(teamId ? getTeamQuery(teamId) : null);
+  const memberQuery = useLiveQuery(user && teamId ? getMembershipQuery(teamId, user.id) : null);
+  const team = teamQuery.status === 'ready' ? teamQuery.data : null;
+  const member = memberQuery.status === 'ready' ? memberQuery.data : null;
+
+  const session = useMemo(
+    () => user && team && member && { user, team, member, isCoach: member.role === 'coach' },
+    [user, team, member],
+  );
+  return { session, pendingQuery: team ? memberQuery : teamQuery };
+}

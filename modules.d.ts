@@ -1,0 +1,8 @@
+/// <reference types="expo/types" />
+
+declare module 'nativewind/preset' {
+  import type { Config } from 'tailwindcss';
+
+  const preset: Config;
+  export default preset;
+}

@@ -1,0 +1,77 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+const KEY_PREFIX = 'cache/v1/';
+export const MAX_CACHE_ENTRY_COUNT = 80;
+
+export interface CacheAddress {
+  userId: string;
+  teamId: string | null;
+  key: string;
+}
+
+export interface QueryCache {
+  /** Returns null when there is no entry that satisfies schema. */
+  read<Data>(address: CacheAddress, schema: z.ZodType<Data>): Promise<Data | null>;
+  write(address: CacheAddress, data: unknown): Promise<void>;
+  remove(address: CacheAddress): Promise<void>;
+  /** Removes every entry except those of userId's account and teamIds. */
+  retain(userId: string | null, teamIds: string[]): Promise<void>;
+}
+
+type Storage = Pick<
+  AsyncStorageStatic,
+  'getItem' | 'setItem' | 'multiGet' | 'multiRemove' | 'getAllKeys'
+>;
+
+const entrySchema = z.object({ savedAtMs: z.number(), data: z.unknown() });
+
+function getScopePrefix(userId: string, teamId: string | null): string {
+  return `${KEY_PREFIX}${userId}/${teamId ?? 'account'}/`;
+}
+
+function getStorageKey({ userId, teamId, key }: CacheAddress): string {
+  return getScopePrefix(userId, teamId) + key;
+}
+
+function parseEntry(json: string | null): z.infer<typeof entrySchema> | undefined {
+  return entrySchema.safeParse(JSON.parse(json ?? 'null')).data;
+}
+
+export function createQueryCache(storage: Storage): QueryCache {
+  async function listKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  }
+
+  /** Evicts the older half at once, so that the entries are seldom read for it. */
+  async function evictOldEntries(): Promise<void> {
+    const keys = await listKeys();
+    if (keys.length <= MAX_CACHE_ENTRY_COUNT) return;
+    const newestFirst = (await storage.multiGet(keys))
+      .map(([key, json]) => ({ key, savedAtMs: parseEntry(json)?.savedAtMs ?? 0 }))
+      .sort((first, second) => second.savedAtMs - first.savedAtMs);
+    await storage.multiRemove(newestFirst.slice(MAX_CACHE_ENTRY_COUNT / 2).map(({ key }) => key));
+  }
+
+  return {
+    async read<Data>(address: CacheAddress, schema: z.ZodType<Data>): Promise<Data | null> {
+      const entry = parseEntry(await storage.getItem(getStorageKey(address)));
+      return schema.safeParse(entry?.data).data ?? null;
+    },
+    async write(address, data): Promise<void> {
+      await storage.setItem(
+        getStorageKey(address),
+        JSON.stringify({ savedAtMs: Date.now(), data }),
+      );
+      await evictOldEntries();
+    },
+    remove: (address) => storage.multiRemove([getStorageKey(address)]),
+    async retain(userId, teamIds): Promise<void> {
+      const prefixes = userId ? [null, ...teamIds].map((id) => getScopePrefix(userId, id)) : [];
+      const keys = await listKeys();
+      await storage.multiRemove(
+        keys.filter((key) => !prefixes.some((prefix) => key.startsWith(prefix))),
+      );
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import type { Persistence } from 'firebase/auth';
+import type { ComponentType } from 'react';
+import type { LocalFileSystem } from '../media/localFileSystem';
+import type { PushDevice } from '../notifications/pushDevice';
+
+export interface DatePickerProps {
+  label: string;
+  /** YYYY-MM-DD, like maxDate and the argument of onChange. */
+  value: string;
+  maxDate: string;
+  onChange(value: string): void;
+}
+
+export interface ImageCache {
+  /** The local URI of the image cached under mediaKey, or null. */
+  findUri(mediaKey: string): Promise<string | null>;
+  clear(): Promise<void>;
+}
+
+/** The parts that differ between a phone and a browser. An entry point supplies them. */
+export interface PlatformAdapters {
+  authPersistence: Persistence;
+  fileSystem: LocalFileSystem;
+  imageCache: ImageCache;
+  pushDevice: PushDevice;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Reports the current state and each change; returns the unsubscribe function. */
+  subscribeToNetwork(onChange: (isOnline: boolean) => void): () => void;
+}

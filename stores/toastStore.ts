@@ -1,0 +1,21 @@
+import { getErrorMessage } from '@clubform/domain/errors';
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'danger';
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string): void {
+  useToastStore.setState({ toast: { message, tone: 'success' } });
+}
+
+export function showErrorToast(error: unknown): void {
+  useToastStore.setState({ toast: { message: getErrorMessage(error), tone: 'danger' } });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
