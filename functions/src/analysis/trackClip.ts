@@ -98,9 +98,9 @@ export async function trackClip(options: TrackClipOptions): Promise<TrackedClip>
         sightings,
       });
   const sceneCutFrameIndexes = shots.slice(1).flatMap(([first]) => first?.frameIndex ?? []);
-  return {
-    rendition,
-    track: filterTrack({ ...format, poses, sceneCutFrameIndexes }),
-    detectedPeople: listDetectedPeople(shots.flat(), sightings, format),
-  };
+  const track = filterTrack({ ...format, poses, sceneCutFrameIndexes });
+  // Detections that gave no track are objects, unless the user picked one and may pick again.
+  const hasPeople = athletePoint || track.poses.some((pose) => pose !== null);
+  const detectedPeople = hasPeople ? listDetectedPeople(shots.flat(), sightings, format) : null;
+  return { rendition, track, detectedPeople };
 }

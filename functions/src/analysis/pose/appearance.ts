@@ -13,6 +13,7 @@ import { sampleFrame } from './sampleFrame';
 
 const PATCH_SIDE_BODY_LENGTHS = 0.08;
 const PATCH_SAMPLES_PER_SIDE = 4;
+const MAX_SIMILAR_DISTANCE = 0.12;
 
 /** The RGB colours, in 0–1, of the chest, the abdomen and the upper thighs. */
 export type Appearance = number[];
@@ -43,6 +44,10 @@ export function describeAppearance(frame: Frame, keypoints: Point[]): Appearance
 /** From 0 for equal colours to 1 for black against white. */
 export function getAppearanceDistance(a: Appearance, b: Appearance): number {
   return mean(zipWith(a, b, (valueA, valueB) => Math.abs(valueA - valueB)));
+}
+
+export function isSimilar(a: Appearance, b: Appearance): boolean {
+  return getAppearanceDistance(a, b) <= MAX_SIMILAR_DISTANCE;
 }
 
 export function getMedianAppearance(appearances: Appearance[]): Appearance {

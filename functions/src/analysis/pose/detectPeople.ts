@@ -2,7 +2,7 @@ import { JOINT_COUNT } from '@clubform/domain/keypoints';
 import { range } from 'es-toolkit';
 import type { Frame } from '../transcode/readFrames';
 import { describeAppearance, type Appearance } from './appearance';
-import type { Box, Point } from './geometry';
+import { getOverlap, type Box, type Point } from './geometry';
 import type { Model } from './loadModels';
 import { getPoseDistance, SAME_PERSON_DISTANCE } from './poseDistance';
 import { getFullRegion, sampleFrame } from './sampleFrame';
@@ -11,8 +11,11 @@ import { getFullRegion, sampleFrame } from './sampleFrame';
 const INPUT_MULTIPLE = 32;
 const OUTPUT_STRIDE = 4;
 
-const MIN_SCORE = 0.2;
+const MIN_SCORE = 0.3;
 const MAX_PERSON_COUNT = 10;
+
+/** A large person also gives weaker detections of parts of their body, inside their own box. */
+const MIN_DUPLICATE_OVERLAP = 0.8;
 
 export interface Person {
   score: number;
@@ -82,7 +85,9 @@ export async function detectPeople(
   const people: Person[] = [];
   for (const person of findPeaks(getOutput('centerScores'), columnCount).map(decodePerson)) {
     const isDuplicate = people.some(
-      ({ keypoints }) => getPoseDistance(keypoints, person.keypoints) < SAME_PERSON_DISTANCE,
+      ({ keypoints, box }) =>
+        getPoseDistance(keypoints, person.keypoints) < SAME_PERSON_DISTANCE ||
+        getOverlap(person.box, box) > MIN_DUPLICATE_OVERLAP,
     );
     if (!isDuplicate) people.push(person);
   }

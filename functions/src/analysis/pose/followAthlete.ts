@@ -1,9 +1,8 @@
-import { minBy } from 'es-toolkit';
 import type { Pose } from '../poseTrack';
 import type { Frame } from '../transcode/readFrames';
 import type { Person } from './detectPeople';
 import type { Detection, Sighting } from './linkDetections';
-import { getPoseDistance, SAME_PERSON_DISTANCE } from './poseDistance';
+import { findMatchingPerson, getPoseDistance } from './poseDistance';
 import { PoseTracker, type PoseEstimator } from './poseTracker';
 
 /** In body lengths. The detector's keypoints are rough, so only a pose this far off has drifted. */
@@ -14,11 +13,9 @@ function findAthlete({ frameIndex }: Detection, sightings: Sighting[]): Person |
 }
 
 function isOffAthlete(pose: Pose, { people }: Detection, athlete: Person | undefined): boolean {
-  const getDistanceTo = (person: Person) => getPoseDistance(pose.keypoints, person.keypoints);
-  const nearest = minBy(people, getDistanceTo);
-  const isOnAnotherPerson =
-    nearest !== undefined && nearest !== athlete && getDistanceTo(nearest) < SAME_PERSON_DISTANCE;
-  return isOnAnotherPerson || (athlete !== undefined && getDistanceTo(athlete) > MAX_DRIFT);
+  const trackedPerson = findMatchingPerson(pose.keypoints, people);
+  if (trackedPerson) return trackedPerson !== athlete;
+  return athlete !== undefined && getPoseDistance(pose.keypoints, athlete.keypoints) > MAX_DRIFT;
 }
 
 /** Whether the first pass tracked the person who was then selected, and nobody else. */

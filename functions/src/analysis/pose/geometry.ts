@@ -50,6 +50,13 @@ export function getBoxCenter(box: Box): Point {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** The share of box's area that lies inside other. */
+export function getOverlap(box: Box, other: Box): number {
+  const width = Math.min(box.x + box.width, other.x + other.width) - Math.max(box.x, other.x);
+  const height = Math.min(box.y + box.height, other.y + other.height) - Math.max(box.y, other.y);
+  return (Math.max(0, width) * Math.max(0, height)) / (box.width * box.height);
+}
+
 /**
  * Torso plus the longer leg, in pixels: the unit of this directory's distance thresholds. It is
  * about 1.35 m, and unlike a box or the torso alone it changes little with posture.

@@ -46,7 +46,7 @@ function isPlausible({ pose, presence }: PoseEstimate): boolean {
 /** Of the visible joint that moved the most, in body lengths. */
 function getMaxDisplacement(start: Pose, end: Pose): number {
   const displacements = BODY_JOINTS.filter(
-    (joint) => isVisible(start, joint) && isVisible(end, joint),
+    (joint) => isVisible(start, joint) || isVisible(end, joint),
   ).map((joint) => getDistance(getJoint(start.keypoints, joint), getJoint(end.keypoints, joint)));
   return Math.max(0, ...displacements) / getBodyLength(start.keypoints);
 }

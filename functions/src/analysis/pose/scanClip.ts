@@ -5,6 +5,7 @@ import type { RenditionFormat } from '../transcode/renditionFormat';
 import type { Person } from './detectPeople';
 import { getBodyLength } from './geometry';
 import type { Detection } from './linkDetections';
+import { findMatchingPerson } from './poseDistance';
 import { PoseTracker, type PoseEstimator } from './poseTracker';
 import { SceneCutDetector } from './sceneCutDetector';
 import { getProminence } from './selectAthlete';
@@ -12,6 +13,9 @@ import { getProminence } from './selectAthlete';
 /** Detection is frequent only while nobody is tracked, or several people could be the athlete. */
 const SHORT_DETECTION_INTERVAL_SEC = 0.25;
 const LONG_DETECTION_INTERVAL_SEC = 1.5;
+
+/** A second candidate may be hidden or missed for this many detections. */
+const CROWD_MEMORY_DETECTION_COUNT = 4;
 
 /** A person with this share of the highest prominence could be the athlete. */
 const MIN_CANDIDATE_PROMINENCE_RATIO = 0.4;
@@ -58,15 +62,38 @@ export async function scanClip(
   const sceneCutDetector = new SceneCutDetector();
   const shots: Detection[][] = [];
 
-  function isDetectionDue(frame: Frame, previous: Detection | undefined): boolean {
+  let detections: Detection[] = [];
+  let trackedPerson: Person | undefined;
+
+  function isDetectionDue({ index }: Frame): boolean {
+    const previous = detections.at(-1);
     if (!previous) return true;
     const isUncertain =
-      isAthletePicked || tracker.isLost || hasSeveralCandidates(previous.people, width);
+      isAthletePicked ||
+      tracker.isLost ||
+      detections
+        .slice(-CROWD_MEMORY_DETECTION_COUNT)
+        .some(({ people }) => hasSeveralCandidates(people, width));
     const intervalSec = isUncertain ? SHORT_DETECTION_INTERVAL_SEC : LONG_DETECTION_INTERVAL_SEC;
-    return frame.index - previous.frameIndex >= intervalSec * fps;
+    return index - previous.frameIndex >= intervalSec * fps;
   }
 
-  let detections: Detection[] = [];
+  async function detect(frame: Frame): Promise<Detection> {
+    await tracker.flush();
+    const pose = tracker.poses[frame.index];
+    const inputSide = isAthletePicked ? LARGE_INPUT_SIDE_PIXELS : chooseInputSide(pose, frame);
+    const people = await inference.detectPeople(frame, inputSide);
+    if (!pose) {
+      trackedPerson = maxBy(people, (person) => getProminence(person, width));
+      if (trackedPerson) await tracker.seed(frame, trackedPerson.keypoints);
+      return { frameIndex: frame.index, people };
+    }
+    const from = trackedPerson;
+    const to = findMatchingPerson(pose.keypoints, people);
+    trackedPerson = to ?? from;
+    return { frameIndex: frame.index, people, trackedLink: from && to && { from, to } };
+  }
+
   for await (const frame of frames) {
     if (sceneCutDetector.addFrame(frame) || frame.index === 0) {
       await tracker.reset();
@@ -74,15 +101,7 @@ export async function scanClip(
       shots.push(detections);
     }
     await tracker.addFrame(frame);
-    if (!isDetectionDue(frame, detections.at(-1))) continue;
-
-    await tracker.flush();
-    const pose = tracker.poses[frame.index];
-    const inputSide = isAthletePicked ? LARGE_INPUT_SIDE_PIXELS : chooseInputSide(pose, frame);
-    const people = await inference.detectPeople(frame, inputSide);
-    detections.push({ frameIndex: frame.index, people });
-    const likeliest = maxBy(people, (person) => getProminence(person, width));
-    if (!pose && likeliest) await tracker.seed(frame, likeliest.keypoints);
+    if (isDetectionDue(frame)) detections.push(await detect(frame));
   }
   await tracker.flush();
   return { poses: tracker.poses, shots };

@@ -1,30 +1,39 @@
-import { mean } from 'es-toolkit';
+import { mean, meanBy, zipWith } from 'es-toolkit';
 import type { Frame } from '../transcode/readFrames';
 import { getFullRegion, sampleFrame } from './sampleFrame';
 
 const GRID_SIZE = 32;
 
-/** The mean change of the RGB samples, in 0–1, that a cut exceeds. */
-const MIN_CUT_DIFFERENCE = 0.06;
+/** Keeps the noise of a nearly uniform frame from being amplified. RGB is in 0–1. */
+const MIN_CONTRAST = 0.05;
+
+/** The mean change of the samples that a cut exceeds, as a share of the frame's contrast. */
+const MIN_CUT_DIFFERENCE = 0.4;
 
 /** A pan changes every frame about equally, whereas a cut stands out from the frames before it. */
 const MIN_CUT_RATIO = 2.5;
 const HISTORY_LENGTH = 6;
 
+/** Brightness and contrast are normalized, so that a flash or a change of exposure is no cut. */
+function getNormalizedSamples(frame: Frame): number[] {
+  const samples = Array.from(sampleFrame(frame, getFullRegion(frame), GRID_SIZE, GRID_SIZE));
+  const brightness = mean(samples);
+  const contrast = meanBy(samples, (sample) => Math.abs(sample - brightness));
+  return samples.map((sample) => (sample - brightness) / Math.max(contrast, MIN_CONTRAST));
+}
+
 export class SceneCutDetector {
-  private previousSamples: Float32Array | null = null;
+  private previousSamples: number[] | null = null;
   private recentDifferences: number[] = [];
 
   /** Takes every frame in order. Returns true for the first frame of a new shot. */
   addFrame(frame: Frame): boolean {
-    const samples = sampleFrame(frame, getFullRegion(frame), GRID_SIZE, GRID_SIZE);
+    const samples = getNormalizedSamples(frame);
     const { previousSamples, recentDifferences } = this;
     this.previousSamples = samples;
     if (!previousSamples) return false;
 
-    const difference = mean(
-      Array.from(samples, (sample, index) => Math.abs(sample - (previousSamples[index] ?? 0))),
-    );
+    const difference = mean(zipWith(samples, previousSamples, (a, b) => Math.abs(a - b)));
     this.recentDifferences = [...recentDifferences, difference].slice(-HISTORY_LENGTH);
     return (
       recentDifferences.length > 0 &&

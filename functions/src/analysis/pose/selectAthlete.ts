@@ -1,7 +1,7 @@
 import type { AthletePoint } from '@clubform/domain/documents/analysis';
 import { maxBy, meanBy, median, minBy, sumBy } from 'es-toolkit';
 import type { RenditionFormat } from '../transcode/renditionFormat';
-import { getAppearanceDistance, getMedianAppearance, type Appearance } from './appearance';
+import { getMedianAppearance, isSimilar, type Appearance } from './appearance';
 import type { Person } from './detectPeople';
 import {
   BODY_JOINTS,
@@ -19,28 +19,31 @@ const EDGE_PENALTY = 0.7;
 /** In body lengths: the motion that the detector's noise gives a person who stands still. */
 const RESTING_MOTION = 0.02;
 
-/** In other shots, a person whose colours differ by more is not the one that the user picked. */
-const MAX_APPEARANCE_DISTANCE = 0.15;
-
 /** How likely the camera is aimed at this person, from their size and centrality. */
 export function getProminence(person: Person, frameWidth: number): number {
   const offCenter = Math.min(1, Math.abs((2 * getBoxCenter(person.box).x) / frameWidth - 1));
   return getBodyLength(person.keypoints) * (1 - EDGE_PENALTY * offCenter) * Math.sqrt(person.score);
 }
 
+function getMeanDeviation(values: number[]): number {
+  const center = median(values);
+  return meanBy(values, (value) => Math.abs(value - center));
+}
+
 /**
- * How much the joints rise and fall relative to the hips, in body lengths. Walking, turning and
- * camera motion add little to it, and slow motion does not lower it.
+ * How much the hips rise and fall, plus how much the joints do so around the hips, in body
+ * lengths. Walking, turning and panning add little to it, and slow motion does not lower it.
  */
 function getMotion(tracklet: Tracklet): number {
-  return meanBy(BODY_JOINTS, (joint) => {
-    const heights = tracklet.map(
-      ({ person: { keypoints } }) =>
-        (getJoint(keypoints, joint).y - getMidHip(keypoints).y) / getBodyLength(keypoints),
-    );
-    const medianHeight = median(heights);
-    return meanBy(heights, (height) => Math.abs(height - medianHeight));
-  });
+  const poses = tracklet.map(({ person }) => person.keypoints);
+  const hipMotion =
+    getMeanDeviation(poses.map((pose) => getMidHip(pose).y)) / median(poses.map(getBodyLength));
+  const limbMotion = meanBy(BODY_JOINTS, (joint) =>
+    getMeanDeviation(
+      poses.map((pose) => (getJoint(pose, joint).y - getMidHip(pose).y) / getBodyLength(pose)),
+    ),
+  );
+  return hipMotion + limbMotion;
 }
 
 export function scoreTracklet(tracklet: Tracklet, frameWidth: number): number {
@@ -70,22 +73,41 @@ function findPickedTracklet(
   return tracklets.find((tracklet) => picked && tracklet.includes(picked));
 }
 
+/**
+ * A link can pass to another person where two overlap. It shows as a sighting that looks unlike
+ * the rest of the tracklet, in a frame where someone else looks like it.
+ */
+function removeMislinkedSightings(tracklet: Tracklet, detections: Detection[]): Sighting[] {
+  const appearance = getAppearance(tracklet);
+  const isLookalike = (person: Person): boolean => isSimilar(appearance, person.appearance);
+  return tracklet.filter(({ frameIndex, person }) => {
+    const detection = detections.find((candidate) => candidate.frameIndex === frameIndex);
+    return isLookalike(person) || !detection?.people.some(isLookalike);
+  });
+}
+
 /** Returns the athlete's sightings: one person per shot. shots holds each shot's detections. */
 export function selectAthlete(
   shots: Detection[][],
   format: RenditionFormat,
   athletePoint?: AthletePoint | null,
 ): Sighting[] {
+  const findBest = (tracklets: Tracklet[]): Tracklet | undefined =>
+    maxBy(tracklets, (tracklet) => scoreTracklet(tracklet, format.width));
   const trackletsByShot = shots.map((detections) => linkDetections(detections, format.fps));
-  const picked = athletePoint && findPickedTracklet(trackletsByShot.flat(), athletePoint, format);
-  const resemblesPicked = (tracklet: Tracklet) =>
-    !picked ||
-    getAppearanceDistance(getAppearance(picked), getAppearance(tracklet)) <=
-      MAX_APPEARANCE_DISTANCE;
+  const athlete = athletePoint
+    ? findPickedTracklet(trackletsByShot.flat(), athletePoint, format)
+    : findBest(trackletsByShot.flat());
+  if (!athlete) return [];
 
-  return trackletsByShot.flatMap((tracklets) => {
-    if (picked && tracklets.includes(picked)) return picked;
-    const candidates = tracklets.filter(resemblesPicked);
-    return maxBy(candidates, (tracklet) => scoreTracklet(tracklet, format.width)) ?? [];
+  const appearance = getAppearance(athlete);
+  const selectedTracklets = trackletsByShot.map((tracklets) => {
+    if (tracklets.includes(athlete)) return athlete;
+    const lookalikes = tracklets.filter((tracklet) =>
+      isSimilar(appearance, getAppearance(tracklet)),
+    );
+    // Light and camera angle change at a cut, so without a pick the likeliest person will do.
+    return findBest(lookalikes.length > 0 || athletePoint ? lookalikes : tracklets) ?? [];
   });
+  return selectedTracklets.flatMap((tracklet) => removeMislinkedSightings(tracklet, shots.flat()));
 }
