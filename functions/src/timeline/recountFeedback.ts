@@ -1,7 +1,9 @@
 import {
   reactionSchema,
   ZERO_FEEDBACK_COUNTS,
+  type FeedbackCounts,
   type Reaction,
+  type ReactionKind,
   type TargetType,
 } from '@clubform/domain/documents/feedback';
 import { idSchema } from '@clubform/domain/fields';
@@ -16,13 +18,13 @@ const MAX_IN_FILTER_SIZE = 30;
 // Simultaneous reactions contend for one target document; the SDK's default is 5 attempts.
 const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
 
-function summarizeReactions(reactions: Reaction[]): Record<string, object> {
-  const reactorIds = mapValues(ZERO_FEEDBACK_COUNTS.reaction_counts, (_count, kind) =>
-    reactions.filter((reaction) => reaction.kind === kind).map((reaction) => reaction.user_id),
-  );
+function summarizeReactions(reactions: Reaction[]): Omit<FeedbackCounts, 'comment_count'> {
+  const listUserIds = (kind: ReactionKind): string[] =>
+    reactions.filter((reaction) => reaction.kind === kind).map((reaction) => reaction.user_id);
+  const zeroCounts = ZERO_FEEDBACK_COUNTS.reaction_counts;
   return {
-    reactor_ids: reactorIds,
-    reaction_counts: mapValues(reactorIds, (userIds) => userIds.length),
+    reactor_ids: mapValues(zeroCounts, (_, kind: ReactionKind) => listUserIds(kind)),
+    reaction_counts: mapValues(zeroCounts, (_, kind: ReactionKind) => listUserIds(kind).length),
   };
 }
 

@@ -1,0 +1,56 @@
+import { formatPracticeDate } from '@clubform/domain/dates';
+import type { Post } from '@clubform/domain/documents/post';
+import { compact } from 'es-toolkit';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMember } from '@/hooks/members/useMember';
+import { Avatar } from '@/components/members/Avatar';
+import { MemberName } from '@/components/members/MemberName';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+
+function describePractice(practicedOn: string): string {
+  const day = formatPracticeDate(practicedOn);
+  return `Practiced ${['Today', 'Yesterday'].includes(day) ? day.toLowerCase() : day}`;
+}
+
+interface PostHeaderProps {
+  post: Post;
+  onOpenMenu?(): void;
+}
+
+export function PostHeader({ post, onOpenMenu }: PostHeaderProps): ReactElement {
+  const author = useMember(post.author_id);
+  const details = compact([
+    describePractice(post.practiced_on),
+    post.edited_at !== null && 'Edited',
+  ]).join(' · ');
+
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      <Avatar profile={author} />
+      <View className="flex-1">
+        <MemberName profile={author} />
+        <View className="flex-row">
+          {author.position !== null && (
+            <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+              {author.position}
+            </Text>
+          )}
+          <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
+            {author.position === null ? details : `\u00a0· ${details}`}
+          </Text>
+        </View>
+      </View>
+      {onOpenMenu && (
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for ${author.displayName}'s post`}
+          onPress={onOpenMenu}
+          className="-mx-3"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { PostContent } from '@clubform/domain/documents/post';
+import { omit } from 'es-toolkit';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { createPersistOptions } from './persistOptions';
+
+/** Unsent text. Every key starts with the id of its user. */
+interface DraftState {
+  posts: Record<string, PostContent>;
+  comments: Record<string, string>;
+}
+
+const NO_DRAFTS: DraftState = { posts: {}, comments: {} };
+
+export const useDraftStore = create<DraftState>()(
+  persist(
+    () => NO_DRAFTS,
+    createPersistOptions('drafts', (state) => state),
+  ),
+);
+
+/** null deletes the draft. */
+export function savePostDraft(key: string, content: PostContent | null): void {
+  useDraftStore.setState(({ posts }) => ({
+    posts: content ? { ...posts, [key]: content } : omit(posts, [key]),
+  }));
+}
+
+/** Empty text deletes the draft. */
+export function saveCommentDraft(key: string, text: string): void {
+  useDraftStore.setState(({ comments }) => ({
+    comments: text ? { ...comments, [key]: text } : omit(comments, [key]),
+  }));
+}
+
+export function clearDrafts(): void {
+  useDraftStore.setState(NO_DRAFTS);
+}
