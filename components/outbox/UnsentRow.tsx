@@ -14,7 +14,7 @@ export function UnsentRow(): ReactElement | null {
         icon={Clock}
         label="Unsent"
         value={String(unsentCount)}
-        onPress={() => router.push('/settings/unsent')}
+        onPress={() => router.push('/account/unsent')}
       />
     </ListGroup>
   );

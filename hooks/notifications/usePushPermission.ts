@@ -4,6 +4,7 @@ import { setPushPermission, usePushStore } from '@/stores/pushStore';
 import { showErrorToast } from '@/stores/toastStore';
 import { useIsHydrated } from '../platform/useIsHydrated';
 import { useIsAppActive } from '../platform/useIsAppActive';
+import { useUser } from '../session/useSession';
 import { useServices } from '../useServices';
 
 interface PushPermissionControl {
@@ -38,4 +39,11 @@ export function usePushPermissionSync(): void {
     if (isAppActive && isHydrated)
       pushDevice.getPermission().then(setPushPermission).catch(console.error);
   }, [pushDevice, isAppActive, isHydrated]);
+}
+
+/** true when the system allows pushes and the user receives at least one category. */
+export function useIsPushEnabled(): boolean {
+  const { notification_settings } = useUser();
+  const isGranted = usePushStore((state) => state.permission === 'granted');
+  return isGranted && Object.values(notification_settings).includes(true);
 }
