@@ -1,0 +1,1 @@
+export { VideoDetailScreen as default } from '@/components/video-detail/VideoDetailScreen';

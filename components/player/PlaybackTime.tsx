@@ -1,0 +1,22 @@
+import { formatPlaybackTime } from '@clubform/domain/dates';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Text } from '@/components/ui/Text';
+import {
+  selectDurationSec,
+  selectElapsedWholeSec,
+  type PlaybackStore,
+} from '@/stores/playbackStore';
+
+export function PlaybackTime({ playback }: { playback: PlaybackStore }): ReactElement {
+  const elapsedSec = useStore(playback, selectElapsedWholeSec);
+  const durationSec = useStore(playback, selectDurationSec);
+  return (
+    <Text variant="caption" tone="muted" isNumeric>
+      <Text variant="label" isNumeric className="font-semibold">
+        {formatPlaybackTime(elapsedSec)}
+      </Text>
+      {` / ${formatPlaybackTime(durationSec)}`}
+    </Text>
+  );
+}

@@ -1,0 +1,56 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { connectPlayer } from '@/hooks/playback/connectPlayer';
+import type { Rect } from '@/lib/playback/videoLayout';
+import type { PlaybackStore } from '@/stores/playbackStore';
+import { POINTER_STYLES } from './pointerStyles';
+import { StageSpinner } from './StageMessage';
+
+interface VideoSurfaceProps {
+  url: string;
+  playback: PlaybackStore;
+  videoRect: Rect;
+  onError(message: string): void;
+  /** Drawn over the video once it has loaded. */
+  children: ReactNode;
+}
+
+/** Owns the native player for one URL. */
+export function VideoSurface({
+  url,
+  playback,
+  videoRect,
+  onError,
+  children,
+}: VideoSurfaceProps): ReactElement {
+  const player = useVideoPlayer(url, (newPlayer) => {
+    // Compare plays two muted clips at once, and a muted clip should not stop the user's music.
+    newPlayer.audioMixingMode = 'auto';
+  });
+  const [hasLoaded, setHasLoaded] = useState(false);
+
+  useEffect(() => connectPlayer(player, playback), [player, playback]);
+  useEventListener(player, 'statusChange', ({ status, error }) => {
+    if (status === 'readyToPlay') setHasLoaded(true);
+    if (status === 'error') onError(error?.message ?? 'the player gave no reason');
+  });
+
+  const { x, y, width, height } = videoRect;
+  return (
+    <View style={POINTER_STYLES.ignore} className="absolute inset-0">
+      <VideoView
+        player={player}
+        nativeControls={false}
+        contentFit="fill"
+        playsInline
+        allowsVideoFrameAnalysis={false}
+        // Android cannot scale or clip the default SurfaceView.
+        surfaceType="textureView"
+        style={{ position: 'absolute', left: x, top: y, width, height }}
+      />
+      {hasLoaded ? children : <StageSpinner />}
+    </View>
+  );
+}
