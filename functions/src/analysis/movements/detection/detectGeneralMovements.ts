@@ -1,0 +1,82 @@
+import { maxBy } from 'es-toolkit';
+import type { Frame } from '../body/frames';
+import {
+  getDurationSec,
+  getFirstFrame,
+  getLastFrame,
+  getMedian,
+  getMiddleFrame,
+  getRange,
+  type Signal,
+} from '../body/frameSearch';
+import {
+  getCameraSide,
+  getGap,
+  getHeightGap,
+  getHigherWristHeight,
+  getHipHeight,
+  getMeanKneeFlexion,
+  getTrunkTilt,
+} from '../body/posture';
+import type { DetectedRepetition } from '../definition';
+import { findPeaks } from './findPeaks';
+
+/** peak is the middle of a held position, which also has hold. */
+export type GeneralMovementEvent = 'peak' | 'hold';
+type GeneralMovement = DetectedRepetition<GeneralMovementEvent>;
+
+// Lengths are in torso lengths.
+const MIN_AMPLITUDE = 0.5;
+const MIN_HOLD_FOOT_HEIGHT = 0.2;
+/** A repetition has at least this share of the segment's full range. */
+const MIN_RELATIVE_AMPLITUDE = 0.5;
+const MIN_HOLD_SEC = 1;
+const MIN_HOLD_KNEE_FLEXION_DEGREES = 45;
+const MIN_HOLD_TRUNK_TILT_DEGREES = 30;
+
+const SIGNALS: Signal[] = [
+  getHigherWristHeight,
+  (frame) => getHeightGap(frame, 'ankle'),
+  ({ image }) => getGap(image, 'ankle'),
+  // The hips move about half as far as a hand or foot in a movement of the same size.
+  (frame) => -2 * getHipHeight(frame),
+];
+
+function detectRepeatedMovement(frames: Frame[]): GeneralMovement[] {
+  const signal = maxBy(SIGNALS, (candidate) => getRange(frames, candidate)) ?? getHipHeight;
+  const minProminence = Math.max(MIN_AMPLITUDE, MIN_RELATIVE_AMPLITUDE * getRange(frames, signal));
+  return findPeaks(frames, signal, minProminence).map(({ start, center, end }) => ({
+    frames,
+    side: getCameraSide(center),
+    events: { start, peak: center, hold: null, end },
+  }));
+}
+
+/** Standing normally is not a held position. */
+function detectHeldPosition(frames: Frame[]): GeneralMovement[] {
+  const isHeld =
+    getMedian(frames, (frame) => getHeightGap(frame, 'ankle')) >= MIN_HOLD_FOOT_HEIGHT ||
+    getMedian(frames, getMeanKneeFlexion) >= MIN_HOLD_KNEE_FLEXION_DEGREES ||
+    getMedian(frames, ({ image }) => getTrunkTilt(image)) >= MIN_HOLD_TRUNK_TILT_DEGREES ||
+    getMedian(frames, getHigherWristHeight) >= 0;
+  if (!isHeld || getDurationSec(frames) < MIN_HOLD_SEC) return [];
+  const middle = getMiddleFrame(frames);
+  return [
+    {
+      frames,
+      side: getCameraSide(middle),
+      events: {
+        start: getFirstFrame(frames),
+        peak: middle,
+        hold: middle,
+        end: getLastFrame(frames),
+      },
+    },
+  ];
+}
+
+/** Repetitions of whichever part of the body moves most, or else one held position. */
+export function detectGeneralMovements(frames: Frame[]): GeneralMovement[] {
+  const repetitions = detectRepeatedMovement(frames);
+  return repetitions.length > 0 ? repetitions : detectHeldPosition(frames);
+}

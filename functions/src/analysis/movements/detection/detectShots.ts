@@ -1,0 +1,94 @@
+import type { Frame } from '../body/frames';
+import {
+  findMaxFrame,
+  getFirstFrame,
+  getLastFrame,
+  getMedian,
+  getRange,
+  sliceFrames,
+  sliceWithLeadIn,
+} from '../body/frameSearch';
+import {
+  getCameraSide,
+  getElbowFlexion,
+  getGap,
+  getHigherWristHeight,
+  getMeanKneeFlexion,
+  getWristHeight,
+  isUpright,
+} from '../body/posture';
+import { getOppositeSide, type Side } from '../body/skeleton';
+import type { DetectedRepetition } from '../definition';
+import { findOpenPeaks, type Peak } from './findPeaks';
+
+export type ShotEvent = 'dip' | 'set' | 'release' | 'followThrough';
+
+// Lengths are in torso lengths; wrist heights are above the shoulder.
+const MIN_WRIST_RISE = 0.6;
+const MIN_RELEASE_HEIGHT = 0.45;
+const RELEASE_MARGIN = 0.15;
+const MIN_SET_HEIGHT = -0.1;
+const MAX_HAND_GAP = 0.8;
+const MIN_GUIDE_HAND_HEIGHT = -0.35;
+const MIN_WRIST_HEIGHT_DIFFERENCE = 0.12;
+const MIN_SET_ELBOW_FLEXION_DEGREES = 55;
+const MAX_ROTATION_DEGREES = 50;
+
+/** The guide hand finishes lower. When the hands overlap, the arm that is visible is measured. */
+function getShootingSide(finish: Frame[]): Side {
+  const difference = getMedian(
+    finish,
+    (frame) => getWristHeight(frame, 'left') - getWristHeight(frame, 'right'),
+  );
+  if (Math.abs(difference) < MIN_WRIST_HEIGHT_DIFFERENCE)
+    return getCameraSide(getFirstFrame(finish));
+  return difference > 0 ? 'left' : 'right';
+}
+
+function describeShot(
+  frames: Frame[],
+  { start, apex, end, rise }: Peak,
+): DetectedRepetition<ShotEvent> | null {
+  const apexHeight = getHigherWristHeight(apex);
+  if (rise < MIN_WRIST_RISE || apexHeight < MIN_RELEASE_HEIGHT) return null;
+
+  const finish = sliceFrames(frames, start, end).filter(
+    (frame) => getHigherWristHeight(frame) >= apexHeight - RELEASE_MARGIN,
+  );
+  const release = getFirstFrame(finish);
+  const side = getShootingSide(finish);
+  const lift = sliceFrames(frames, start, release).filter(
+    (frame) => getHigherWristHeight(frame) >= MIN_SET_HEIGHT,
+  );
+  const set = findMaxFrame(lift, ({ world }) => getElbowFlexion(world, side));
+  const leadIn = sliceWithLeadIn(frames, start, release, 1);
+  const dip = findMaxFrame(leadIn, getMeanKneeFlexion);
+
+  const isShot =
+    isUpright(release) &&
+    getElbowFlexion(set.world, side) >= MIN_SET_ELBOW_FLEXION_DEGREES &&
+    getMedian(lift, ({ image }) => getGap(image, 'wrist')) <= MAX_HAND_GAP &&
+    getWristHeight(release, getOppositeSide(side)) >= MIN_GUIDE_HAND_HEIGHT &&
+    getRange(sliceFrames(frames, start, getLastFrame(finish)), ({ yawDegrees }) => yawDegrees) <=
+      MAX_ROTATION_DEGREES;
+  if (!isShot) return null;
+  return {
+    frames,
+    side,
+    events: {
+      start: dip.index < start.index ? dip : start,
+      dip,
+      set,
+      release,
+      followThrough: getLastFrame(finish),
+      end,
+    },
+  };
+}
+
+/** A shot lifts both hands together and extends a bent arm overhead, without turning the trunk. */
+export function detectShots(frames: Frame[]): DetectedRepetition<ShotEvent>[] {
+  return findOpenPeaks(frames, getHigherWristHeight, MIN_WRIST_RISE).flatMap(
+    (peak) => describeShot(frames, peak) ?? [],
+  );
+}

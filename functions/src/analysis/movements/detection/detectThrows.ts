@@ -1,0 +1,60 @@
+import type { Frame } from '../body/frames';
+import {
+  findMaxFrame,
+  getFirstFrame,
+  getLastFrame,
+  getMax,
+  getMin,
+  sliceFrames,
+  sliceWithLeadIn,
+  sliceWithLeadOut,
+} from '../body/frameSearch';
+import { getGap, getWristHeight, isUpright } from '../body/posture';
+import { getOppositeSide } from '../body/skeleton';
+import type { DetectedRepetition } from '../definition';
+import { findSwings, getRotationDegrees, type Rotation } from './findSwings';
+
+export type ThrowEvent = 'footPlant' | 'release';
+
+const MIN_ROTATION_DEGREES = 60;
+/** The trunk starts to turn when the front foot lands, and turns at least this far by release. */
+const MIN_ROTATION_TO_RELEASE_DEGREES = 40;
+// Lengths are in torso lengths; wrist heights are above the shoulder.
+const MIN_RELEASE_HEIGHT = 0.1;
+const MIN_RELEASE_HAND_GAP = 0.9;
+const MIN_WRIST_DROP = 0.5;
+/** A higher free hand is a toss. */
+const MAX_GLOVE_HEIGHT = 0.6;
+const MIN_STRIDE = 0.9;
+
+function describeThrow(
+  frames: Frame[],
+  { start: footPlant, end: turnEnd, dominantSide: side }: Rotation,
+): DetectedRepetition<ThrowEvent> | null {
+  const getHandHeight = (frame: Frame): number => getWristHeight(frame, side);
+  const delivery = sliceFrames(frames, footPlant, turnEnd).filter(
+    (frame) => getRotationDegrees(footPlant, frame, side) >= MIN_ROTATION_TO_RELEASE_DEGREES,
+  );
+  if (delivery.length === 0) return null;
+  const release = findMaxFrame(delivery, getHandHeight);
+  const windUp = sliceWithLeadIn(frames, footPlant, release, 2);
+  const end = getLastFrame(sliceWithLeadOut(frames, footPlant, turnEnd, 0.3));
+
+  const isThrow =
+    isUpright(footPlant) &&
+    getHandHeight(release) >= MIN_RELEASE_HEIGHT &&
+    getGap(release.world, 'wrist') >= MIN_RELEASE_HAND_GAP &&
+    getWristHeight(release, getOppositeSide(side)) < 0 &&
+    getHandHeight(release) - getMin(sliceFrames(frames, release, end), getHandHeight) >=
+      MIN_WRIST_DROP &&
+    getMax(windUp, (frame) => getWristHeight(frame, getOppositeSide(side))) <= MAX_GLOVE_HEIGHT &&
+    getMax(windUp, ({ world }) => getGap(world, 'ankle')) >= MIN_STRIDE;
+  return isThrow
+    ? { frames, side, events: { start: getFirstFrame(windUp), footPlant, release, end } }
+    : null;
+}
+
+/** A throw strides and turns the trunk while one hand passes above the shoulder and drops. */
+export function detectThrows(frames: Frame[]): DetectedRepetition<ThrowEvent>[] {
+  return findSwings(frames, MIN_ROTATION_DEGREES, describeThrow);
+}

@@ -1,0 +1,76 @@
+// Metrics in degrees.
+import { getElbowFlexion, getKneeFlexion, getTrunkTilt } from '../body/posture';
+import type { JointName } from '../body/skeleton';
+import { getFlexion, toDegrees } from '../body/vector';
+import type { Metric } from '../definition';
+import { defineMetric, definePairMetric, getForwardOffset, selectSkeleton } from './metric';
+
+/** The angle of a segment from vertical, positive when tip is in front of base. */
+function defineSegmentAngle(base: JointName, tip: JointName, restDirection: 'up' | 'down'): Metric {
+  return defineMetric([base, tip], (frame, perspective) => {
+    const joints = selectSkeleton(frame, perspective)[perspective.side];
+    const rise = joints[tip].y - joints[base].y;
+    const forwardOffset = getForwardOffset(joints[base], joints[tip], perspective);
+    return toDegrees(Math.atan2(forwardOffset, restDirection === 'up' ? rise : -rise));
+  });
+}
+
+/** The angle of the line from the left to the right joint from horizontal, in the image. */
+function definePairTilt(joint: JointName): Metric {
+  return definePairMetric(joint, ({ image: { left, right } }) =>
+    toDegrees(
+      Math.atan2(
+        Math.abs(left[joint].y - right[joint].y),
+        Math.abs(left[joint].x - right[joint].x),
+      ),
+    ),
+  );
+}
+
+export const KNEE_BEND = defineMetric(['hip', 'knee', 'ankle'], (frame, perspective) =>
+  getKneeFlexion(selectSkeleton(frame, perspective), perspective.side),
+);
+
+export const ELBOW_BEND = defineMetric(['shoulder', 'elbow', 'wrist'], (frame, perspective) =>
+  getElbowFlexion(selectSkeleton(frame, perspective), perspective.side),
+);
+
+export const HIP_BEND = defineMetric(['shoulder', 'hip', 'knee'], (frame, perspective) => {
+  const { shoulder, hip, knee } = selectSkeleton(frame, perspective)[perspective.side];
+  return getFlexion(shoulder, hip, knee);
+});
+
+/** Between the upper arm and the trunk: 0 at the side, 180 overhead. */
+export const ARM_LIFT = defineMetric(['hip', 'shoulder', 'elbow'], (frame, perspective) => {
+  const { hip, shoulder, elbow } = selectSkeleton(frame, perspective)[perspective.side];
+  return 180 - getFlexion(hip, shoulder, elbow);
+});
+
+/** Positive forward. */
+export const TRUNK_LEAN = defineMetric(['hip', 'shoulder'], (frame, perspective) => {
+  const { hip, shoulder } = selectSkeleton(frame, perspective).center;
+  return toDegrees(Math.atan2(getForwardOffset(hip, shoulder, perspective), shoulder.y - hip.y));
+});
+
+/** Unsigned, in the image: sideways lean in a frontal view. */
+export const TRUNK_TILT = defineMetric(['hip', 'shoulder'], ({ image }) => getTrunkTilt(image));
+
+export const SHIN_LEAN = defineSegmentAngle('ankle', 'knee', 'up');
+export const SHIN_REACH = defineSegmentAngle('knee', 'ankle', 'down');
+export const THIGH_SWING = defineSegmentAngle('hip', 'knee', 'down');
+export const ARM_SWING = defineSegmentAngle('shoulder', 'elbow', 'down');
+export const SHOULDER_TILT = definePairTilt('shoulder');
+
+/** Unsigned, from vertical in the image. */
+export const FOREARM_TILT = defineMetric(['elbow', 'wrist'], ({ image }, { side }) => {
+  const { elbow, wrist } = image[side];
+  return toDegrees(Math.atan2(Math.abs(wrist.x - elbow.x), wrist.y - elbow.y));
+});
+
+/** The bend at the hip of a prone body: positive with the hip above the shoulder–ankle line. */
+export const BODY_LINE = defineMetric(['shoulder', 'hip', 'ankle'], (frame, perspective) => {
+  const { shoulder, hip, ankle } = selectSkeleton(frame, perspective).center;
+  const getSlope = (from: typeof hip, to: typeof hip): number =>
+    toDegrees(Math.atan2(to.y - from.y, Math.hypot(to.x - from.x, to.z - from.z)));
+  return getSlope(ankle, hip) - getSlope(hip, shoulder);
+});

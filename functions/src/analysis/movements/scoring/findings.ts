@@ -1,0 +1,173 @@
+import type { Finding } from '@clubform/domain/documents/analysis';
+import { lowerFirst, maxBy, meanBy, minBy, orderBy, sumBy } from 'es-toolkit';
+import { getMedianReading } from '../measures/measure';
+import type { Evaluation, FaultDirection, ScoredReading } from './evaluateCheckpoint';
+import { getTimeSec } from './scores';
+import { describeScope, describeValue, type WordingContext } from './wording';
+
+const MAX_FINDING_COUNT = 3;
+/** A fault in fewer repetitions than this share must exceed the measurement error to be reported. */
+const MIN_RECURRING_SHARE = 0.3;
+const MIN_ISOLATED_EXCESS_IN_TOLERANCES = 0.5;
+const FAULT_DIRECTIONS: FaultDirection[] = ['tooLow', 'tooHigh'];
+
+/** The readings that a finding is about, and the one whose frame and value it shows. */
+interface Evidence {
+  evaluation: Evaluation;
+  readings: ScoredReading[];
+  shown: ScoredReading;
+}
+
+export interface Findings {
+  headline: string;
+  strengths: Finding[];
+  improvements: Finding[];
+}
+
+function createFinding(
+  { evaluation, readings, shown }: Evidence,
+  context: WordingContext,
+  wording: Pick<Finding, 'title' | 'text' | 'cue' | 'drill'>,
+): Finding {
+  const isHold = context.definition.repetitionNoun === 'hold';
+  return {
+    ...evaluation.target,
+    ...wording,
+    checkpoint_id: evaluation.checkpoint.id,
+    value: shown.value,
+    t_sec: getTimeSec(shown.frame),
+    joints: shown.joints,
+    repetitions: isHold ? [1] : readings.map(({ repetitionIndex }) => repetitionIndex + 1),
+  };
+}
+
+function describeEvidence(
+  observation: string,
+  { evaluation, readings, shown }: Evidence,
+  context: WordingContext,
+): string {
+  const scope = describeScope(readings, evaluation, context);
+  return `${observation}${scope}, with ${describeValue(evaluation.checkpoint, shown.value)}.`;
+}
+
+function findFault(
+  evaluation: Evaluation,
+  direction: FaultDirection,
+  context: WordingContext,
+): Evidence | null {
+  const readings = evaluation.readings.filter(
+    ({ margin, nearerLimit }) => margin < 0 && nearerLimit === direction,
+  );
+  // A step lasts only a few frames, so a single outlier is more likely a tracking error.
+  const isStep = context.definition.repetitionNoun === 'step';
+  const shown = isStep ? getMedianReading(readings) : minBy(readings, ({ margin }) => margin);
+  if (!shown) return null;
+  const isRecurring = readings.length >= MIN_RECURRING_SHARE * evaluation.readings.length;
+  const isClear = !isStep && shown.margin <= -MIN_ISOLATED_EXCESS_IN_TOLERANCES;
+  return isRecurring || isClear ? { evaluation, readings, shown } : null;
+}
+
+/** Severity and frequency count equally. */
+function getFaultPriority({ evaluation, readings, shown }: Evidence): number {
+  const meanDeduction = sumBy(readings, ({ score }) => 100 - score) / evaluation.readings.length;
+  return evaluation.checkpoint.weight * (100 - shown.score + meanDeduction);
+}
+
+function findInRange(evaluation: Evaluation): Evidence | null {
+  const readings = evaluation.readings.filter(({ margin }) => margin >= 0);
+  const shown = getMedianReading(readings);
+  return shown && { evaluation, readings, shown };
+}
+
+function getStrengthPriority({ evaluation }: Evidence): number {
+  return evaluation.checkpoint.weight * meanBy(evaluation.readings, ({ score }) => score);
+}
+
+function listReadings(evaluations: Evaluation[]): Evidence[] {
+  return evaluations.flatMap((evaluation) =>
+    evaluation.readings.map((shown) => ({ evaluation, readings: [shown], shown })),
+  );
+}
+
+function writeImprovement(evidence: Evidence, context: WordingContext): Finding[] {
+  const fault = evidence.evaluation.checkpoint[evidence.shown.nearerLimit];
+  if (!fault) return [];
+  const { title, observation, cue, drill } = fault;
+  const text = `${describeEvidence(observation, evidence, context)} ${cue}`;
+  return [createFinding(evidence, context, { title, text, cue, drill })];
+}
+
+function writeStrength(evidence: Evidence, context: WordingContext): Finding {
+  const { title, observation } = evidence.evaluation.checkpoint.strength;
+  const text = describeEvidence(observation, evidence, context);
+  return createFinding(evidence, context, { title, text, cue: null, drill: null });
+}
+
+/** The improvement for a clip without a fault: the reading with the least margin. */
+function writeNextStep(evaluations: Evaluation[], context: WordingContext): Finding[] {
+  const evidence = minBy(listReadings(evaluations), ({ shown }) => shown.margin);
+  const fault = evidence?.evaluation.checkpoint[evidence.shown.nearerLimit];
+  if (!evidence || !fault) return [];
+  const name = lowerFirst(evidence.evaluation.checkpoint.name);
+  const observation =
+    evidence.shown.margin >= 0
+      ? `Everything we measured is in range. Your ${name} was nearest the edge`
+      : `Almost everything we measured is in range. Your ${name} slipped outside it`;
+  const text = `${describeEvidence(observation, evidence, context)} ${fault.cue}`;
+  return [
+    createFinding(evidence, context, {
+      title: `Fine-tune your ${name}`,
+      text,
+      cue: fault.cue,
+      drill: fault.drill,
+    }),
+  ];
+}
+
+/** The strength for a clip with a fault in every checkpoint: the reading with the most margin. */
+function writeBestMoment(evaluations: Evaluation[], context: WordingContext): Finding[] {
+  const evidence = maxBy(listReadings(evaluations), ({ shown }) => shown.margin);
+  if (!evidence) return [];
+  if (evidence.shown.margin >= 0) return [writeStrength(evidence, context)];
+  const name = lowerFirst(evidence.evaluation.checkpoint.name);
+  const observation = `Nothing is in range yet, but your ${name} came closest`;
+  const text = `${describeEvidence(observation, evidence, context)} Build from there.`;
+  return [
+    createFinding(evidence, context, {
+      title: `Closest to target: ${name}`,
+      text,
+      cue: null,
+      drill: null,
+    }),
+  ];
+}
+
+function writeHeadline(strengths: Finding[], improvements: Finding[]): string {
+  const [strength, secondStrength] = strengths.map(({ title }) => title);
+  const improvement = improvements[0] && lowerFirst(improvements[0].title);
+  if (!strength) return `Start here: ${improvement ?? 'the basics'}`;
+  if (improvement) return `${strength}, now ${improvement}`;
+  return secondStrength ? `${strength}, ${lowerFirst(secondStrength)}` : strength;
+}
+
+export function writeFindings(evaluations: Evaluation[], context: WordingContext): Findings {
+  const faults = evaluations.flatMap((evaluation) =>
+    FAULT_DIRECTIONS.flatMap((direction) => findFault(evaluation, direction, context) ?? []),
+  );
+  const passes = evaluations
+    .filter((evaluation) => !faults.some((fault) => fault.evaluation === evaluation))
+    .flatMap((evaluation) => findInRange(evaluation) ?? []);
+
+  const improvements = orderBy(faults, [getFaultPriority], ['desc'])
+    .slice(0, MAX_FINDING_COUNT)
+    .flatMap((evidence) => writeImprovement(evidence, context));
+  const strengths = orderBy(passes, [getStrengthPriority], ['desc'])
+    .slice(0, MAX_FINDING_COUNT)
+    .map((evidence) => writeStrength(evidence, context));
+
+  return {
+    headline: writeHeadline(strengths, improvements),
+    strengths: strengths.length > 0 ? strengths : writeBestMoment(evaluations, context),
+    improvements: improvements.length > 0 ? improvements : writeNextStep(evaluations, context),
+  };
+}
