@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { formatInviteCode, INVITE_CODE_ALPHABET, inviteCodeSchema } from './inviteCode';
+import {
+  buildInviteMessage,
+  extractInviteCode,
+  formatInviteCode,
+  INVITE_CODE_ALPHABET,
+  inviteCodeSchema,
+} from './inviteCode';
 
 it.each(['k7mq4xpa', ' K7MQ 4XPA\n', 'k7mq-4xpa', 'K7MQ–4XPA', 'Ｋ７ＭＱ　４ＸＰＡ'])(
   'normalizes the pasted code %j',
@@ -18,4 +24,8 @@ it('uses A–Z and 2–9 without the look-alikes O and I', () => {
 
 it('formats a code as two groups of four', () => {
   expect(formatInviteCode('K7MQ4XPA')).toBe('K7MQ 4XPA');
+});
+
+it('extracts the code from a pasted invitation', () => {
+  expect(extractInviteCode(buildInviteMessage('U15: Northside', 'K7MQ4XPA'))).toBe('K7MQ4XPA');
 });

@@ -30,3 +30,12 @@ export type InviteLifetimeDays = z.infer<typeof inviteLifetimeDaysSchema>;
 export function isInviteExpired(expiresAtMs: number | null, nowMs: number = Date.now()): boolean {
   return expiresAtMs !== null && expiresAtMs <= nowMs;
 }
+
+export function buildInviteMessage(teamName: string, code: string): string {
+  return `Join ${teamName} on Clubform. Invite code: ${formatInviteCode(code)}`;
+}
+
+/** The code in typed text, a pasted code or a pasted buildInviteMessage. */
+export function extractInviteCode(text: string): string {
+  return normalizeInviteCode(text.slice(text.lastIndexOf(':') + 1)).slice(0, INVITE_CODE_LENGTH);
+}

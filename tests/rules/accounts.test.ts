@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { displayNameSchema } from '@clubform/domain/documents/user';
+import { displayNameSchema, userSchema } from '@clubform/domain/documents/user';
 import { MAX_DISPLAY_NAME_LENGTH } from '@clubform/domain/limits';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
@@ -85,8 +85,6 @@ describe('users', () => {
     ['notification_settings', { analysis: true }],
     ['notification_settings', { analysis: 'yes', comments: true, messages: true }],
     ['blocked_user_ids', 'everyone'],
-    ['blocked_user_ids', ['../teams']],
-    ['blocked_user_ids', [{ id: 'nested' }]],
   ])('denies the owner setting %s to %j', async (field, value) => {
     await assertFails(updateOwnUser({ [field]: value }));
   });
@@ -98,6 +96,14 @@ describe('users', () => {
       expect(displayNameSchema.safeParse(text).success).toBe(isValid);
     },
   );
+
+  it('stays readable by the backend after the owner stores a malformed blocked id', async () => {
+    await updateOwnUser({ blocked_user_ids: [{ id: 'nested' }, team.coach] });
+
+    const user = userSchema.parse((await adminDb.doc(`users/${team.player}`).get()).data());
+
+    expect(user.blocked_user_ids).toEqual([team.coach]);
+  });
 
   it("allows the owner's finished avatar upload", async () => {
     await assertSucceeds(updateOwnUser({ avatar_key: await storeMedia() }));

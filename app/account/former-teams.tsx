@@ -1,0 +1,1 @@
+export { FormerTeamsScreen as default } from '@/components/teams/FormerTeamsScreen';

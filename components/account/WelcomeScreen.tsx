@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Headline } from '@/components/auth/Headline';
+import { ListGroup } from '@/components/ui/ListRow';
+import { FormContent, Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { useAccountStore } from '@/stores/accountStore';
+import { ContactRow } from './ContactRow';
+import { CreateProfileForm } from './CreateProfileForm';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { SignOutRow } from './SignOutRow';
+
+export function WelcomeScreen(): ReactElement {
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  // Deleting an account removes its profile before the session ends, which routes the user here.
+  const isDeletingAccount = useAccountStore((state) => state.isDeletingAccount);
+
+  return (
+    <Screen>
+      {isDeletingAccount ? (
+        <View className="flex-1 items-center justify-center gap-3">
+          <Spinner />
+          <Text tone="muted">Deleting your account…</Text>
+        </View>
+      ) : (
+        <FormContent className="pt-8">
+          <Headline
+            title="Welcome to"
+            accentTitle="Clubform."
+            description="Tell your team who you are."
+          />
+          <CreateProfileForm />
+          <View className="mt-6">
+            <ListGroup>
+              <ContactRow />
+              <SignOutRow />
+              <DeleteAccountRow onPress={() => setIsDeleteSheetOpen(true)} />
+            </ListGroup>
+          </View>
+        </FormContent>
+      )}
+      <DeleteAccountSheet isOpen={isDeleteSheetOpen} onClose={() => setIsDeleteSheetOpen(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import * as Clipboard from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { showErrorToast } from '@/stores/toastStore';
+
+interface CodeFieldProps extends TextFieldProps {
+  /** Receives typed and pasted text unchanged. */
+  onChangeText(text: string): void;
+}
+
+/** A large field for a sign-in or invite code. It has no maxLength, which would cut a paste. */
+export function CodeField(props: CodeFieldProps): ReactElement {
+  function pasteCode(): void {
+    Clipboard.getStringAsync().then(props.onChangeText).catch(showErrorToast);
+  }
+
+  return (
+    <TextField
+      autoCorrect={false}
+      spellCheck={false}
+      className="min-h-14 font-bold text-[22px] tracking-[3px]"
+      trailing={<IconButton icon={ClipboardPaste} label="Paste" onPress={pasteCode} />}
+      {...props}
+    />
+  );
+}

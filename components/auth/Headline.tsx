@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+
+interface HeadlineProps {
+  title: string;
+  /** A second line in the accent colour. */
+  accentTitle?: string;
+  description: string;
+}
+
+export function Headline({ title, accentTitle, description }: HeadlineProps): ReactElement {
+  return (
+    <View className="mb-2 gap-3">
+      <View role="heading" accessible>
+        <Text variant="figure">{title}</Text>
+        {accentTitle && (
+          <Text variant="figure" tone="accent-text">
+            {accentTitle}
+          </Text>
+        )}
+      </View>
+      <Text tone="muted">{description}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Logo } from '@/components/shell/Logo';
+import { FormContent, Screen } from '@/components/ui/Screen';
+import { useServices } from '@/hooks/useServices';
+import { CredentialsForm } from './CredentialsForm';
+import { Headline } from './Headline';
+import { TextLink } from './TextLink';
+
+export function SignInScreen(): ReactElement {
+  const { SignInFooter } = useServices();
+  return (
+    <Screen>
+      <FormContent>
+        <View className="mb-2 max-h-32 min-h-20 grow justify-end">
+          <Logo />
+        </View>
+        <Headline
+          title="See your form."
+          accentTitle="Grow as a team."
+          description="Only your teammates and coaches see what you share."
+        />
+        <CredentialsForm mode="signIn" />
+        <TextLink
+          prompt="New to Clubform?"
+          label="Create account"
+          onPress={() => router.push('/sign-up')}
+        />
+        {SignInFooter && <SignInFooter />}
+      </FormContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StackHeader } from '@/components/ui/Header';
+import { FormContent, Screen } from '@/components/ui/Screen';
+import { CredentialsForm } from './CredentialsForm';
+import { Headline } from './Headline';
+import { returnToSignIn } from './returnToSignIn';
+import { TextLink } from './TextLink';
+
+export function SignUpScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="" onBack={returnToSignIn} />
+      <FormContent>
+        <Headline
+          title="Create your"
+          accentTitle="account."
+          description="Your email is only for signing in. Teammates and coaches never see it."
+        />
+        <CredentialsForm mode="signUp" />
+        <TextLink prompt="Already have an account?" label="Sign in" onPress={returnToSignIn} />
+      </FormContent>
+    </Screen>
+  );
+}

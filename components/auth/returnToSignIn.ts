@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function returnToSignIn(): void {
+  router.dismissTo('/sign-in');
+}

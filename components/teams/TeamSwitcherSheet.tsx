@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/components/members/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { RowListSkeleton } from '@/components/ui/Skeleton';
+import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
+import { useTeamSession } from '@/hooks/session/useSession';
+import { getTeamQuery } from '@/services/session/sessionQueries';
+import { switchTeam } from '@/stores/sessionStore';
+import { describeTeam } from './describeTeam';
+
+function TeamRow({ teamId, onClose }: { teamId: string; onClose(): void }): ReactElement {
+  const isActive = useTeamSession().team.id === teamId;
+  const team = useLiveQuery(getTeamQuery(teamId));
+
+  if (team.status === 'loading') return <RowListSkeleton rowCount={1} />;
+  if (team.status !== 'ready') {
+    return <ListRow label="This team didn't load" value="Retry" onPress={team.refresh} />;
+  }
+  return (
+    <ListRow
+      leading={
+        <Avatar profile={{ userId: teamId, displayName: team.data.name, avatarKey: null }} />
+      }
+      label={team.data.name}
+      description={describeTeam(team.data)}
+      trailing={isActive ? <Badge label="Current" icon={Check} tone="accent-text" /> : undefined}
+      onPress={() => {
+        onClose();
+        if (!isActive) switchTeam(teamId);
+      }}
+    />
+  );
+}
+
+export function TeamSwitcherSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
+  const { user } = useTeamSession();
+  return (
+    <Sheet title="Your teams" {...props}>
+      <ListGroup>
+        {user.team_ids.map((teamId) => (
+          <TeamRow key={teamId} teamId={teamId} onClose={props.onClose} />
+        ))}
+      </ListGroup>
+      <Button
+        label={user.account_type === 'coach' ? 'Join or create a team' : 'Join another team'}
+        icon={Plus}
+        variant="secondary"
+        onPress={() => {
+          props.onClose();
+          router.push('/join');
+        }}
+      />
+    </Sheet>
+  );
+}

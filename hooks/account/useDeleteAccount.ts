@@ -1,0 +1,20 @@
+import { setIsDeletingAccount } from '@/stores/accountStore';
+import { showToast } from '@/stores/toastStore';
+import { useServices } from '../useServices';
+import { useSignOut } from './useSignOut';
+
+/** The returned function needs a recent sign-in, and outlives the screen that calls it. */
+export function useDeleteAccount(): () => Promise<void> {
+  const { callOperation } = useServices();
+  const signOut = useSignOut();
+  return async () => {
+    setIsDeletingAccount(true);
+    try {
+      await callOperation('deleteAccount', {});
+      await signOut();
+      showToast('Your account was deleted.');
+    } finally {
+      setIsDeletingAccount(false);
+    }
+  };
+}
