@@ -1,15 +1,11 @@
 import type { Video } from '@clubform/domain/documents/video';
-import { MAX_MOVEMENT_LABEL_LENGTH } from '@clubform/domain/limits';
 import { normalizeMovementLabel } from '@clubform/domain/movements';
 import { movementLabelSchema } from '@clubform/domain/operations/videoOperations';
-import { SPORTS } from '@clubform/domain/sports';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Chip } from '@/components/ui/Chip';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { MovementField } from '@/components/upload/MovementField';
 import { useOperation } from '@/hooks/queries/useOperation';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { ReanalyzeButton } from './ReanalyzeButton';
@@ -19,37 +15,28 @@ const formSchema = z.object({ movementLabel: movementLabelSchema });
 export function MovementForm({ video, onDone }: { video: Video; onDone(): void }): ReactElement {
   const { team } = useTeamSession();
   const reanalysis = useOperation('reanalyzeVideo', { onSuccess: onDone });
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { movementLabel: video.movement_label },
   });
-  const movementKey = normalizeMovementLabel(useWatch({ control, name: 'movementLabel' }));
+  const { field, fieldState } = useController({ control, name: 'movementLabel' });
   const submit = handleSubmit(({ movementLabel }) =>
     reanalysis.mutate({ videoId: video.id, movementLabel }),
   );
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2">
-        {SPORTS[team.sport].movementLabels.map((label) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={normalizeMovementLabel(label) === movementKey}
-            onPress={() => setValue('movementLabel', label, { shouldValidate: true })}
-          />
-        ))}
-      </View>
-      <FormTextField
-        control={control}
-        name="movementLabel"
-        label="Movement"
-        maxLength={MAX_MOVEMENT_LABEL_LENGTH}
+      <MovementField
+        ref={field.ref}
+        sport={team.sport}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
       />
       <ReanalyzeButton
         video={video}
         request={reanalysis}
-        isDisabled={movementKey === video.movement_key}
+        isDisabled={normalizeMovementLabel(field.value) === video.movement_key}
         onPress={submit}
       />
     </>

@@ -83,9 +83,12 @@ const verticalJump: Animation = {
     const extraLean = 28 * faults['trunk-lean'];
     return [
       [-1.1, {}],
-      [-0.5, { ...crouch(92 * depth, 40 + extraLean), armDirection: -55 * swing }],
+      [
+        -0.5,
+        { ...crouch(92 * depth, 40 + extraLean), armDirection: -55 * swing, elbowFlexion: 12 },
+      ],
       [-0.25, { ...liftFeet(8), armDirection: 120 * swing, elbowFlexion: 30 }],
-      [0, { ...liftFeet(42), armDirection: 150 * swing }],
+      [0, { ...liftFeet(42), armDirection: 150 * swing, elbowFlexion: 12 }],
       [0.27, { ...liftFeet(6), ...crouch(26 * depth, 12), armDirection: 80 * swing }],
       [0.52, { ...crouch(80 * depth, 30 + extraLean), armDirection: 45, elbowFlexion: 35 }],
       [1.1, {}],

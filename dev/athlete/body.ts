@@ -6,7 +6,7 @@ const BALL_OFFSET_CM = 13;
 const BALL_FLIGHT_DIRECTION = 138;
 
 /** Shifts the far limbs so that they show behind the near ones. */
-const FAR_SIDE_OFFSET: Point = { x: 4, y: -1 };
+const FAR_SIDE_OFFSET: Point = { x: 6, y: -1 };
 
 /** Positions are in centimetres and angles in degrees. The near side is the athlete's right. */
 export const STANDING_POSTURE = {
@@ -22,8 +22,8 @@ export const STANDING_POSTURE = {
   trunkLean: 2,
   headLean: 0,
   /** The direction of the upper arm: 0 is down, 90 forward, 180 up. */
-  armDirection: 4,
-  elbowFlexion: 12,
+  armDirection: 12,
+  elbowFlexion: 48,
   wristFlexion: 0,
   /** How far the ball has flown from the hand. */
   ballDistance: 0,
