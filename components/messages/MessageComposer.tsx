@@ -8,22 +8,22 @@ import { useImagePicker, type PickedImage } from '@/hooks/media/useImagePicker';
 import type { Conversation } from '@/hooks/messages/useConversation';
 import { useSendMessage } from '@/hooks/messages/useSendMessage';
 import { useUser } from '@/hooks/session/useSession';
-import { saveCommentDraft, useDraftStore } from '@/stores/draftStore';
+import { saveTextDraft, useDraftStore } from '@/stores/draftStore';
 import { showErrorToast } from '@/stores/toastStore';
 import { SendImageSheet } from './SendImageSheet';
 
 export function MessageComposer({ conversation }: { conversation: Conversation }): ReactElement {
   const draftKey = `${useUser().id}/thread/${conversation.threadId}`;
-  const text = useDraftStore((state) => state.comments[draftKey] ?? '');
+  const text = useDraftStore((state) => state.texts[draftKey] ?? '');
   const { sendText, sendImage } = useSendMessage(conversation);
   const { pickImage, permissionSheet } = useImagePicker();
   const [pickedImage, setPickedImage] = useState<PickedImage | null>(null);
 
   // The field is cleared first, so that a second tap cannot send the text again.
   function sendDraft(body: string): void {
-    saveCommentDraft(draftKey, '');
+    saveTextDraft(draftKey, '');
     sendText(body).catch((error: unknown) => {
-      saveCommentDraft(draftKey, body);
+      saveTextDraft(draftKey, body);
       showErrorToast(error);
     });
   }
@@ -33,7 +33,7 @@ export function MessageComposer({ conversation }: { conversation: Conversation }
       <Composer
         placeholder="Message"
         value={text}
-        onChangeText={(nextText) => saveCommentDraft(draftKey, nextText)}
+        onChangeText={(nextText) => saveTextDraft(draftKey, nextText)}
         onSend={sendDraft}
         maxLength={MAX_MESSAGE_LENGTH}
         leading={
