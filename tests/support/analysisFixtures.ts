@@ -4,6 +4,8 @@ import type {
   Finding,
   ScoredAnalysis,
 } from '@clubform/domain/documents/analysis';
+import { ZERO_FEEDBACK_COUNTS } from '@clubform/domain/documents/feedback';
+import type { Video } from '@clubform/domain/documents/video';
 import { JOINT, JOINT_COUNT, type KeypointFile } from '@clubform/domain/keypoints';
 import { range } from 'es-toolkit';
 
@@ -46,7 +48,7 @@ const ANALYSIS_RECORD = {
   id: 'video-1',
   video_id: 'video-1',
   team_id: 'team-1',
-  owner_id: 'player-1',
+  owner_id: 'player',
   model: 'blazepose-full',
   keypoints_key: 'keypoints-1',
   detected_people: null,
@@ -111,4 +113,30 @@ export function buildKeypointFile(frameCount = 300, fps = 30): KeypointFile {
     pts: range(JOINT_COUNT).map((joint) => [0.3 + frameIndex / 1000, 0.1 + joint / 20, 0.9]),
   }));
   return { fps, frames };
+}
+
+/** The video of buildScoredAnalysis. */
+export function buildScoredVideo(fields: Partial<Video> = {}): Video {
+  return {
+    id: 'video-1',
+    team_id: 'team-1',
+    owner_id: 'player',
+    storage_key: 'original-1',
+    thumb_key: null,
+    rendition: { key: 'rendition-1', width: 720, height: 1280, fps: 30, frame_count: 300 },
+    duration_s: 10,
+    size_bytes: 1_000_000,
+    movement_label: 'Squat',
+    movement_key: 'squat',
+    practiced_on: '2026-05-04',
+    status: 'analyzed',
+    analysis_progress: 1,
+    score: 82,
+    retry_count: 0,
+    reanalysis_count: 0,
+    has_coach_comment: false,
+    ...ZERO_FEEDBACK_COUNTS,
+    created_at: 0,
+    ...fields,
+  };
 }
