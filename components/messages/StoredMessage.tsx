@@ -10,7 +10,9 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/classNames';
 import { ImageViewer } from './ImageViewer';
-import { MESSAGE_IMAGE_CLASSES } from './messageLayout';
+
+/** One size for every image, so that the list does not move when an image loads or finishes sending. */
+export const MESSAGE_IMAGE_CLASSES = 'h-[220px] w-[200px] rounded-2xl';
 
 interface StoredMessageProps {
   message: DmMessage;

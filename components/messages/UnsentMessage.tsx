@@ -5,7 +5,7 @@ import { OutboxImage } from '@/components/outbox/OutboxImage';
 import { OutboxStatus } from '@/components/outbox/OutboxStatus';
 import { Text } from '@/components/ui/Text';
 import type { OutboxEntry } from '@/services/outbox/outboxItem';
-import { MESSAGE_IMAGE_CLASSES } from './messageLayout';
+import { MESSAGE_IMAGE_CLASSES } from './StoredMessage';
 
 export function UnsentMessage({ entry }: { entry: OutboxEntry<'message'> }): ReactElement {
   const isSent = entry.status === 'sent';
