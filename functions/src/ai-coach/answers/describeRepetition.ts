@@ -1,0 +1,50 @@
+import { formatMeasuredValue } from '@clubform/domain/measurements';
+import type { Repetition } from '@clubform/domain/documents/analysis';
+import { findFault, getDistanceFromTarget } from '../retrieval/clipCheckpoints';
+import { findNamedCheckpoint } from './checkpointAnswers';
+import type { Draft, ScoredQuestion } from './draft';
+import { formatList, formatTarget, getCheckpointName } from './wording';
+
+export interface NumberedRepetition extends Repetition {
+  number: number;
+}
+
+const MAX_LISTED_READING_COUNT = 3;
+
+/** Reports one repetition's own values, for the checkpoint that the question names or for all. */
+export function describeRepetition(
+  question: ScoredQuestion,
+  repetition: NumberedRepetition,
+): Draft {
+  const { number, score } = repetition;
+  const namedCheckpoint = findNamedCheckpoint(question);
+  const readings = (namedCheckpoint ? [namedCheckpoint] : question.checkpoints).flatMap(
+    (checkpoint) => {
+      const { result, guide } = checkpoint;
+      const value = result.repetition_values[number - 1] ?? null;
+      if (value === null) return [];
+      return {
+        id: result.id,
+        isInRange: getDistanceFromTarget(value, result) === 0,
+        cue: findFault(value, result, guide)?.cue,
+        text: `${getCheckpointName(checkpoint)} at **${formatMeasuredValue(value, result.unit)}** (aim: ${formatTarget(result)})`,
+      };
+    },
+  );
+  const faults = readings.filter(({ isInRange }) => !isInRange);
+  const listed = (faults.length > 0 ? faults : readings).slice(0, MAX_LISTED_READING_COUNT);
+  const verdict = faults.length > 0 ? 'Outside the range' : 'In range';
+  const sentences = [
+    score === null ? `Rep ${number} has no score.` : `Rep ${number} scored **${score}**.`,
+    listed.length > 0
+      ? `${verdict}: ${formatList(listed.map(({ text }) => text))}.`
+      : "I couldn't measure that on this rep.",
+  ];
+  return {
+    intent: 'repetition',
+    observation: sentences.join(' '),
+    advice: faults[0]?.cue ? [faults[0].cue] : [],
+    moments: [{ t_sec: repetition.key_event_sec, label: `Rep ${number}` }],
+    checkpointId: listed[0]?.id,
+  };
+}
