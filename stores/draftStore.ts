@@ -7,10 +7,11 @@ import { createPersistOptions } from './persistOptions';
 /** Unsent text. Every key starts with the id of its user. */
 interface DraftState {
   posts: Record<string, PostContent>;
-  comments: Record<string, string>;
+  /** Comments and messages. */
+  texts: Record<string, string>;
 }
 
-const NO_DRAFTS: DraftState = { posts: {}, comments: {} };
+const NO_DRAFTS: DraftState = { posts: {}, texts: {} };
 
 export const useDraftStore = create<DraftState>()(
   persist(
@@ -27,9 +28,9 @@ export function savePostDraft(key: string, content: PostContent | null): void {
 }
 
 /** Empty text deletes the draft. */
-export function saveCommentDraft(key: string, text: string): void {
-  useDraftStore.setState(({ comments }) => ({
-    comments: text ? { ...comments, [key]: text } : omit(comments, [key]),
+export function saveTextDraft(key: string, text: string): void {
+  useDraftStore.setState(({ texts }) => ({
+    texts: text ? { ...texts, [key]: text } : omit(texts, [key]),
   }));
 }
 

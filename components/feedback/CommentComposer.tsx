@@ -7,7 +7,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTeamSession } from '@/hooks/session/useSession';
-import { saveCommentDraft, useDraftStore } from '@/stores/draftStore';
+import { saveTextDraft, useDraftStore } from '@/stores/draftStore';
 import { enqueueOutboxItem } from '@/stores/outboxStore';
 import { Badge } from '@/components/ui/Badge';
 import { Composer } from '@/components/ui/Composer';
@@ -31,7 +31,7 @@ export function CommentComposer({
 }: CommentComposerProps): ReactElement {
   const { user, team } = useTeamSession();
   const draftKey = `${user.id}/${target.type}/${target.id}`;
-  const text = useDraftStore((state) => state.comments[draftKey] ?? '');
+  const text = useDraftStore((state) => state.texts[draftKey] ?? '');
   const [pinnedTimeSec, setPinnedTimeSec] = useState<number | null>(null);
   const isPinned = pinnedTimeSec !== null;
 
@@ -45,7 +45,7 @@ export function CommentComposer({
         t_sec: pinnedTimeSec,
       }),
     onSuccess() {
-      saveCommentDraft(draftKey, '');
+      saveTextDraft(draftKey, '');
       setPinnedTimeSec(null);
       onSent?.();
     },
@@ -67,7 +67,7 @@ export function CommentComposer({
         placeholder="Add a comment"
         sendLabel="Send comment"
         value={text}
-        onChangeText={(nextText) => saveCommentDraft(draftKey, nextText)}
+        onChangeText={(nextText) => saveTextDraft(draftKey, nextText)}
         onSend={sending.mutate}
         isSendDisabled={sending.isPending}
         maxLength={MAX_COMMENT_LENGTH}

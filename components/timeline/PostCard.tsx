@@ -5,13 +5,13 @@ import { Pressable, View } from 'react-native';
 import type { TimelinePost } from '@/hooks/timeline/useTimeline';
 import { ReactionBar } from '@/components/feedback/ReactionBar';
 import type { ContentMenuState } from '@/components/moderation/ContentMenu';
-import { OutboxStatus } from '@/components/outbox/OutboxStatus';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { PostHeader } from './PostHeader';
 import { PostVideo } from './PostVideo';
+import { UnsentPostCard } from './UnsentPostCard';
 
 const MAX_BODY_LINE_COUNT = 8;
 
@@ -20,21 +20,10 @@ interface PostCardProps {
   onOpenMenu(state: ContentMenuState): void;
 }
 
-function UnsentPostCard({ post }: { post: TimelinePost }): ReactElement {
-  return (
-    <Card role="article" className="mb-3 gap-2.5 border-dashed border-muted/40 pt-3">
-      <PostHeader post={post} />
-      <Text selectable>{post.body}</Text>
-      {post.video_id !== null && <PostVideo videoId={post.video_id} />}
-      {post.outboxEntry && (
-        <OutboxStatus key={post.id} entry={post.outboxEntry} isAlwaysDiscardable />
-      )}
-    </Card>
-  );
-}
-
 export const PostCard = memo(function PostCard({ post, onOpenMenu }: PostCardProps): ReactElement {
-  if (post.outboxEntry) return <UnsentPostCard post={post} />;
+  // The key keeps an open Discard sheet from passing to another post when FlashList recycles.
+  if (post.outboxEntry)
+    return <UnsentPostCard key={post.id} post={post} entry={post.outboxEntry} />;
 
   const { id, comment_count: commentCount } = post;
   const openPost = (): void => router.push(`/posts/${id}`);

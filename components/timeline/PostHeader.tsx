@@ -23,6 +23,7 @@ interface PostHeaderProps {
 export function PostHeader({ post, onOpenMenu }: PostHeaderProps): ReactElement {
   const author = useMember(post.author_id);
   const details = compact([
+    author.position,
     describePractice(post.practiced_on),
     post.edited_at !== null && 'Edited',
   ]).join(' · ');
@@ -32,16 +33,9 @@ export function PostHeader({ post, onOpenMenu }: PostHeaderProps): ReactElement 
       <Avatar profile={author} />
       <View className="flex-1">
         <MemberName profile={author} />
-        <View className="flex-row">
-          {author.position !== null && (
-            <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-              {author.position}
-            </Text>
-          )}
-          <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
-            {author.position === null ? details : `\u00a0· ${details}`}
-          </Text>
-        </View>
+        <Text variant="caption" tone="muted">
+          {details}
+        </Text>
       </View>
       {onOpenMenu && (
         <IconButton

@@ -15,6 +15,6 @@ export const moderationOperations = {
   },
   resolveReport: {
     input: z.object({ reportId: idSchema, resolution: z.enum(['dismissed', 'removed']) }),
-    output: z.object({}),
+    output: z.null(),
   },
 } satisfies OperationDefinitions;

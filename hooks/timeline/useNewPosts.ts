@@ -29,13 +29,13 @@ export function useNewPosts<Item extends Post>(
   const unsentPostId = useOutboxEntries('post').at(-1)?.id;
   const revealFirstPost = useEffectEvent(() => {
     const isJustWritten = firstPostId !== undefined && firstPostId === unsentPostId;
-    if (seenTimeMs === null || isJustWritten) listRef.current?.scrollToTop();
+    if (seenTimeMs === null || isJustWritten) listRef.current?.scrollToOffset({ offset: 0 });
   });
   useEffect(() => revealFirstPost(), [firstPostId]);
 
   return {
     hasNewPosts: seenTimeMs !== null && newestTimeMs > seenTimeMs,
-    scrollToTop: () => listRef.current?.scrollToTop({ animated: true }),
+    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0, animated: true }),
     onScroll({ nativeEvent }): void {
       const isAtTop = nativeEvent.contentOffset.y <= TOP_OFFSET_THRESHOLD;
       setSeenTimeMs((timeMs) => (isAtTop ? null : (timeMs ?? newestTimeMs)));

@@ -61,7 +61,7 @@ export async function resolveReport(
   // A player gets not_found, not coach_only, which would confirm that the report exists.
   const member = await requireTeamMember(db, report.team_id, userId);
   if (member.role !== 'coach' || report.reported_user_id === userId) throw createNotFoundError();
-  if (report.status !== 'open') return {};
+  if (report.status !== 'open') return null;
 
   // The content goes first: after a failure the report stays open, and the coach can retry.
   if (resolution === 'removed') await removeContent(context, report.content);
@@ -76,5 +76,5 @@ export async function resolveReport(
     });
   }
   await batch.commit();
-  return {};
+  return null;
 }
