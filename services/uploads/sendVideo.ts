@@ -21,7 +21,7 @@ interface SendControls {
 /** One attempt. Every step after onKey is idempotent, so the next attempt repeats them all. */
 export async function sendVideo(
   { callOperation, mediaStore, fileSystem }: UploadServices,
-  upload: VideoUpload,
+  upload: Omit<VideoUpload, 'id' | 'status' | 'errorCode'>,
   { onKey, onProgress, signal }: SendControls,
 ): Promise<void> {
   const { teamId, sizeBytes, durationSec, movementLabel, practicedOn } = upload;

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { teamSchema } from '@clubform/domain/documents/team';
+import { analyzeClip } from '../analysis/analyzeClip';
 import { OUTPUT_FILE_NAMES } from '../analysis/outputFiles';
 import type { BackendContext } from '../core/backendContext';
 import { requireDocument } from '../core/documents';
@@ -26,7 +27,6 @@ export async function analyzeStoredVideo(
   video: StoredVideo,
   { signal, onProgress }: JobControls,
 ): Promise<JobResult> {
-  const { analyzeClip } = await import('../analysis/analyzeClip');
   const team = await requireDocument(context.db.doc(`teams/${video.team_id}`), teamSchema);
   const directory = await mkdtemp(path.join(tmpdir(), 'clubform-analysis-'));
   try {
