@@ -1,0 +1,1 @@
+export { PlayerGrowthScreen as default } from '@/components/growth/PlayerGrowthScreen';
