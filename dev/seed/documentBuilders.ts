@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { formatCalendarDate } from '@clubform/domain/dates';
+import {
+  getThreadId,
+  type DmMessage,
+  type DmThread,
+  type ThreadKey,
+} from '@clubform/domain/documents/directMessage';
 import { ZERO_FEEDBACK_COUNTS, type Comment } from '@clubform/domain/documents/feedback';
 import type { Post } from '@clubform/domain/documents/post';
 import type { PracticeLog } from '@clubform/domain/documents/practiceLog';
@@ -116,6 +122,30 @@ export function buildPracticeLog(
     minutes: 60,
     note: null,
     video_id: null,
+    created_at: Timestamp.now(),
+    ...fields,
+  };
+}
+
+export function buildThread(key: ThreadKey): Stored<DmThread> {
+  return {
+    ...key,
+    id: getThreadId(key),
+    last_message_at: null,
+    last_message: null,
+    unread_counts: {},
+    unread_user_ids: [],
+  };
+}
+
+export function buildMessage(
+  fields: Overrides<DmMessage, 'thread_id' | 'sender_id'>,
+): Stored<DmMessage> {
+  return {
+    id: randomUUID(),
+    body: 'Good work today.',
+    image_key: null,
+    read_at: null,
     created_at: Timestamp.now(),
     ...fields,
   };

@@ -1,0 +1,17 @@
+import path from 'node:path';
+import { PrerequisiteError } from '../stack/prerequisites';
+import { startPreview } from '../stack/previewServer';
+import { runCommand } from '../stack/runCommand';
+import { runTool } from '../stack/runTool';
+import { startTemporaryStack } from '../stack/startStack';
+
+runCommand(async (scope) => {
+  const [outputDirectory, ...filters] = process.argv.slice(2);
+  if (!outputDirectory) {
+    throw new PrerequisiteError('Usage: npm run screenshots -- <output directory> [test filter]');
+  }
+  // npm runs scripts in the repository root, and names the caller's directory in INIT_CWD.
+  process.env.SCREENSHOT_DIRECTORY = path.resolve(process.env.INIT_CWD ?? '', outputDirectory);
+  await Promise.all([startTemporaryStack(scope), startPreview(scope)]);
+  await runTool(scope, 'playwright', ['test', ...filters]);
+});
