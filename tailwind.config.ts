@@ -6,7 +6,9 @@ import { PALETTES } from './constants/colors';
 import { FONT_FAMILIES, TYPE_SCALE } from './constants/typography';
 
 export default {
-  content: [path.join(__dirname, '{components,dev/app}/**/*.tsx')],
+  content: ['components', 'dev/app'].map((directory) =>
+    path.join(__dirname, directory, '**/*.tsx'),
+  ),
   presets: [nativewindPreset],
   darkMode: 'class',
   // font-medium and its siblings select a font family instead.

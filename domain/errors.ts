@@ -38,6 +38,8 @@ const ERROR_MESSAGES = {
 
   video_too_long: `Choose a clip that's ${MAX_VIDEO_DURATION_SEC} seconds or shorter.`,
   video_too_large: `Choose a clip that's ${MAX_VIDEO_SIZE_BYTES / BYTES_PER_MEGABYTE} MB or smaller.`,
+  video_unreadable:
+    "We couldn't open that clip. Check that it plays on your phone, or choose another one.",
   image_too_large: `Choose a photo that's ${MAX_IMAGE_SIZE_BYTES / BYTES_PER_MEGABYTE} MB or smaller.`,
   image_invalid: "We couldn't read that photo. Choose another one.",
   file_missing: 'That file is no longer on this phone. Choose it again.',

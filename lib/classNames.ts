@@ -3,7 +3,7 @@ import { extendTailwindMerge } from 'tailwind-merge';
 import { TYPE_SCALE } from '@/constants/typography';
 
 const mergeClasses = extendTailwindMerge({
-  override: { classGroups: { 'font-size': [{ text: Object.keys(TYPE_SCALE) }] } },
+  extend: { classGroups: { 'font-size': [{ text: Object.keys(TYPE_SCALE) }] } },
 });
 
 /** Joins class names; of two that conflict, the later one wins. */

@@ -49,7 +49,11 @@ export function createServices(
       (query, observer) => query.subscribe(db, observer),
       createQueryCache(AsyncStorage),
     ),
-    mediaStore: createBackendMediaStore({ callOperation, fileSystem: adapters.fileSystem }),
+    mediaStore: createBackendMediaStore({
+      callOperation,
+      fileSystem: adapters.fileSystem,
+      putBytes: adapters.putBytes,
+    }),
     contactEmail: config.contactEmail,
   };
 }

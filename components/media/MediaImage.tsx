@@ -13,6 +13,7 @@ interface MediaImageProps {
   /** Omit for a decorative image. */
   label?: string;
   contentFit?: ImageContentFit;
+  blurRadius?: number;
   /** Must give the image a size. */
   className?: string;
 }
@@ -22,6 +23,7 @@ export function MediaImage({
   mediaKey,
   label = '',
   contentFit = 'cover',
+  blurRadius,
   className,
 }: MediaImageProps): ReactElement {
   const { imageCache } = useServices();
@@ -51,6 +53,7 @@ export function MediaImage({
           accessibilityLabel={label}
           alt={label}
           contentFit={contentFit}
+          blurRadius={blurRadius}
           onError={requestUrlOnce}
           style={StyleSheet.absoluteFill}
         />

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AccountNotices } from '@/components/account/AccountNotices';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useActiveTeam } from '@/hooks/session/useActiveTeam';
 import { usePendingNavigation } from '@/hooks/session/usePendingNavigation';
@@ -24,6 +25,7 @@ export function RootNavigator(): ReactElement {
       <TeamSessionContext value={session}>
         <PendingTeamQueryContext value={pendingQuery}>
           <BackgroundTasks user={user} />
+          {account.status !== 'signed-out' && <AccountNotices />}
           <Stack screenOptions={STACK_OPTIONS}>
             <Stack.Protected guard={user !== null && user.team_ids.length > 0}>
               <Stack.Screen name="(team)" />

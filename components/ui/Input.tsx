@@ -17,7 +17,10 @@ export function Input({ className, ...props }: InputProps): ReactElement {
       selectionColor={palette.accent}
       keyboardAppearance={useThemeName()}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={cn('min-w-0 font-normal text-[16px] text-foreground web:outline-none', className)}
+      className={cn(
+        'min-w-0 font-normal text-[16px] text-foreground web:outline-none web:placeholder:text-muted',
+        className,
+      )}
       {...props}
     />
   );

@@ -4,6 +4,7 @@ import type { PlatformAdapters } from '@/services/platform/platformAdapters';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSystem } from './browserFileSystem';
 import { browserPushDevice } from './browserPushDevice';
+import { browserPutBytes } from './browserPutBytes';
 
 function subscribeToNetwork(onChange: (isOnline: boolean) => void): () => void {
   const controller = new AbortController();
@@ -17,9 +18,11 @@ function subscribeToNetwork(onChange: (isOnline: boolean) => void): () => void {
 export const browserAdapters: PlatformAdapters = {
   authPersistence: browserLocalPersistence,
   fileSystem: browserFileSystem,
+  putBytes: browserPutBytes,
   // expo-image has no cache of its own in a browser.
   imageCache: { findUri: async () => null, clear: asyncNoop },
   pushDevice: browserPushDevice,
+  pickerDurationUnitSec: 1,
   DatePicker: BrowserDatePicker,
   subscribeToNetwork,
 };

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { subscribeToUserId } from '@/services/session/authState';
 import { getUserQuery } from '@/services/session/sessionQueries';
+import { clearDrafts } from '@/stores/draftStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useIsHydrated } from '../platform/useIsHydrated';
 import { useLiveQuery, type QueryResult } from '../queries/useLiveQuery';
@@ -27,6 +28,7 @@ export function useAccount(): Account {
   useEffect(() => {
     if (userId === null) {
       useSessionStore.setState({ selectedTeamId: null, pendingPath: null });
+      clearDrafts();
       queryClient.removeQueries();
       imageCache.clear().catch(console.error);
       liveQueries.retainCache(null, []).catch(console.error);

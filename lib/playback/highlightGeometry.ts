@@ -37,14 +37,19 @@ function createGuidePath([first, second, third]: Point[]): string {
   return createPolylinePath([first, { x: first.x, y: first.y + direction * length }]);
 }
 
-/** Beside the joints on the side with more room, and always inside viewport. */
-function computeLabelCenter(points: Point[], anchor: Point, label: Size, viewport: Size): Point {
-  const left = Math.min(...points.map((point) => point.x));
-  const right = Math.max(...points.map((point) => point.x));
+/** Beside the body, on the side nearer to anchor if the label fits there, and inside viewport. */
+function computeLabelCenter(body: Point[], anchor: Point, label: Size, viewport: Size): Point {
   const offset = LABEL_GAP + label.width / 2;
-  const x = left > viewport.width - right ? left - offset : right + offset;
+  const left = Math.min(...body.map((point) => point.x)) - offset;
+  const right = Math.max(...body.map((point) => point.x)) + offset;
+  const clampX = (x: number): number => clamp(x, label.width / 2, viewport.width - label.width / 2);
+  const [leftOverflow, rightOverflow] = [clampX(left) - left, right - clampX(right)];
+  const isLeft =
+    leftOverflow === rightOverflow
+      ? anchor.x - left < right - anchor.x
+      : leftOverflow < rightOverflow;
   return {
-    x: clamp(x, label.width / 2, viewport.width - label.width / 2),
+    x: clampX(isLeft ? left : right),
     y: clamp(anchor.y, label.height / 2, viewport.height - label.height / 2),
   };
 }
@@ -64,6 +69,6 @@ export function computeHighlightGeometry(
   return {
     points,
     guidePath: isAngle ? createGuidePath(points) : '',
-    labelCenter: computeLabelCenter(points, anchor, label, viewport),
+    labelCenter: computeLabelCenter(pose.filter(isNotNil), anchor, label, viewport),
   };
 }

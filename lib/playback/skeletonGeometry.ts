@@ -4,11 +4,8 @@ import type { Point, Rect } from './videoLayout';
 /** Indexed by JOINT; null for a low-confidence joint. */
 export type ProjectedPose = (Point | null)[];
 
+/** The five face points are left unconnected, so that they do not hide the face. */
 const BONES: [number, number][] = [
-  [JOINT.leftEar, JOINT.leftEye],
-  [JOINT.leftEye, JOINT.nose],
-  [JOINT.nose, JOINT.rightEye],
-  [JOINT.rightEye, JOINT.rightEar],
   [JOINT.leftShoulder, JOINT.rightShoulder],
   [JOINT.leftShoulder, JOINT.leftElbow],
   [JOINT.leftElbow, JOINT.leftWrist],

@@ -18,6 +18,10 @@ export const WHOLE_FRAME: Rect = { x: 0, y: 0, width: 1, height: 1 };
 /** Keypoints stop at the ears, wrists and ankles; this share of their extent covers the rest. */
 const BODY_MARGIN = 0.14;
 
+/** A small athlete is enlarged toward this share of the viewport, by up to MAX_ZOOM. */
+const SMALL_ATHLETE_FILL = 0.8;
+const MAX_ZOOM = 1.6;
+
 function addMargin(min: number, max: number, margin: number): [start: number, length: number] {
   const start = clamp(min - margin, 0, 1);
   return [start, clamp(max + margin, 0, 1) - start];
@@ -52,7 +56,9 @@ export function computeVideoRect(viewport: Size, videoSize: Size, focus: Rect): 
   const widthScale = viewport.width / videoSize.width;
   const heightScale = viewport.height / videoSize.height;
   const coverScale = Math.max(widthScale, heightScale);
-  const scale = Math.min(coverScale, widthScale / focus.width, heightScale / focus.height);
+  const focusScale = Math.min(widthScale / focus.width, heightScale / focus.height);
+  const zoomScale = Math.min(MAX_ZOOM * coverScale, SMALL_ATHLETE_FILL * focusScale);
+  const scale = Math.min(focusScale, Math.max(coverScale, zoomScale));
   const width = videoSize.width * scale;
   const height = videoSize.height * scale;
   return {

@@ -1,4 +1,5 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { orderBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const KEY_PREFIX = 'cache/v1/';
@@ -19,10 +20,7 @@ export interface QueryCache {
   retain(userId: string | null, teamIds: string[]): Promise<void>;
 }
 
-type Storage = Pick<
-  AsyncStorageStatic,
-  'getItem' | 'setItem' | 'multiGet' | 'multiRemove' | 'getAllKeys'
->;
+type Storage = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'>;
 
 const entrySchema = z.object({ savedAtMs: z.number(), data: z.unknown() });
 
@@ -34,11 +32,15 @@ function getStorageKey({ userId, teamId, key }: CacheAddress): string {
   return getScopePrefix(userId, teamId) + key;
 }
 
-function parseEntry(json: string | null): z.infer<typeof entrySchema> | undefined {
-  return entrySchema.safeParse(JSON.parse(json ?? 'null')).data;
-}
-
 export function createQueryCache(storage: Storage): QueryCache {
+  async function readEntry(key: string): Promise<z.infer<typeof entrySchema> | undefined> {
+    return entrySchema.safeParse(JSON.parse((await storage.getItem(key)) ?? 'null')).data;
+  }
+
+  async function removeKeys(keys: string[]): Promise<void> {
+    await Promise.all(keys.map((key) => storage.removeItem(key)));
+  }
+
   async function listKeys(): Promise<string[]> {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   }
@@ -47,15 +49,16 @@ export function createQueryCache(storage: Storage): QueryCache {
   async function evictOldEntries(): Promise<void> {
     const keys = await listKeys();
     if (keys.length <= MAX_CACHE_ENTRY_COUNT) return;
-    const newestFirst = (await storage.multiGet(keys))
-      .map(([key, json]) => ({ key, savedAtMs: parseEntry(json)?.savedAtMs ?? 0 }))
-      .sort((first, second) => second.savedAtMs - first.savedAtMs);
-    await storage.multiRemove(newestFirst.slice(MAX_CACHE_ENTRY_COUNT / 2).map(({ key }) => key));
+    const entries = await Promise.all(
+      keys.map(async (key) => ({ key, savedAtMs: (await readEntry(key))?.savedAtMs ?? 0 })),
+    );
+    const newestFirst = orderBy(entries, ['savedAtMs'], ['desc']).map(({ key }) => key);
+    await removeKeys(newestFirst.slice(MAX_CACHE_ENTRY_COUNT / 2));
   }
 
   return {
     async read<Data>(address: CacheAddress, schema: z.ZodType<Data>): Promise<Data | null> {
-      const entry = parseEntry(await storage.getItem(getStorageKey(address)));
+      const entry = await readEntry(getStorageKey(address));
       return schema.safeParse(entry?.data).data ?? null;
     },
     async write(address, data): Promise<void> {
@@ -65,13 +68,11 @@ export function createQueryCache(storage: Storage): QueryCache {
       );
       await evictOldEntries();
     },
-    remove: (address) => storage.multiRemove([getStorageKey(address)]),
+    remove: (address) => storage.removeItem(getStorageKey(address)),
     async retain(userId, teamIds): Promise<void> {
       const prefixes = userId ? [null, ...teamIds].map((id) => getScopePrefix(userId, id)) : [];
       const keys = await listKeys();
-      await storage.multiRemove(
-        keys.filter((key) => !prefixes.some((prefix) => key.startsWith(prefix))),
-      );
+      await removeKeys(keys.filter((key) => !prefixes.some((prefix) => key.startsWith(prefix))));
     },
   };
 }

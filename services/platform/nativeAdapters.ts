@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { Image } from 'expo-image';
 import { getReactNativePersistence } from 'firebase/auth';
 import { nativeFileSystem } from '../media/nativeFileSystem';
+import { nativePutBytes } from '../media/nativePutBytes';
 import { nativePushDevice } from '../notifications/nativePushDevice';
 import type { ImageCache, PlatformAdapters } from './platformAdapters';
 
@@ -26,8 +27,10 @@ export function createNativeAdapters(DatePicker: PlatformAdapters['DatePicker'])
   return {
     authPersistence: getReactNativePersistence(AsyncStorage),
     fileSystem: nativeFileSystem,
+    putBytes: nativePutBytes,
     imageCache,
     pushDevice: nativePushDevice,
+    pickerDurationUnitSec: 0.001,
     DatePicker,
     subscribeToNetwork,
   };

@@ -1,6 +1,7 @@
 import type { Persistence } from 'firebase/auth';
 import type { ComponentType } from 'react';
 import type { LocalFileSystem } from '../media/localFileSystem';
+import type { PutBytes } from '../media/putBytes';
 import type { PushDevice } from '../notifications/pushDevice';
 
 export interface DatePickerProps {
@@ -21,8 +22,11 @@ export interface ImageCache {
 export interface PlatformAdapters {
   authPersistence: Persistence;
   fileSystem: LocalFileSystem;
+  putBytes: PutBytes;
   imageCache: ImageCache;
   pushDevice: PushDevice;
+  /** Seconds per unit of the duration that expo-image-picker reports. */
+  pickerDurationUnitSec: number;
   DatePicker: ComponentType<DatePickerProps>;
   /** Reports the current state and each change; returns the unsubscribe function. */
   subscribeToNetwork(onChange: (isOnline: boolean) => void): () => void;

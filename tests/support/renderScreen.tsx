@@ -86,6 +86,7 @@ export async function renderScreen(element, options = {}) {
     mediaStore: { getReadUrl: async (key) => `https://media.example/${key}` },
     imageCache: { findUri: async () => null, clear: async () => {} },
     pushDevice: { getPermission: async () => 'granted' },
+    pickerDurationUnitSec: 0.001,
     DatePicker: NativeDatePicker,
     contactEmail: 'help@school.example',
     ...options.services,
