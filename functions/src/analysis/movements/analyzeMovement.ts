@@ -21,7 +21,7 @@ export interface MovementOptions {
 }
 
 const MIN_TRACKED_SEC = 0.5;
-const MIN_MEASURED_CHECKPOINT_COUNT = 2;
+const MIN_POSTURE_CHECKPOINT_COUNT = 2;
 const FACING_RADIUS_SEC = 0.1;
 
 function detectRepetitions(definition: MovementDefinition, segments: Frame[][]): Repetition[] {
@@ -75,7 +75,11 @@ export function analyzeMovement(
   const evaluations = definition.checkpoints.flatMap(
     (checkpoint) => evaluateCheckpoint(checkpoint, repetitions, view) ?? [],
   );
-  if (evaluations.length < MIN_MEASURED_CHECKPOINT_COUNT) {
+  // Timing is measured without joints, so it does not show that the body was visible.
+  const postureEvaluations = evaluations.filter(({ readings }) =>
+    readings.some(({ joints }) => joints.length > 0),
+  );
+  if (postureEvaluations.length < MIN_POSTURE_CHECKPOINT_COUNT) {
     const error = "We couldn't see enough of your body to score this clip.";
     return createFailure('movement_not_found', error, filmingTip);
   }

@@ -31,6 +31,7 @@ export interface Repetition<Event extends string = string>
 export interface Metric {
   /** The JOINT indexes that must be visible, in the order that findings draw them. */
   getJoints(side: Side): number[];
+  /** NaN where the quantity is undefined. */
   compute(frame: Frame, perspective: Perspective): number;
 }
 
@@ -86,7 +87,7 @@ export interface MovementDefinition<Event extends string = string> {
   keyEvent: Event;
   keyEventName: string;
   /** The event whose facing direction defines the camera view. Defaults to keyEvent. */
-  viewEvent?: Event | 'start';
+  viewEvent?: Event | 'start' | 'end';
   /** Returns only repetitions that are recognizably this movement. */
   detectRepetitions(frames: Frame[]): DetectedRepetition<Event>[];
   checkpoints: Checkpoint<Event>[];
@@ -99,5 +100,8 @@ export const ALL_VIEWS: CameraView[] = ['side', 'oblique', 'front', 'back'];
 export const SAGITTAL_VIEWS: CameraView[] = ['side', 'oblique'];
 /** Views that show sideways movement. */
 export const FRONTAL_VIEWS: CameraView[] = ['front', 'back'];
+
+/** Views that show the gap between the left and the right limb. */
+export const WIDTH_VIEWS: CameraView[] = ['front', 'back', 'oblique'];
 
 export const COACHING_CONVENTION = 'Coaching convention';

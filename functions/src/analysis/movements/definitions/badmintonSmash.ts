@@ -14,6 +14,7 @@ export const BADMINTON_SMASH: MovementDefinition<OverheadStrikeEvent> = {
   repetitionNoun: 'swing',
   keyEvent: 'contact',
   keyEventName: 'Contact',
+  viewEvent: 'followThrough',
   detectRepetitions: detectOverheadStrikes,
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [

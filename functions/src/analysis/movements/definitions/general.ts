@@ -38,7 +38,7 @@ export const GENERAL_CHECK: MovementDefinition<GeneralMovementEvent> = {
       tolerance: 12,
       weight: 2,
       source: 'General check; the limit is a proposal',
-      valueTemplate: 'your body {value} of a torso length outside your base',
+      valueTemplate: 'a drift of {value} of a torso length',
       strength: {
         title: 'Good balance',
         observation: 'In this general check, you stayed over your feet',
@@ -62,7 +62,7 @@ export const GENERAL_CHECK: MovementDefinition<GeneralMovementEvent> = {
       tolerance: 12,
       weight: 2,
       source: 'General check; the limit is a proposal',
-      valueTemplate: 'your busiest joint moving through {value}',
+      valueTemplate: '{value} of movement at your busiest joint',
       strength: {
         title: 'Full movement',
         observation: 'In this general check, you moved through a big range',
@@ -113,10 +113,10 @@ export const GENERAL_CHECK: MovementDefinition<GeneralMovementEvent> = {
       tolerance: 10,
       weight: 2,
       source: 'General check; the limit is a proposal',
-      valueTemplate: 'its size {value} off your usual rep',
+      valueTemplate: 'a size {value} off your usual rep',
       strength: {
         title: 'Consistent reps',
-        observation: 'In this general check, your movement matched your other reps',
+        observation: 'In this general check, you moved the same way',
       },
       tooHigh: {
         limit: 20,

@@ -34,7 +34,7 @@ export const LUNGE: MovementDefinition<LungeEvent> = {
       measure: measureAt(KNEE_BEND, 'bottom'),
       unit: 'degrees',
       tolerance: 10,
-      weight: 3,
+      weight: 2,
       source: 'Florida State University strength guide',
       valueTemplate: '{value} of knee bend',
       strength: {
@@ -43,9 +43,9 @@ export const LUNGE: MovementDefinition<LungeEvent> = {
       },
       tooLow: {
         limit: 75,
-        title: 'Sink lower',
+        title: 'Bend your front knee more',
         observation: 'Your front knee bent only a little',
-        cue: 'Lower yourself until your front thigh is nearly level.',
+        cue: 'Sink until your front thigh is level and your knee is above your ankle.',
         drill: 'Split squats down to a cushion, 2 × 8 on each leg',
       },
       tooHigh: {
@@ -125,12 +125,19 @@ export const LUNGE: MovementDefinition<LungeEvent> = {
       measure: measureAt(SHIN_LEAN, 'bottom'),
       unit: 'degrees',
       tolerance: 8,
-      weight: 1,
+      weight: 2,
       source: 'Florida State University strength guide',
       valueTemplate: '{value} of shin lean',
       strength: {
         title: 'Knee over your foot',
         observation: 'Your front knee stayed over your foot',
+      },
+      tooLow: {
+        limit: -15,
+        title: 'Shorten your step',
+        observation: 'Your front foot was far ahead of your knee',
+        cue: 'Step only as far as lets your knee stack above your ankle.',
+        drill: 'Lunges to a floor mark, 2 × 8 on each leg',
       },
       tooHigh: {
         limit: 30,

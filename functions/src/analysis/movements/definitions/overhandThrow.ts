@@ -1,11 +1,12 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
+  FRONTAL_VIEWS,
   SAGITTAL_VIEWS,
   type MovementDefinition,
 } from '../definition';
 import { detectThrows, type ThrowEvent } from '../detection/detectThrows';
-import { ARM_LIFT, ELBOW_BEND, KNEE_BEND, TRUNK_LEAN } from '../measures/angles';
+import { ARM_LIFT, ELBOW_BEND, KNEE_BEND, TRUNK_LEAN, TRUNK_TILT } from '../measures/angles';
 import { STRIDE_LENGTH, WRIST_ABOVE_SHOULDER } from '../measures/distances';
 import { measureAt, measureChange, measureMax, measureMin } from '../measures/measure';
 import { bindToOppositeSide } from '../measures/metric';
@@ -83,7 +84,7 @@ export const OVERHAND_THROW: MovementDefinition<ThrowEvent> = {
       name: 'Front leg brace',
       whyItMatters: 'A front leg that holds firm whips your upper body toward the target.',
       bodyParts: ['front leg', 'knees'],
-      views: ALL_VIEWS,
+      views: SAGITTAL_VIEWS,
       measure: measureChange(bindToOppositeSide(KNEE_BEND), 'footPlant', 'release'),
       unit: 'degrees',
       tolerance: 10,
@@ -159,6 +160,28 @@ export const OVERHAND_THROW: MovementDefinition<ThrowEvent> = {
         observation: 'You dived forward at release',
         cue: 'Keep your eyes level and on the target.',
         drill: 'Throw and balance on your front leg, 2 × 8',
+      },
+    },
+    {
+      id: 'side_tilt',
+      name: 'Line to the target',
+      whyItMatters:
+        'Keeping your head on line sends your energy at the target instead of off to the side.',
+      bodyParts: ['head', 'shoulders', 'trunk'],
+      views: FRONTAL_VIEWS,
+      measure: measureAt(TRUNK_TILT, 'release'),
+      unit: 'degrees',
+      tolerance: 8,
+      weight: 2,
+      source: COACHING_CONVENTION,
+      valueTemplate: '{value} of sideways lean',
+      strength: { title: 'On line', observation: 'You stayed on line to your target' },
+      tooHigh: {
+        limit: 35,
+        title: 'Stay on line',
+        observation: 'You fell away to the side at release',
+        cue: 'Take your nose toward the target.',
+        drill: 'Throws along a chalk line, 2 × 10',
       },
     },
     {

@@ -25,7 +25,7 @@ export const PLANK: MovementDefinition<PlankEvent> = {
       tolerance: 12,
       weight: 1,
       source: COACHING_CONVENTION,
-      valueTemplate: 'your arms {value} of a torso length from under your shoulders',
+      valueTemplate: 'a gap of {value} of a torso length',
       strength: { title: 'Arms well stacked', observation: 'Your arms were under your shoulders' },
       tooHigh: {
         limit: 30,
@@ -46,7 +46,7 @@ export const PLANK: MovementDefinition<PlankEvent> = {
       tolerance: 6,
       weight: 1,
       source: COACHING_CONVENTION,
-      valueTemplate: 'your hips moving {value} of a torso length in a second',
+      valueTemplate: '{value} of a torso length of movement in a second',
       strength: { title: 'Steady hold', observation: 'You held your hips still' },
       tooHigh: {
         limit: 12,

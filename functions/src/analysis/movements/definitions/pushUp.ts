@@ -76,7 +76,7 @@ export const PUSH_UP: MovementDefinition<PushUpEvent> = {
       tolerance: 12,
       weight: 1,
       source: 'FitnessGram push-up protocol',
-      valueTemplate: 'your hands {value} of a torso length from under your shoulders',
+      valueTemplate: 'a gap of {value} of a torso length',
       strength: { title: 'Hands well placed', observation: 'Your hands were under your shoulders' },
       tooHigh: {
         limit: 35,

@@ -4,6 +4,7 @@ import {
   COACHING_CONVENTION,
   FRONTAL_VIEWS,
   SAGITTAL_VIEWS,
+  WIDTH_VIEWS,
   type Checkpoint,
 } from '../definition';
 
@@ -38,23 +39,24 @@ export const KNEE_ALIGNMENT: SharedCheckpoint = {
   whyItMatters:
     'Knees that stay over your feet let your hips do their share and give you a stable base.',
   bodyParts: ['knees', 'feet', 'hips'],
-  views: FRONTAL_VIEWS,
+  views: WIDTH_VIEWS,
   unit: 'ratio',
   tolerance: 0.08,
   weight: 3,
-  source: 'Myer 2014',
+  source: 'Myer 2014; the limit is calibrated on real clips',
   valueTemplate: 'your knees {value} as far apart as your feet',
   strength: {
     title: 'Knees over your feet',
     observation: 'Your knees stayed in line with your feet',
   },
   tooLow: {
-    limit: 0.8,
+    limit: 0.9,
     title: 'Push your knees out',
     observation: 'Your knees caved inward',
     cue: 'Point your knees the same way as your toes.',
     drill: 'Squats with a band around your knees, 2 × 10',
   },
+  unmeasuredTip: 'Film from the front to check this.',
 };
 
 export const SIDE_LEAN: SharedCheckpoint = {
@@ -86,10 +88,10 @@ export const BODY_LINE_CHECKPOINT: SharedCheckpoint = {
   bodyParts: ['hips', 'back', 'core'],
   views: SAGITTAL_VIEWS,
   unit: 'degrees',
-  tolerance: 5,
+  tolerance: 7,
   weight: 3,
   source: 'FitnessGram push-up protocol; the limits are proposals',
-  valueTemplate: 'your hips {value} off a straight line',
+  valueTemplate: '{value} of bend in your body line',
   strength: {
     title: 'Straight body line',
     observation: 'You held a straight line from shoulders to heels',
@@ -167,7 +169,7 @@ export const HIGH_CONTACT: SharedCheckpoint = {
   valueTemplate: 'your hand {value} of a torso length above your shoulder',
   strength: { title: 'High contact', observation: 'You reached up high to hit' },
   tooLow: {
-    limit: 75,
+    limit: 70,
     title: 'Reach higher',
     observation: 'You made contact low',
     cue: 'Stretch up as if you were picking an apple from a high branch.',

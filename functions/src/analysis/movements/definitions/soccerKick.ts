@@ -15,6 +15,7 @@ export const SOCCER_KICK: MovementDefinition<KickEvent> = {
   repetitionNoun: 'kick',
   keyEvent: 'contact',
   keyEventName: 'Contact',
+  viewEvent: 'end',
   detectRepetitions: detectKicks,
   chartedAngles: {
     'Kicking knee bend': KNEE_BEND,
@@ -156,7 +157,7 @@ export const SOCCER_KICK: MovementDefinition<KickEvent> = {
       tolerance: 15,
       weight: 2,
       source: 'Lees, as cited by a coaching blog',
-      valueTemplate: 'your foot rising {value} of a torso length',
+      valueTemplate: 'a rise of {value} of a torso length',
       strength: { title: 'Full follow-through', observation: 'You kicked through the ball' },
       tooLow: {
         limit: 55,

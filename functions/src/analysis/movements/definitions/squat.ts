@@ -1,14 +1,20 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
-  FRONTAL_VIEWS,
+  WIDTH_VIEWS,
   SAGITTAL_VIEWS,
   type MovementDefinition,
 } from '../definition';
 import { detectSquats, type SquatEvent } from '../detection/detectSquats';
 import { HIP_BEND, KNEE_BEND, TRUNK_LEAN } from '../measures/angles';
 import { ANKLE_TO_SHOULDER_GAP_RATIO, KNEE_TO_ANKLE_GAP_RATIO } from '../measures/distances';
-import { measureAt, measureDurationRatio, measureMax, measureMinNear } from '../measures/measure';
+import {
+  measureAt,
+  measureDurationRatio,
+  measureMax,
+  measureMin,
+  measureMinNear,
+} from '../measures/measure';
 import { KNEE_ALIGNMENT } from './sharedCheckpoints';
 
 export const SQUAT: MovementDefinition<SquatEvent> = {
@@ -70,23 +76,23 @@ export const SQUAT: MovementDefinition<SquatEvent> = {
         drill: 'Wall-facing squats, 2 × 8',
       },
     },
-    { ...KNEE_ALIGNMENT, measure: measureAt(KNEE_TO_ANKLE_GAP_RATIO, 'bottom') },
+    { ...KNEE_ALIGNMENT, measure: measureMin(KNEE_TO_ANKLE_GAP_RATIO, 'bottomStart', 'bottomEnd') },
     {
       id: 'stance_width',
       name: 'Stance',
       whyItMatters:
         'Feet about shoulder-width apart give your hips room to sink and keep you balanced.',
       bodyParts: ['feet', 'legs'],
-      views: FRONTAL_VIEWS,
-      measure: measureAt(ANKLE_TO_SHOULDER_GAP_RATIO, 'bottom'),
+      views: WIDTH_VIEWS,
+      measure: measureAt(ANKLE_TO_SHOULDER_GAP_RATIO, 'start'),
       unit: 'ratio',
-      tolerance: 0.2,
+      tolerance: 0.15,
       weight: 1,
       source: 'Myer 2014; the limits are proposals',
       valueTemplate: 'your feet {value} as far apart as your shoulders',
       strength: { title: 'Stable stance', observation: 'Your feet were a good distance apart' },
       tooLow: {
-        limit: 0.7,
+        limit: 0.5,
         title: 'Widen your stance',
         observation: 'Your feet were close together',
         cue: 'Set your heels under your shoulders.',
@@ -99,6 +105,7 @@ export const SQUAT: MovementDefinition<SquatEvent> = {
         cue: 'Bring your heels in until they are just outside your shoulders.',
         drill: 'Squats between two floor marks, 2 × 8',
       },
+      unmeasuredTip: 'Film from the front to check this.',
     },
     {
       id: 'tempo',

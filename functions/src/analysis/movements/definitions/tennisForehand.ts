@@ -14,6 +14,7 @@ export const TENNIS_FOREHAND: MovementDefinition<ForehandEvent> = {
   repetitionNoun: 'swing',
   keyEvent: 'contact',
   keyEventName: 'Contact',
+  viewEvent: 'extension',
   detectRepetitions: detectForehands,
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [

@@ -11,6 +11,7 @@ export const VOLLEYBALL_SERVE: MovementDefinition<OverheadStrikeEvent> = {
   repetitionNoun: 'serve',
   keyEvent: 'contact',
   keyEventName: 'Contact',
+  viewEvent: 'followThrough',
   detectRepetitions: detectServes,
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [

@@ -16,6 +16,7 @@ export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
   repetitionNoun: 'hit',
   keyEvent: 'contact',
   keyEventName: 'Contact',
+  viewEvent: 'followThrough',
   detectRepetitions: detectSpikes,
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [

@@ -9,7 +9,13 @@ import {
   sliceWithLeadIn,
   sliceWithLeadOut,
 } from '../body/frameSearch';
-import { getGap, getHeightGap, getWristHeight, isUpright } from '../body/posture';
+import {
+  getGap,
+  getHeightGap,
+  getHigherWristHeight,
+  getWristHeight,
+  isUpright,
+} from '../body/posture';
 import { getOppositeSide } from '../body/skeleton';
 import type { DetectedRepetition } from '../definition';
 import { findSwings, getRotationDegrees, type Rotation } from './findSwings';
@@ -21,11 +27,16 @@ const MIN_ROTATION_DEGREES = 60;
 const MAX_ROTATION_TO_CONTACT_DEGREES = 110;
 // Lengths are in torso lengths; hand heights are above the shoulders.
 const MAX_HAND_GAP = 0.55;
+/** Motion blur separates the tracked wrists in single frames. */
+const MAX_PEAK_HAND_GAP = 1.2;
+/** Rejects hands that only overlap in the image. The 3D estimate rarely joins them fully. */
+const MAX_WORLD_HAND_GAP = 1;
 const MIN_LAUNCH_HAND_HEIGHT = -0.45;
+const MAX_LAUNCH_HAND_HEIGHT = 0.6;
 const MIN_HAND_DROP = 0.2;
 /** Lower hands hang straight down, as in golf. */
 const MIN_CONTACT_HAND_HEIGHT = -0.85;
-const MIN_ANKLE_GAP = 0.7;
+const MIN_ANKLE_GAP = 0.6;
 const MAX_ANKLE_HEIGHT_GAP = 0.7;
 
 function getHandHeight(frame: Frame): number {
@@ -45,12 +56,17 @@ function describeSwing(
 
   const isSwing =
     isUpright(launch) &&
+    getMax(load, ({ image }) => getGap(image, 'wrist')) <= MAX_PEAK_HAND_GAP &&
+    getMedian(sliceFrames(frames, launch, contact), ({ world }) => getGap(world, 'wrist')) <=
+      MAX_WORLD_HAND_GAP &&
+    getMax(load, getHigherWristHeight) <= MAX_LAUNCH_HAND_HEIGHT &&
     getMedian(load, ({ image }) => getGap(image, 'wrist')) <= MAX_HAND_GAP &&
     launchHeight >= MIN_LAUNCH_HAND_HEIGHT &&
     launchHeight - getHandHeight(contact) >= MIN_HAND_DROP &&
     getHandHeight(contact) >= MIN_CONTACT_HAND_HEIGHT &&
     getGap(contact.world, 'ankle') >= MIN_ANKLE_GAP &&
-    getHeightGap(contact, 'ankle') <= MAX_ANKLE_HEIGHT_GAP;
+    getMax(sliceFrames(frames, contact, turnEnd), (frame) => getHeightGap(frame, 'ankle')) <=
+      MAX_ANKLE_HEIGHT_GAP;
   if (!isSwing) return null;
 
   const end = getLastFrame(sliceWithLeadOut(frames, contact, turnEnd, 0.2));

@@ -5,26 +5,38 @@ import {
   findMinFrame,
   getFirstFrame,
   getMax,
+  getMiddleFrame,
+  getMin,
   sliceFrames,
   sliceWithLeadIn,
   sliceWithLeadOut,
 } from '../body/frameSearch';
-import { getGap, getHeightGap, getWristHeight, isUpright } from '../body/posture';
+import {
+  getGap,
+  getHeightGap,
+  getHigherWristHeight,
+  getWristHeight,
+  isUpright,
+} from '../body/posture';
 import type { Side } from '../body/skeleton';
 import { getDistance } from '../body/vector';
 import type { DetectedRepetition } from '../definition';
 import { findSwings, type Rotation } from './findSwings';
 
-export type ForehandEvent = 'low' | 'contact';
+export type ForehandEvent = 'low' | 'contact' | 'extension';
 
 const MIN_ROTATION_DEGREES = 50;
 // Lengths are in torso lengths; wrist heights are above the shoulder.
 const MIN_BACKSWING_HAND_GAP = 1.1;
+/** The hitting hand crosses the body toward the other hand. */
+const MAX_FINISH_HAND_GAP = 1.2;
 const MAX_CONTACT_HEIGHT = -0.1;
 const MAX_FORWARD_SWING_HEIGHT = 0.1;
-const MIN_WRIST_TRAVEL = 1.3;
+const MAX_BACKSWING_HEIGHT = 0.55;
+const MAX_FINISH_HEIGHT = 0.75;
+const MIN_WRIST_TRAVEL = 1.1;
 const MIN_WRIST_RISE = 0.2;
-const MAX_ANKLE_HEIGHT_GAP = 0.6;
+const MAX_ANKLE_HEIGHT_GAP = 0.7;
 
 function getWristTravel(from: Frame, to: Frame, side: Side): number {
   return getDistance(from.world[side].wrist, to.world[side].wrist) / from.world.torsoLength;
@@ -50,16 +62,24 @@ function describeForehand(
 
   const isForehand =
     isUpright(contact) &&
-    getHeightGap(contact, 'ankle') <= MAX_ANKLE_HEIGHT_GAP &&
-    getGap(rotation.start.world, 'wrist') >= MIN_BACKSWING_HAND_GAP &&
+    getMax([...backswing, ...turn], (frame) => getHeightGap(frame, 'ankle')) <=
+      MAX_ANKLE_HEIGHT_GAP &&
+    getMax(backswing, ({ world }) => getGap(world, 'wrist')) >= MIN_BACKSWING_HAND_GAP &&
     getMax(sliceFrames(frames, rotation.start, contact), getHandHeight) <=
       MAX_FORWARD_SWING_HEIGHT &&
-    getWristTravel(rotation.start, end, side) >= MIN_WRIST_TRAVEL &&
+    getMax(turn, (frame) => getWristTravel(rotation.start, frame, side)) >= MIN_WRIST_TRAVEL &&
     getHandHeight(end) - getHandHeight(low) >= MIN_WRIST_RISE &&
-    getGap(end.image, 'wrist') < MIN_BACKSWING_HAND_GAP;
-  return isForehand
-    ? { frames, side, events: { start: getFirstFrame(backswing), low, contact, end } }
-    : null;
+    getMax(backswing, getHigherWristHeight) <= MAX_BACKSWING_HEIGHT &&
+    getMax(turn, getHigherWristHeight) <= MAX_FINISH_HEIGHT &&
+    getMin(sliceFrames(frames, contact, end), ({ image }) => getGap(image, 'wrist')) <=
+      MAX_FINISH_HAND_GAP;
+  if (!isForehand) return null;
+  const extension = getMiddleFrame(sliceFrames(frames, contact, end));
+  return {
+    frames,
+    side,
+    events: { start: getFirstFrame(backswing), low, contact, extension, end },
+  };
 }
 
 /** A forehand turns the trunk while one hand sweeps forward below the shoulder and rises. */

@@ -27,6 +27,8 @@ type GeneralMovement = DetectedRepetition<GeneralMovementEvent>;
 
 // Lengths are in torso lengths.
 const MIN_AMPLITUDE = 0.5;
+/** A deep squat. Lower values come from being upside down, and would dwarf the other signals. */
+const MIN_HIP_HEIGHT = 0.6;
 const MIN_HOLD_FOOT_HEIGHT = 0.2;
 /** A repetition has at least this share of the segment's full range. */
 const MIN_RELATIVE_AMPLITUDE = 0.5;
@@ -39,7 +41,7 @@ const SIGNALS: Signal[] = [
   (frame) => getHeightGap(frame, 'ankle'),
   ({ image }) => getGap(image, 'ankle'),
   // The hips move about half as far as a hand or foot in a movement of the same size.
-  (frame) => -2 * getHipHeight(frame),
+  (frame) => -2 * Math.max(MIN_HIP_HEIGHT, getHipHeight(frame)),
 ];
 
 function detectRepeatedMovement(frames: Frame[]): GeneralMovement[] {

@@ -4,6 +4,7 @@ import {
   getFirstFrame,
   getLastFrame,
   getMin,
+  getRange,
   sliceFrames,
   sliceWithLeadIn,
   sliceWithLeadOut,
@@ -11,6 +12,7 @@ import {
 import {
   getCameraSide,
   getFootRise,
+  getGap,
   getHeightGap,
   getMeanKneeFlexion,
   isUpright,
@@ -22,10 +24,12 @@ export type JumpEvent = 'dip' | 'apex' | 'landing' | 'absorption';
 
 // Lengths are in torso lengths.
 const MIN_JUMP_HEIGHT = 0.28;
-const MAX_ANKLE_HEIGHT_GAP = 0.4;
+const MAX_ANKLE_HEIGHT_GAP = 0.45;
+const MAX_ANKLE_GAP_CHANGE = 0.7;
 const MAX_HORIZONTAL_TRAVEL = 1.5;
 const MIN_KNEE_EXTENSION_DEGREES = 20;
 const MAX_ROTATION_DEGREES = 50;
+const MIN_FLIGHT_SEC = 0.2;
 /** The dip and the landing each take up to this many times as long as half the flight. */
 const GROUND_PHASE_RATIO = 3;
 
@@ -42,10 +46,13 @@ function describeJump(frames: Frame[], flight: Peak): DetectedRepetition<JumpEve
     Math.abs(landing.image.center.hip.x - takeOff.image.center.hip.x) / apex.image.torsoLength;
   const isJump =
     isUpright(apex) &&
+    getRange(sliceFrames(frames, dip, absorption), ({ image }) => getGap(image, 'ankle')) <=
+      MAX_ANKLE_GAP_CHANGE &&
     kneeExtension >= MIN_KNEE_EXTENSION_DEGREES &&
     travel <= MAX_HORIZONTAL_TRAVEL &&
     Math.abs(landing.yawDegrees - dip.yawDegrees) <= MAX_ROTATION_DEGREES &&
-    [dip, takeOff, apex, landing].every(
+    landing.timeSec - takeOff.timeSec >= MIN_FLIGHT_SEC &&
+    sliceFrames(frames, dip, absorption).every(
       (frame) => getHeightGap(frame, 'ankle') <= MAX_ANKLE_HEIGHT_GAP,
     );
   if (!isJump) return null;

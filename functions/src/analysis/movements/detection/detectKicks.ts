@@ -8,10 +8,17 @@ import {
   sliceWithLeadIn,
   sliceWithLeadOut,
 } from '../body/frameSearch';
-import { getFacingDirection, getGap, getHeight, getReach, isUpright } from '../body/posture';
+import {
+  getFacingDirection,
+  getGap,
+  getHeight,
+  getHigherWristHeight,
+  getReach,
+  isUpright,
+} from '../body/posture';
 import { getOppositeSide, SIDES, type Side } from '../body/skeleton';
 import type { DetectedRepetition } from '../definition';
-import { detectSteps } from './detectSteps';
+import { detectSteps, isMostlyRunning } from './detectSteps';
 import { findPeaks, type Peak } from './findPeaks';
 
 export type KickEvent = 'contact';
@@ -22,10 +29,16 @@ const MIN_BACKSWING_HEIGHT = 0.35;
 const MIN_KNEE_DROP = 0.45;
 /** A running foot comes down far from the other one; a kicking foot passes beside it. */
 const MAX_CONTACT_ANKLE_GAP = 0.95;
+const MAX_STANDING_FOOT_HEIGHT = 0.25;
+/** Above the shoulder; a higher hand belongs to an overhead skill. */
+const MAX_WRIST_HEIGHT = 0.6;
 const MIN_FOOT_TRAVEL = 0.7;
 const MIN_FOLLOW_THROUGH_REACH = 0.3;
 /** The follow-through takes up to this many times as long as the downswing. */
 const FOLLOW_THROUGH_RATIO = 3;
+
+/** A swing this near the end of a segment may be a step of a run that the clip cuts off. */
+const CUT_OFF_RUN_SEC = 1;
 
 function describeKick(
   frames: Frame[],
@@ -43,6 +56,10 @@ function describeKick(
     isUpright(contact) &&
     getHeight(apex, side, 'hip') - getHeight(apex, side, 'knee') >= MIN_KNEE_DROP &&
     getGap(contact.world, 'ankle') <= MAX_CONTACT_ANKLE_GAP &&
+    getMax(sliceWithLeadOut(frames, apex, contact, 1), (frame) =>
+      getHeight(frame, getOppositeSide(side), 'ankle'),
+    ) <= MAX_STANDING_FOOT_HEIGHT &&
+    getMax(sliceFrames(frames, start, contact), getHigherWristHeight) <= MAX_WRIST_HEIGHT &&
     getFootLead(apex) < 0 &&
     getMax(swing, getFootLead) - getFootLead(apex) >= MIN_FOOT_TRAVEL &&
     getMax(swing, (frame) => getReach(frame, side, 'ankle', forward)) >= MIN_FOLLOW_THROUGH_REACH;
@@ -60,15 +77,13 @@ function describeKick(
 
 /** A kick swings a foot from high behind the body down past the standing foot. */
 export function detectKicks(frames: Frame[]): DetectedRepetition<KickEvent>[] {
-  const steps = detectSteps(frames);
-  // A run-up ends with the kick, so a swing that more running steps follow is one of them.
-  const isMidRun = ({ apex }: Peak): boolean =>
-    steps.some(
-      ({ events }, index) =>
-        events.start.index <= apex.index &&
-        apex.index <= events.end.index &&
-        index < steps.length - 2,
-    );
+  // A long run can end with a kick, but a swing that more running follows is one of its steps.
+  const isLongRun = isMostlyRunning(frames);
+  const lastStep = detectSteps(frames).at(-1);
+  const isMidRun = ({ end }: Peak): boolean =>
+    isLongRun &&
+    (end.index < (lastStep?.events.start.index ?? 0) ||
+      getLastFrame(frames).timeSec - end.timeSec < CUT_OFF_RUN_SEC);
 
   const kicks = SIDES.flatMap((side) =>
     findPeaks(frames, (frame) => getHeight(frame, side, 'ankle'), MIN_BACKSWING_HEIGHT)

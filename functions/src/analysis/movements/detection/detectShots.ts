@@ -3,7 +3,9 @@ import {
   findMaxFrame,
   getFirstFrame,
   getLastFrame,
+  getMax,
   getMedian,
+  getMin,
   getRange,
   sliceFrames,
   sliceWithLeadIn,
@@ -14,6 +16,7 @@ import {
   getGap,
   getHigherWristHeight,
   getMeanKneeFlexion,
+  getTrunkTilt,
   getWristHeight,
   isUpright,
 } from '../body/posture';
@@ -25,14 +28,18 @@ export type ShotEvent = 'dip' | 'set' | 'release' | 'followThrough';
 
 // Lengths are in torso lengths; wrist heights are above the shoulder.
 const MIN_WRIST_RISE = 0.6;
-const MIN_RELEASE_HEIGHT = 0.45;
+const MIN_RELEASE_HEIGHT = 0.42;
 const RELEASE_MARGIN = 0.15;
 const MIN_SET_HEIGHT = -0.1;
-const MAX_HAND_GAP = 0.8;
+const MAX_HAND_GAP = 1.1;
+const MAX_GATHER_HAND_GAP = 1.3;
 const MIN_GUIDE_HAND_HEIGHT = -0.35;
 const MIN_WRIST_HEIGHT_DIFFERENCE = 0.12;
 const MIN_SET_ELBOW_FLEXION_DEGREES = 55;
-const MAX_ROTATION_DEGREES = 50;
+const MIN_ELBOW_EXTENSION_DEGREES = 25;
+const MIN_DURATION_SEC = 0.5;
+const MAX_TRUNK_TILT_DEGREES = 28;
+const MAX_ROTATION_DEGREES = 60;
 
 /** The guide hand finishes lower. When the hands overlap, the arm that is visible is measured. */
 function getShootingSide(finish: Frame[]): Side {
@@ -66,11 +73,18 @@ function describeShot(
 
   const isShot =
     isUpright(release) &&
+    end.timeSec - start.timeSec >= MIN_DURATION_SEC &&
+    getTrunkTilt(release.image) <= MAX_TRUNK_TILT_DEGREES &&
+    getHigherWristHeight(start) <= MIN_SET_HEIGHT &&
+    getMax(sliceFrames(frames, dip, set), ({ image }) => getGap(image, 'wrist')) <=
+      MAX_GATHER_HAND_GAP &&
     getElbowFlexion(set.world, side) >= MIN_SET_ELBOW_FLEXION_DEGREES &&
     getMedian(lift, ({ image }) => getGap(image, 'wrist')) <= MAX_HAND_GAP &&
     getWristHeight(release, getOppositeSide(side)) >= MIN_GUIDE_HAND_HEIGHT &&
-    getRange(sliceFrames(frames, start, getLastFrame(finish)), ({ yawDegrees }) => yawDegrees) <=
-      MAX_ROTATION_DEGREES;
+    getElbowFlexion(set.world, side) -
+      getMin(finish, ({ world }) => getElbowFlexion(world, side)) >=
+      MIN_ELBOW_EXTENSION_DEGREES &&
+    getRange([...leadIn, ...finish], ({ yawDegrees }) => yawDegrees) <= MAX_ROTATION_DEGREES;
   if (!isShot) return null;
   return {
     frames,

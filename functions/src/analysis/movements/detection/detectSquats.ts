@@ -1,24 +1,36 @@
 import type { Frame } from '../body/frames';
 import { getMedian, getRange, sliceFrames } from '../body/frameSearch';
-import { getCameraSide, getGap, getHeightGap, getKneeFlexion } from '../body/posture';
+import {
+  getCameraSide,
+  getGap,
+  getHeightGap,
+  getKneeFlexion,
+  getMeanKneeFlexion,
+} from '../body/posture';
 import { SIDES } from '../body/skeleton';
 import type { DetectedRepetition } from '../definition';
 import { findCrouches } from './findCrouches';
 import { getRestFrame, type Peak } from './findPeaks';
 
-export type SquatEvent = 'bottom' | 'top';
+export type SquatEvent = 'bottomStart' | 'bottom' | 'bottomEnd' | 'top';
 
-const MIN_KNEE_FLEXION_DEGREES = 45;
+const MIN_KNEE_FLEXION_DEGREES = 40;
+/** Less is the athletic stance of many other movements. */
+const MIN_MEAN_KNEE_FLEXION_DEGREES = 54;
 // Lengths are in torso lengths.
-const MAX_KNEE_HEIGHT_GAP = 0.35;
+const MAX_KNEE_HEIGHT_GAP = 0.4;
 const MAX_ANKLE_HEIGHT_GAP = 0.5;
 const MAX_ANKLE_GAP_CHANGE = 0.6;
 
-function isSquat(frames: Frame[], { start, center, apex, end }: Peak): boolean {
+function isSquat(frames: Frame[], peak: Peak): boolean {
+  const { start, plateauStart, center, apex, plateauEnd, end } = peak;
   const squat = sliceFrames(frames, start, end);
   return (
+    getMeanKneeFlexion(apex) >= MIN_MEAN_KNEE_FLEXION_DEGREES &&
     SIDES.every((side) => getKneeFlexion(apex.world, side) >= MIN_KNEE_FLEXION_DEGREES) &&
-    getMedian(squat, (frame) => getHeightGap(frame, 'knee')) < MAX_KNEE_HEIGHT_GAP &&
+    getMedian(sliceFrames(frames, plateauStart, plateauEnd), (frame) =>
+      getHeightGap(frame, 'knee'),
+    ) < MAX_KNEE_HEIGHT_GAP &&
     getHeightGap(center, 'ankle') < MAX_ANKLE_HEIGHT_GAP &&
     getRange(squat, ({ image }) => getGap(image, 'ankle')) < MAX_ANKLE_GAP_CHANGE
   );
@@ -33,7 +45,9 @@ export function detectSquats(frames: Frame[]): DetectedRepetition<SquatEvent>[] 
       side: getCameraSide(peak.center),
       events: {
         start: peak.start,
+        bottomStart: peak.plateauStart,
         bottom: peak.center,
+        bottomEnd: peak.plateauEnd,
         end: peak.end,
         top: getRestFrame(frames, peak),
       },

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { Frame } from '../body/frames';
 import { findMaxFrame, getMax, getRange, sliceFrames } from '../body/frameSearch';
 import {
@@ -24,6 +25,7 @@ const FOOT_RETRACTION = 0.08;
 const MIN_SWING_KNEE_FLEXION_DEGREES = 68;
 const MIN_STEP_COUNT = 4;
 const MAX_STEP_DURATION_RATIO = 2;
+const MIN_RUNNING_SHARE = 0.4;
 
 function describeStep(
   frames: Frame[],
@@ -52,9 +54,12 @@ function describeStep(
   return { frames, side, events: { start, footStrike, midStance, end } };
 }
 
+function getStepFrameCount({ events }: Step): number {
+  return events.end.index - events.start.index;
+}
+
 function isNextStep(previous: Step, next: Step): boolean {
-  const getFrameCount = ({ events }: Step): number => events.end.index - events.start.index;
-  const ratio = getFrameCount(next) / getFrameCount(previous);
+  const ratio = getStepFrameCount(next) / getStepFrameCount(previous);
   return (
     previous.side !== next.side &&
     previous.events.end === next.events.start &&
@@ -74,4 +79,10 @@ export function detectSteps(frames: Frame[]): Step[] {
     else series.push([step]);
   }
   return series.filter(({ length }) => length >= MIN_STEP_COUNT).flat();
+}
+
+/** Tracking errors in a long run can resemble a single repetition of a standing movement. */
+export function isMostlyRunning(frames: Frame[]): boolean {
+  const runningFrameCount = sumBy(detectSteps(frames), getStepFrameCount);
+  return runningFrameCount >= MIN_RUNNING_SHARE * frames.length;
 }

@@ -9,7 +9,7 @@ import {
   sliceWithLeadIn,
   sliceWithLeadOut,
 } from '../body/frameSearch';
-import { getGap, getWristHeight, isUpright } from '../body/posture';
+import { getGap, getHeightGap, getWristHeight, isUpright } from '../body/posture';
 import { getOppositeSide } from '../body/skeleton';
 import type { DetectedRepetition } from '../definition';
 import { findSwings, getRotationDegrees, type Rotation } from './findSwings';
@@ -26,6 +26,8 @@ const MIN_WRIST_DROP = 0.5;
 /** A higher free hand is a toss. */
 const MAX_GLOVE_HEIGHT = 0.6;
 const MIN_STRIDE = 0.9;
+const MIN_WIND_UP_HAND_GAP = 1.3;
+const MAX_ANKLE_HEIGHT_GAP = 0.9;
 
 function describeThrow(
   frames: Frame[],
@@ -38,10 +40,14 @@ function describeThrow(
   if (delivery.length === 0) return null;
   const release = findMaxFrame(delivery, getHandHeight);
   const windUp = sliceWithLeadIn(frames, footPlant, release, 2);
+  const start = getFirstFrame(windUp);
   const end = getLastFrame(sliceWithLeadOut(frames, footPlant, turnEnd, 0.3));
 
   const isThrow =
     isUpright(footPlant) &&
+    [footPlant, release].every((frame) => getHeightGap(frame, 'ankle') <= MAX_ANKLE_HEIGHT_GAP) &&
+    getMax(sliceFrames(frames, start, footPlant), ({ world }) => getGap(world, 'wrist')) >=
+      MIN_WIND_UP_HAND_GAP &&
     getHandHeight(release) >= MIN_RELEASE_HEIGHT &&
     getGap(release.world, 'wrist') >= MIN_RELEASE_HAND_GAP &&
     getWristHeight(release, getOppositeSide(side)) < 0 &&
@@ -49,9 +55,7 @@ function describeThrow(
       MIN_WRIST_DROP &&
     getMax(windUp, (frame) => getWristHeight(frame, getOppositeSide(side))) <= MAX_GLOVE_HEIGHT &&
     getMax(windUp, ({ world }) => getGap(world, 'ankle')) >= MIN_STRIDE;
-  return isThrow
-    ? { frames, side, events: { start: getFirstFrame(windUp), footPlant, release, end } }
-    : null;
+  return isThrow ? { frames, side, events: { start, footPlant, release, end } } : null;
 }
 
 /** A throw strides and turns the trunk while one hand passes above the shoulder and drops. */

@@ -1,7 +1,16 @@
 import type { Frame } from '../body/frames';
-import { getMax, getMedian, sliceFrames } from '../body/frameSearch';
+import {
+  getDurationSec,
+  getMax,
+  getMedian,
+  getRange,
+  sliceFrames,
+  sliceWithLeadIn,
+  sliceWithLeadOut,
+} from '../body/frameSearch';
 import {
   getFootRise,
+  getHeightGap,
   getHigherWristHeight,
   getHipHeight,
   getMeanKneeFlexion,
@@ -9,13 +18,20 @@ import {
   isProne,
   isUpright,
 } from '../body/posture';
+import { isMostlyRunning } from './detectSteps';
 import { findPeaks, type Peak } from './findPeaks';
 
+/** Slow motion only lengthens a repetition, so a minimum holds at any playback speed. */
+const MIN_DURATION_SEC = 0.5;
+/** A jump or swing next to the crouch is looked for over this share of the descent or ascent. */
+const NEIGHBOURING_PHASE_RATIO = 0.7;
 // Lengths are in torso lengths.
 const MIN_CROUCH_PROMINENCE = 0.45;
 const MIN_HIP_DROP = 0.12;
 const MAX_FOOT_RISE = 0.4;
-const MAX_ROTATION_DEGREES = 45;
+const MAX_ANKLE_HEIGHT_GAP = 0.9;
+const MAX_WRIST_HEIGHT_GAP = 1.2;
+const MAX_ROTATION_DEGREES = 55;
 const MAX_TRUNK_TILT_DEGREES = 80;
 const OVERHEAD_WRIST_HEIGHT = 0.5;
 
@@ -26,6 +42,11 @@ function getCrouchDepth(frame: Frame): number {
 
 function isGroundedCrouch(frames: Frame[], { start, center, end }: Peak): boolean {
   const crouch = sliceFrames(frames, start, end);
+  const exit = sliceWithLeadOut(frames, center, end, NEIGHBOURING_PHASE_RATIO);
+  const surroundings = [
+    ...sliceWithLeadIn(frames, start, center, NEIGHBOURING_PHASE_RATIO),
+    ...exit,
+  ];
   const hasOverheadFinish =
     getHigherWristHeight(end) > OVERHEAD_WRIST_HEIGHT &&
     getMedian(crouch, getHigherWristHeight) < OVERHEAD_WRIST_HEIGHT;
@@ -34,14 +55,18 @@ function isGroundedCrouch(frames: Frame[], { start, center, end }: Peak): boolea
     !isProne(center) &&
     getTrunkTilt(center.image) < MAX_TRUNK_TILT_DEGREES &&
     Math.max(getHipHeight(start), getHipHeight(end)) - getHipHeight(center) >= MIN_HIP_DROP &&
-    getMax(crouch, (frame) => getFootRise(center, frame)) < MAX_FOOT_RISE &&
-    Math.abs(end.yawDegrees - center.yawDegrees) < MAX_ROTATION_DEGREES &&
+    getMax(surroundings, (frame) => getFootRise(center, frame)) < MAX_FOOT_RISE &&
+    getMax(exit, (frame) => getHeightGap(frame, 'wrist')) < MAX_WRIST_HEIGHT_GAP &&
+    getRange(crouch, ({ yawDegrees }) => yawDegrees) < MAX_ROTATION_DEGREES &&
+    getDurationSec(crouch) >= MIN_DURATION_SEC &&
+    getMax(crouch, (frame) => getHeightGap(frame, 'ankle')) < MAX_ANKLE_HEIGHT_GAP &&
     !hasOverheadFinish
   );
 }
 
 /** Descents and returns on the spot, without the jump, turn or overhead reach of a sports skill. */
 export function findCrouches(frames: Frame[]): Peak[] {
+  if (isMostlyRunning(frames)) return [];
   return findPeaks(frames, getCrouchDepth, MIN_CROUCH_PROMINENCE).filter((peak) =>
     isGroundedCrouch(frames, peak),
   );

@@ -12,6 +12,8 @@ export interface Peak {
   apex: Frame;
   /** The middle of the plateau around apex; steadier than apex when the position is held. */
   center: Frame;
+  plateauStart: Frame;
+  plateauEnd: Frame;
   /** Where the rise begins and the fall ends, without the idle time on either side. */
   start: Frame;
   end: Frame;
@@ -61,8 +63,18 @@ function describePeak(before: Frame[], after: Frame[], signal: Signal): Peak {
   const plateau = sliceFrames([...before, ...after.slice(1)], start, end).filter(
     (frame) => signal(frame) >= signal(apex) - PLATEAU_SHARE * Math.max(rise, fall),
   );
-  const center = plateau.length > 0 ? getMiddleFrame(plateau) : apex;
-  return { apex, center, start, end, troughBefore, troughAfter, rise, fall };
+  return {
+    apex,
+    center: getMiddleFrame(plateau),
+    plateauStart: getFirstFrame(plateau),
+    plateauEnd: getLastFrame(plateau),
+    start,
+    end,
+    troughBefore,
+    troughAfter,
+    rise,
+    fall,
+  };
 }
 
 /**

@@ -1,7 +1,8 @@
 // Metrics in degrees.
-import { getElbowFlexion, getKneeFlexion, getTrunkTilt } from '../body/posture';
-import type { JointName } from '../body/skeleton';
-import { getFlexion, toDegrees } from '../body/vector';
+import { getFacingDirection, getTrunkTilt } from '../body/posture';
+import type { JointName, Skeleton } from '../body/skeleton';
+import { getFlexion, toDegrees, type Vector } from '../body/vector';
+import { getOffAxisShare } from '../classifyView';
 import type { Metric } from '../definition';
 import { defineMetric, definePairMetric, getForwardOffset, selectSkeleton } from './metric';
 
@@ -27,22 +28,26 @@ function definePairTilt(joint: JointName): Metric {
   );
 }
 
-export const KNEE_BEND = defineMetric(['hip', 'knee', 'ankle'], (frame, perspective) =>
-  getKneeFlexion(selectSkeleton(frame, perspective), perspective.side),
-);
+/** The image angle, blended into the 3D angle as the movement or the trunk turns from side-on. */
+function defineFlexion(first: JointName, vertex: JointName, last: JointName): Metric {
+  return defineMetric([first, vertex, last], (frame, { side, forward }) => {
+    const getAngle = ({ [side]: joints }: Skeleton): number =>
+      getFlexion(joints[first], joints[vertex], joints[last]);
+    const worldShare = Math.max(
+      getOffAxisShare(forward),
+      getOffAxisShare(getFacingDirection([frame])),
+    );
+    return worldShare * getAngle(frame.world) + (1 - worldShare) * getAngle(frame.image);
+  });
+}
 
-export const ELBOW_BEND = defineMetric(['shoulder', 'elbow', 'wrist'], (frame, perspective) =>
-  getElbowFlexion(selectSkeleton(frame, perspective), perspective.side),
-);
+export const KNEE_BEND = defineFlexion('hip', 'knee', 'ankle');
+export const ELBOW_BEND = defineFlexion('shoulder', 'elbow', 'wrist');
+export const HIP_BEND = defineFlexion('shoulder', 'hip', 'knee');
 
-export const HIP_BEND = defineMetric(['shoulder', 'hip', 'knee'], (frame, perspective) => {
-  const { shoulder, hip, knee } = selectSkeleton(frame, perspective)[perspective.side];
-  return getFlexion(shoulder, hip, knee);
-});
-
-/** Between the upper arm and the trunk: 0 at the side, 180 overhead. */
-export const ARM_LIFT = defineMetric(['hip', 'shoulder', 'elbow'], (frame, perspective) => {
-  const { hip, shoulder, elbow } = selectSkeleton(frame, perspective)[perspective.side];
+/** Between the upper arm and the trunk: 0 at the side, 180 overhead. No one view shows it, so it is 3D. */
+export const ARM_LIFT = defineMetric(['hip', 'shoulder', 'elbow'], ({ world }, { side }) => {
+  const { hip, shoulder, elbow } = world[side];
   return 180 - getFlexion(hip, shoulder, elbow);
 });
 
@@ -70,7 +75,7 @@ export const FOREARM_TILT = defineMetric(['elbow', 'wrist'], ({ image }, { side 
 /** The bend at the hip of a prone body: positive with the hip above the shoulder–ankle line. */
 export const BODY_LINE = defineMetric(['shoulder', 'hip', 'ankle'], (frame, perspective) => {
   const { shoulder, hip, ankle } = selectSkeleton(frame, perspective).center;
-  const getSlope = (from: typeof hip, to: typeof hip): number =>
+  const getSlope = (from: Vector, to: Vector): number =>
     toDegrees(Math.atan2(to.y - from.y, Math.hypot(to.x - from.x, to.z - from.z)));
   return getSlope(ankle, hip) - getSlope(hip, shoulder);
 });

@@ -16,17 +16,20 @@ function defineForwardDistance(base: JointName, tip: JointName): Metric {
   });
 }
 
+/** In torso lengths. Narrower shoulders mean that the athlete is too side-on to compare gaps. */
+const MIN_SHOULDER_GAP = 0.35;
+
 /** The ratio of two left-to-right distances in the image. */
 function defineGapRatio(numerator: JointName, denominator: JointName): Metric {
-  return definePairMetric(
-    numerator,
-    ({ image }) => getGap(image, numerator) / getGap(image, denominator),
+  return definePairMetric(numerator, ({ image }) =>
+    getGap(image, 'shoulder') < MIN_SHOULDER_GAP
+      ? NaN
+      : getGap(image, numerator) / getGap(image, denominator),
   );
 }
 
 export const KNEE_TO_ANKLE_GAP_RATIO = defineGapRatio('knee', 'ankle');
 export const ANKLE_TO_SHOULDER_GAP_RATIO = defineGapRatio('ankle', 'shoulder');
-export const WRIST_TO_SHOULDER_GAP_RATIO = defineGapRatio('wrist', 'shoulder');
 
 export const WRIST_AHEAD_OF_SHOULDER = defineForwardDistance('shoulder', 'wrist');
 export const WRIST_AHEAD_OF_HIP = defineForwardDistance('hip', 'wrist');
@@ -48,12 +51,9 @@ export const FOOT_HEIGHT = defineMetric(
 );
 
 /** In percent of stature. */
-export const STRIDE_LENGTH = definePairMetric('ankle', (frame, perspective) => {
+export const STRIDE_LENGTH = definePairMetric('ankle', ({ image, world }) => {
   // The image gap is a lower bound, and the 3D estimate adds what foreshortening hides.
-  const gap = Math.max(
-    getGap(frame.image, 'ankle'),
-    getGap(selectSkeleton(frame, perspective), 'ankle'),
-  );
+  const gap = Math.max(getGap(image, 'ankle'), getGap(world, 'ankle'));
   return (100 * gap) / STATURE_IN_TORSO_LENGTHS;
 });
 
@@ -86,11 +86,6 @@ export const KNEE_INSIDE_ANKLE = defineMetric(['ankle', 'knee'], ({ image }, { s
 export const HIP_SHIFT = definePairMetric(
   'hip',
   ({ image: { center, torsoLength } }) => (100 * (center.hip.x - center.ankle.x)) / torsoLength,
-);
-
-export const HIP_HEIGHT = defineMetric(
-  ['ankle', 'hip'],
-  (frame) => 100 * getHeight(frame, 'center', 'hip'),
 );
 
 /** Above the hands or forearms of a prone body. */

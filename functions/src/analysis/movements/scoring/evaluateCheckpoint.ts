@@ -1,5 +1,6 @@
 import type { CameraView, Measurement } from '@clubform/domain/documents/analysis';
-import { clamp, round } from 'es-toolkit';
+import { medianBy, round } from 'es-toolkit';
+import { getOffAxisShare } from '../classifyView';
 import type { Checkpoint, Reading, Repetition } from '../definition';
 
 export type FaultDirection = 'tooLow' | 'tooHigh';
@@ -20,22 +21,30 @@ export interface Evaluation {
   readings: ScoredReading[];
 }
 
-const SCORE_AT_LIMIT = 88;
-const SCORE_PER_TOLERANCE = 20;
-/** A sagittal angle that is not seen from the side comes from the less precise 3D estimate. */
-const OFF_AXIS_ALLOWANCE_IN_TOLERANCES = 1;
+const SCORE_AT_LIMIT = 80;
+const DEDUCTION_PER_TOLERANCE = 18;
+/** How far inside the range a reading earns 100, unless the range is narrower than twice this. */
+const FULL_SCORE_MARGIN_IN_TOLERANCES = 1.5;
 
+/** An angle that is not seen from the side comes from the 3D estimate, so its range is widened. */
 function getTarget(
   { unit, tolerance, views, tooLow, tooHigh }: Checkpoint,
-  view: CameraView,
+  repetitions: Repetition[],
 ): Target {
-  const isOffAxis = unit === 'degrees' && view !== 'side' && views.includes('side');
-  const allowance = isOffAxis ? OFF_AXIS_ALLOWANCE_IN_TOLERANCES * tolerance : 0;
+  const isSagittalAngle = unit === 'degrees' && views.includes('side');
+  const offAxisShare = medianBy(repetitions, ({ forward }) => getOffAxisShare(forward));
+  const allowance = isSagittalAngle ? Math.round(offAxisShare * tolerance) : 0;
   return {
     unit,
     target_min: tooLow ? tooLow.limit - allowance : null,
     target_max: tooHigh ? tooHigh.limit + allowance : null,
   };
+}
+
+function scoreMargin(margin: number, rangeWidthInTolerances: number): number {
+  if (margin < 0) return Math.max(0, SCORE_AT_LIMIT + DEDUCTION_PER_TOLERANCE * margin);
+  const fullScoreMargin = Math.min(FULL_SCORE_MARGIN_IN_TOLERANCES, rangeWidthInTolerances / 2);
+  return SCORE_AT_LIMIT + (100 - SCORE_AT_LIMIT) * Math.min(1, margin / fullScoreMargin);
 }
 
 function scoreReading(
@@ -53,7 +62,7 @@ function scoreReading(
     value,
     margin,
     nearerLimit: lowerMargin < upperMargin ? 'tooLow' : 'tooHigh',
-    score: clamp(SCORE_AT_LIMIT + SCORE_PER_TOLERANCE * margin, 0, 100),
+    score: scoreMargin(margin, lowerMargin + upperMargin),
   };
 }
 
@@ -64,7 +73,7 @@ export function evaluateCheckpoint(
   view: CameraView,
 ): Evaluation | null {
   if (!checkpoint.views.includes(view)) return null;
-  const target = getTarget(checkpoint, view);
+  const target = getTarget(checkpoint, repetitions);
   const readings = repetitions.flatMap((repetition, repetitionIndex) => {
     const reading = checkpoint.measure(repetition, repetitions);
     return reading

@@ -161,13 +161,15 @@ export function writeFindings(evaluations: Evaluation[], context: WordingContext
   const improvements = orderBy(faults, [getFaultPriority], ['desc'])
     .slice(0, MAX_FINDING_COUNT)
     .flatMap((evidence) => writeImprovement(evidence, context));
+  const nextStep = improvements.length > 0 ? [] : writeNextStep(evaluations, context);
   const strengths = orderBy(passes, [getStrengthPriority], ['desc'])
+    .filter(({ evaluation }) => evaluation.checkpoint.id !== nextStep[0]?.checkpoint_id)
     .slice(0, MAX_FINDING_COUNT)
     .map((evidence) => writeStrength(evidence, context));
 
   return {
     headline: writeHeadline(strengths, improvements),
     strengths: strengths.length > 0 ? strengths : writeBestMoment(evaluations, context),
-    improvements: improvements.length > 0 ? improvements : writeNextStep(evaluations, context),
+    improvements: [...improvements, ...nextStep],
   };
 }
