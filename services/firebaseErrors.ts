@@ -6,6 +6,10 @@ const ERROR_CODES_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   'permission-denied': 'forbidden',
   'not-found': 'not_found',
   unavailable: 'unavailable',
+  aborted: 'unavailable',
+  internal: 'unavailable',
+  'resource-exhausted': 'unavailable',
+  'functions/resource-exhausted': 'unavailable',
   'deadline-exceeded': 'timeout',
   unauthenticated: 'unauthenticated',
   // The Functions SDK reports a request that got no response as "internal".
