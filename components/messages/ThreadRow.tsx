@@ -8,13 +8,13 @@ import { Avatar } from '@/components/members/Avatar';
 import { MemberName } from '@/components/members/MemberName';
 import { Badge, CountBadge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import { useMember } from '@/hooks/members/useMember';
+import { usePeer } from '@/hooks/messages/usePeer';
 import { cn } from '@/lib/classNames';
 import type { ThreadSummary } from '@/services/messages/threadSummaries';
 
 export function ThreadRow({ summary }: { summary: ThreadSummary }): ReactElement {
   const { id, preview, unreadCount, isPending } = summary;
-  const peer = useMember(summary.peerId);
+  const peer = usePeer(summary.peerId);
   const time = formatTimestamp(summary.timeMs);
   const isUnread = unreadCount > 0;
   const label = compact([
@@ -36,7 +36,12 @@ export function ThreadRow({ summary }: { summary: ThreadSummary }): ReactElement
       <View className="flex-1 gap-0.5 border-b border-border py-3.5 pr-5">
         <View className="flex-row items-center justify-between gap-2">
           <MemberName profile={peer} />
-          <Text variant="caption" tone={isUnread ? 'accent-text' : 'muted'} isNumeric>
+          <Text
+            variant="caption"
+            tone={isUnread ? 'accent-text' : 'muted'}
+            isNumeric
+            className="shrink-0"
+          >
             {time}
           </Text>
         </View>

@@ -36,7 +36,7 @@ const SETTINGS: {
   {
     category: 'messages',
     label: 'Messages',
-    description: 'Shows who wrote, never what they wrote',
+    description: 'Shows the sender, never the text',
     icon: MessageCircle,
   },
 ];

@@ -7,10 +7,11 @@ import {
 } from '@clubform/domain/documents/directMessage';
 import { getMessagesQuery, getThreadQuery } from '@/services/messages/messageQueries';
 import type { OutboxEntry } from '@/services/outbox/outboxItem';
-import { useMember, type MemberProfile } from '../members/useMember';
+import type { MemberProfile } from '../members/useMember';
 import { useOutboxEntries } from '../outbox/useOutbox';
 import { useLiveQuery, type QueryResult } from '../queries/useLiveQuery';
 import { useTeamSession, type TeamSession } from '../session/useSession';
+import { usePeer } from './usePeer';
 
 export type ReadOnlyReason = 'blocked' | 'peer_left' | 'roles_differ';
 
@@ -45,7 +46,7 @@ function getReadOnlyReason(
 export function useConversation(key: ThreadKey): Conversation {
   const session = useTeamSession();
   const threadId = getThreadId(key);
-  const peer = useMember(getPeerId(key, session.user.id));
+  const peer = usePeer(getPeerId(key, session.user.id));
   const threadQuery = useLiveQuery(getThreadQuery(key));
   const thread = threadQuery.status === 'ready' ? (threadQuery.data[0] ?? null) : null;
   const messagesQuery = useLiveQuery(thread && getMessagesQuery(thread));

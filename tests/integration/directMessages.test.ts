@@ -133,6 +133,16 @@ describe('handleMessageCreated', () => {
     });
   });
 
+  it('stays exact when triggers run concurrently with new messages', async () => {
+    const { sendMessage, getThread, coach, player } = await setUp();
+
+    await Promise.all(
+      [coach, player, coach, player, coach].map((senderId) => sendMessage(senderId)),
+    );
+
+    expect((await getThread()).unread_counts).toEqual({ [player]: 3, [coach]: 2 });
+  });
+
   it('pushes to the recipient without the message text', async () => {
     const { sendMessage, pushes, coach, player, threadId } = await setUp();
 

@@ -24,7 +24,8 @@ export function updateThreadNotifications(
     const notifications = await listDocuments(notificationQuery, notificationSchema, transaction);
     const [newest, ...superseded] = orderBy(notifications, ['created_at'], ['desc']);
     if (!newest) return;
-    const isThreadRead = (await transaction.get(unreadQuery)).empty;
+    // Read outside the transaction, so that it locks no messages.
+    const isThreadRead = (await unreadQuery.get()).empty;
 
     for (const { id } of superseded) transaction.delete(collection.doc(id));
     if (isThreadRead && !newest.is_read)

@@ -2,46 +2,73 @@ import {
   dmMessageSchema,
   dmThreadSchema,
   getPeerId,
+  type DmThread,
 } from '@clubform/domain/documents/directMessage';
 import { truncateText } from '@clubform/domain/truncateText';
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { findDocument, listDocuments } from '../core/documents';
+import { pickBy } from 'es-toolkit';
+import { FieldValue, GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { listDocuments } from '../core/documents';
+import { hasGrpcStatus } from '../core/grpcStatus';
 import { getMessageCollection, getThreadReference, queryUnreadMessages } from './threadQueries';
 
 const MAX_PREVIEW_LENGTH = 120;
 
+async function countUnreadMessages(
+  db: Firestore,
+  thread: DmThread,
+  userId: string,
+): Promise<number> {
+  const query = queryUnreadMessages(db, thread.id, getPeerId(thread, userId));
+  return (await query.count().get()).data().count;
+}
+
+async function computeSummary(db: Firestore, thread: DmThread): Promise<object> {
+  const lastMessageQuery = getMessageCollection(db, thread.id)
+    .orderBy('created_at', 'desc')
+    .limit(1);
+  const [[lastMessage], coachUnreadCount, playerUnreadCount] = await Promise.all([
+    listDocuments(lastMessageQuery, dmMessageSchema),
+    countUnreadMessages(db, thread, thread.coach_id),
+    countUnreadMessages(db, thread, thread.player_id),
+  ]);
+  const unreadCounts = pickBy(
+    { [thread.coach_id]: coachUnreadCount, [thread.player_id]: playerUnreadCount },
+    (count) => count > 0,
+  );
+
+  return {
+    last_message_at: lastMessage ? Timestamp.fromMillis(lastMessage.created_at) : null,
+    last_message: lastMessage
+      ? {
+          sender_id: lastMessage.sender_id,
+          preview: lastMessage.body && truncateText(lastMessage.body, MAX_PREVIEW_LENGTH),
+        }
+      : null,
+    unread_counts: unreadCounts,
+    unread_user_ids: Object.keys(unreadCounts),
+  };
+}
+
 /**
  * Recomputes a thread's last message and unread counts from its messages, so the result does not
- * depend on the number or order of calls.
+ * depend on the number or order of calls. It uses a precondition because a transaction would lock
+ * the queried messages, and delay or abort the participants' writes.
  */
-export function updateThreadSummary(db: Firestore, threadId: string): Promise<void> {
+export async function updateThreadSummary(db: Firestore, threadId: string): Promise<void> {
   const reference = getThreadReference(db, threadId);
-  return db.runTransaction(async (transaction) => {
-    const thread = await findDocument(reference, dmThreadSchema, transaction);
-    if (!thread) return;
-
-    const lastMessageQuery = getMessageCollection(db, threadId)
-      .orderBy('created_at', 'desc')
-      .limit(1);
-    const [lastMessage] = await listDocuments(lastMessageQuery, dmMessageSchema, transaction);
-
-    const unreadCounts: Record<string, number> = {};
-    for (const userId of [thread.coach_id, thread.player_id]) {
-      const unreadQuery = queryUnreadMessages(db, threadId, getPeerId(thread, userId));
-      const { count } = (await transaction.get(unreadQuery.count())).data();
-      if (count > 0) unreadCounts[userId] = count;
+  for (;;) {
+    const snapshot = await reference.get();
+    if (!snapshot.exists) return;
+    const summary = await computeSummary(db, dmThreadSchema.parse(snapshot.data()));
+    try {
+      // An update that changes no field would keep updateTime, and let a stale writer through.
+      await reference.update(
+        { ...summary, updated_at: FieldValue.serverTimestamp() },
+        { lastUpdateTime: snapshot.updateTime },
+      );
+      return;
+    } catch (error) {
+      if (!hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION)) throw error;
     }
-
-    transaction.update(reference, {
-      last_message_at: lastMessage ? Timestamp.fromMillis(lastMessage.created_at) : null,
-      last_message: lastMessage
-        ? {
-            sender_id: lastMessage.sender_id,
-            preview: lastMessage.body && truncateText(lastMessage.body, MAX_PREVIEW_LENGTH),
-          }
-        : null,
-      unread_counts: unreadCounts,
-      unread_user_ids: Object.keys(unreadCounts),
-    });
-  });
+  }
 }

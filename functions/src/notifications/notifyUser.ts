@@ -11,6 +11,7 @@ import { FieldValue, GrpcStatus, type DocumentReference } from 'firebase-admin/f
 import { logger } from 'firebase-functions';
 import type { BackendContext } from '../core/backendContext';
 import { findDocument } from '../core/documents';
+import { hasGrpcStatus } from '../core/grpcStatus';
 import { findTeamMember } from '../core/membership';
 
 // Keeps a push of 4-byte characters far below the 4 KB limit of APNs and FCM.
@@ -41,9 +42,7 @@ async function createIfAbsent(reference: DocumentReference, data: object): Promi
     await reference.create(data);
     return true;
   } catch (error) {
-    const isDuplicate =
-      error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
-    if (isDuplicate) return false;
+    if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return false;
     throw error;
   }
 }
