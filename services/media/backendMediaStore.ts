@@ -4,13 +4,13 @@ import { findKey } from 'es-toolkit';
 import type { CallOperation } from '../callOperation';
 import type { LocalFileSystem } from './localFileSystem';
 import type { MediaStore } from './mediaStore';
-import { putBytesWithProgress, type PutBytes } from './putBytes';
+import type { PutBytes } from './putBytes';
 import { createReadUrlBatcher } from './readUrlBatcher';
 
 interface BackendMediaStoreOptions {
   callOperation: CallOperation;
   fileSystem: LocalFileSystem;
-  putBytes?: PutBytes;
+  putBytes: PutBytes;
 }
 
 function getPartErrorCode(status: number): ErrorCode {
@@ -19,7 +19,7 @@ function getPartErrorCode(status: number): ErrorCode {
 
 /** The MediaStore that the app's own Cloud Functions backend serves. */
 export function createBackendMediaStore(options: BackendMediaStoreOptions): MediaStore {
-  const { callOperation, fileSystem, putBytes = putBytesWithProgress } = options;
+  const { callOperation, fileSystem, putBytes } = options;
   return {
     createUpload: (kind, sizeBytes, threadId) =>
       // The callable protocol encodes undefined as null, so the field is omitted instead.
