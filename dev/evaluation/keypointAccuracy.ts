@@ -1,7 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { JOINT } from '@clubform/domain/keypoints';
-import { sumBy } from 'es-toolkit';
+import { mean, sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { ensurePoseModels } from '../../functions/scripts/ensurePoseModels';
@@ -16,7 +17,7 @@ import {
 import { loadInference } from '../../functions/src/analysis/pose/loadInference';
 import type { Frame } from '../../functions/src/analysis/transcode/readFrames';
 
-/** A joint is correct within this share of the distance from a shoulder to the opposite hip. */
+/** A joint is correct within this share of the mean distance from a shoulder to the opposite hip. */
 const PCK_THRESHOLD = 0.2;
 
 /** A photo is upright if the labelled torso is within this angle of vertical, head up. */
@@ -47,30 +48,28 @@ export interface KeypointAccuracy {
 
 /** Converts to limited-range BT.709 yuv420p, which is what the pipeline reads from a clip. */
 async function readImageAsFrame(imagePath: string): Promise<Frame> {
-  const image = sharp(imagePath).removeAlpha().toColourspace('srgb');
-  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
-  const width = info.width - (info.width % 2);
-  const height = info.height - (info.height % 2);
-  const pixels = new Uint8Array(width * height * 1.5);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const [red = 0, green = 0, blue = 0] = data.subarray(3 * (y * info.width + x));
-      const luma = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-      const chromaIndex = width * height + (y >> 1) * (width / 2) + (x >> 1);
-      pixels[y * width + x] = Math.round(16 + (luma * 219) / 255);
-      pixels[chromaIndex] = Math.round(128 + ((blue - luma) * 224) / 255 / 1.8556);
-      pixels[chromaIndex + (width * height) / 4] = Math.round(
-        128 + ((red - luma) * 224) / 255 / 1.5748,
-      );
-    }
-  }
+  const metadata = await sharp(imagePath).metadata();
+  const width = metadata.width - (metadata.width % 2);
+  const height = metadata.height - (metadata.height % 2);
+  const rgb = await sharp(imagePath).extract({ left: 0, top: 0, width, height }).raw().toBuffer();
+  const pixels = execFileSync(
+    'ffmpeg',
+    [
+      ...['-loglevel', 'error', '-f', 'rawvideo', '-pix_fmt', 'rgb24', '-s', `${width}x${height}`],
+      ...['-i', 'pipe:0', '-vf', 'scale=out_color_matrix=bt709:out_range=tv,format=yuv420p'],
+      ...['-f', 'rawvideo', 'pipe:1'],
+    ],
+    { input: rgb, maxBuffer: rgb.length },
+  );
   return { index: 0, width, height, pixels };
 }
 
 function scoreImage(labels: Label[], keypoints: Point[]): ImageResult {
-  const maxError =
-    PCK_THRESHOLD *
-    getDistance(getJoint(labels, JOINT.leftShoulder), getJoint(labels, JOINT.rightHip));
+  const diagonalLength = mean([
+    getDistance(getJoint(labels, JOINT.leftShoulder), getJoint(labels, JOINT.rightHip)),
+    getDistance(getJoint(labels, JOINT.rightShoulder), getJoint(labels, JOINT.leftHip)),
+  ]);
+  const maxError = PCK_THRESHOLD * diagonalLength;
   const errors = BODY_JOINTS.filter((joint) => getJoint(labels, joint).isVisible).map((joint) =>
     getDistance(getJoint(labels, joint), getJoint(keypoints, joint)),
   );

@@ -32,7 +32,8 @@ function addRelu6(builder: GraphBuilder, input: string): string {
 
 function getWindowAttributes({ attr }: TfjsNode): Attributes {
   return {
-    auto_pad: attr.padding?.s === 'SAME' ? 'SAME_UPPER' : 'VALID',
+    // NOTSET without pads equals VALID, and lets onnxruntime fuse a preceding Pad into the window.
+    auto_pad: attr.padding?.s === 'SAME' ? 'SAME_UPPER' : 'NOTSET',
     strides: attr.strides?.list.i.slice(1, 3) ?? [1, 1],
   };
 }

@@ -7,8 +7,11 @@ import { sampleFrame, toFramePoint, type Region } from './sampleFrame';
 
 const INPUT_SIZE = 256;
 const HEATMAP_SIZE = 64;
-const HEATMAP_RADIUS = 3;
-const MIN_HEATMAP_PEAK = 0.5;
+const HEATMAP_RADIUS = 8;
+const MIN_HEATMAP_PEAK = 0.2;
+
+/** Sharpens the heatmap, so that a weaker second peak in the window barely shifts the centroid. */
+const HEATMAP_EXPONENT = 4;
 
 /** x, y, z, visibility logit and presence logit. */
 const VALUES_PER_LANDMARK = 5;
@@ -53,11 +56,12 @@ function refineWithHeatmap(heatmap: Float32Array, landmark: number, point: Point
   let peak = 0;
   for (let row = Math.max(0, centerRow - HEATMAP_RADIUS); row <= lastRow; row++) {
     for (let column = Math.max(0, centerColumn - HEATMAP_RADIUS); column <= lastColumn; column++) {
-      const weight = heatmap[(landmark * HEATMAP_SIZE + row) * HEATMAP_SIZE + column] ?? 0;
+      const score = heatmap[(landmark * HEATMAP_SIZE + row) * HEATMAP_SIZE + column] ?? 0;
+      const weight = score ** HEATMAP_EXPONENT;
       sum.x += column * weight;
       sum.y += row * weight;
       sum.weight += weight;
-      peak = Math.max(peak, weight);
+      peak = Math.max(peak, score);
     }
   }
   if (peak < MIN_HEATMAP_PEAK) return point;
@@ -73,16 +77,21 @@ export async function estimatePose(
   const image = sampleFrame(frame, crop, INPUT_SIZE, INPUT_SIZE);
   const getOutput = await landmarker(image, INPUT_SIZE, INPUT_SIZE);
 
-  function getKeypoint(landmark: number): Keypoint {
+  function readLandmark(landmark: number): Keypoint {
     const values = getOutput('landmarks').subarray(landmark * VALUES_PER_LANDMARK);
-    const [cropX = 0, cropY = 0, , visibility = 0, presence = 0] = values;
-    const regressed = { x: cropX / INPUT_SIZE, y: cropY / INPUT_SIZE };
+    const [x = 0, y = 0, , visibility = 0, presence = 0] = values;
+    const confidence = sigmoid(Math.min(visibility, presence));
+    return { x: x / INPUT_SIZE, y: y / INPUT_SIZE, confidence };
+  }
+
+  function getKeypoint(landmark: number): Keypoint {
+    const regressed = readLandmark(landmark);
     const refined = refineWithHeatmap(getOutput('heatmap'), landmark, regressed);
     const { x, y } = toFramePoint(crop, refined.x, refined.y);
     // The model guesses at joints beyond the frame's edge, often confidently.
     const isInFrame = x >= 0 && y >= 0 && x <= frame.width && y <= frame.height;
     const maxConfidence = isInFrame ? 1 : MIN_KEYPOINT_CONFIDENCE / 2;
-    return { x, y, confidence: Math.min(sigmoid(visibility), sigmoid(presence), maxConfidence) };
+    return { x, y, confidence: Math.min(regressed.confidence, maxConfidence) };
   }
 
   function getWorldPoint(landmark: number): WorldPoint {
@@ -92,15 +101,20 @@ export async function estimatePose(
     return { x: x * cos - y * sin, y: x * sin + y * cos, z };
   }
 
-  const { x, y } = getKeypoint(CROP_CENTER_LANDMARK);
-  const top = getKeypoint(CROP_TOP_LANDMARK);
+  function getCropPoint(landmark: number): Point {
+    const { x, y } = readLandmark(landmark);
+    return toFramePoint(crop, x, y);
+  }
+
+  const center = getCropPoint(CROP_CENTER_LANDMARK);
+  const top = getCropPoint(CROP_TOP_LANDMARK);
   return {
     pose: {
       keypoints: JOINT_LANDMARKS.map(getKeypoint),
       worldPoints: JOINT_LANDMARKS.map(getWorldPoint),
     },
     presence: getOutput('presence')[0] ?? 0,
-    nextCrop: createCrop({ x, y }, top, getDistance({ x, y }, top)),
+    nextCrop: createCrop(center, top, getDistance(center, top)),
   };
 }
 

@@ -14,7 +14,7 @@ const MAX_LINK_COST = 4.5;
 /** Favours a person in the previous detection over one who has been gone. */
 const ABSENCE_COST = 1;
 
-/** The pose tracker saw the frames between two detections, but it can drift, so it only biases. */
+/** The pose tracker saw the frames between two detections, but it can drift: a better match wins. */
 const TRACKED_LINK_COST_FACTOR = 0.5;
 
 const MAX_EXTRAPOLATION_SEC = 0.5;
@@ -29,6 +29,8 @@ export interface Detection {
 
 export interface Sighting {
   frameIndex: number;
+  /** The frames since the previous detection, which this sighting stands for. */
+  frameCount: number;
   person: Person;
 }
 
@@ -65,17 +67,20 @@ function getMismatch(tracklet: Tracklet, last: Sighting, next: Sighting, fps: nu
 export function linkDetections(detections: Detection[], fps: number): Tracklet[] {
   const tracklets: Tracklet[] = [];
   for (const [detectionIndex, { frameIndex, people, trackedLink }] of detections.entries()) {
+    const previousFrameIndex = detections[detectionIndex - 1]?.frameIndex ?? frameIndex - 1;
+
     function getCost(tracklet: Tracklet, sighting: Sighting): number {
       const last = tracklet.at(-1);
       if (!last) return Infinity;
       const mismatch = getMismatch(tracklet, last, sighting, fps);
       const isTracked = trackedLink?.from === last.person && trackedLink.to === sighting.person;
-      if (isTracked) return mismatch * TRACKED_LINK_COST_FACTOR;
-      const wasAbsent = last.frameIndex !== detections[detectionIndex - 1]?.frameIndex;
+      if (isTracked) return Math.min(mismatch * TRACKED_LINK_COST_FACTOR, MAX_LINK_COST);
+      const wasAbsent = last.frameIndex !== previousFrameIndex;
       return mismatch + (wasAbsent ? ABSENCE_COST : 0);
     }
 
-    const unmatched = new Set(people.map((person) => ({ frameIndex, person })));
+    const frameCount = frameIndex - previousFrameIndex;
+    const unmatched = new Set(people.map((person) => ({ frameIndex, frameCount, person })));
     const pairs = tracklets.flatMap((tracklet) =>
       [...unmatched].map((sighting) => ({
         tracklet,

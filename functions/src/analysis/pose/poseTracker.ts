@@ -18,10 +18,10 @@ const MIN_VISIBLE_JOINT_COUNT = 4;
 
 /** Frames are interpolated only between estimates this close in time and in every joint. */
 const MAX_STRIDE_SEC = 0.14;
-const MAX_INTERPOLATED_BODY_LENGTHS = 0.1;
+const MAX_INTERPOLATED_BODY_LENGTHS = 0.14;
 
 /** A stride that turns out too long wastes an inference, so strides aim below the limit. */
-const TARGET_STRIDE_BODY_LENGTHS = 0.08;
+const TARGET_STRIDE_BODY_LENGTHS = 0.1;
 
 /** How long the last crop is tried again after the person is lost. */
 const RETRY_DURATION_SEC = 0.2;
@@ -34,21 +34,21 @@ export interface PoseEstimator {
   estimateFromSeed: (frame: Frame, seed: Point[]) => Promise<PoseEstimate>;
 }
 
-function isVisible(pose: Pose, joint: number): boolean {
-  return getJoint(pose.keypoints, joint).confidence >= MIN_KEYPOINT_CONFIDENCE;
-}
-
 function isPlausible({ pose, presence }: PoseEstimate): boolean {
-  const visibleJoints = BODY_JOINTS.filter((joint) => isVisible(pose, joint));
+  const visibleJoints = BODY_JOINTS.filter(
+    (joint) => getJoint(pose.keypoints, joint).confidence >= MIN_KEYPOINT_CONFIDENCE,
+  );
   return presence >= MIN_PRESENCE && visibleJoints.length >= MIN_VISIBLE_JOINT_COUNT;
 }
 
-/** Of the visible joint that moved the most, in body lengths. */
+/** In body lengths. Weighted by confidence, since a hidden joint jitters even at rest. */
 function getMaxDisplacement(start: Pose, end: Pose): number {
-  const displacements = BODY_JOINTS.filter(
-    (joint) => isVisible(start, joint) || isVisible(end, joint),
-  ).map((joint) => getDistance(getJoint(start.keypoints, joint), getJoint(end.keypoints, joint)));
-  return Math.max(0, ...displacements) / getBodyLength(start.keypoints);
+  const displacements = BODY_JOINTS.map((joint) => {
+    const from = getJoint(start.keypoints, joint);
+    const to = getJoint(end.keypoints, joint);
+    return getDistance(from, to) * Math.max(from.confidence, to.confidence);
+  });
+  return Math.max(...displacements) / getBodyLength(start.keypoints);
 }
 
 /** Follows one person by cropping around their previous pose, skipping frames of slow motion. */

@@ -12,7 +12,7 @@ import { getProminence } from './selectAthlete';
 
 /** Detection is frequent only while nobody is tracked, or several people could be the athlete. */
 const SHORT_DETECTION_INTERVAL_SEC = 0.25;
-const LONG_DETECTION_INTERVAL_SEC = 1.5;
+const LONG_DETECTION_INTERVAL_SEC = 1;
 
 /** A second candidate may be hidden or missed for this many detections. */
 const CROWD_MEMORY_DETECTION_COUNT = 4;

@@ -1,8 +1,7 @@
-import { mean, meanBy, zipWith } from 'es-toolkit';
 import type { Frame } from '../transcode/readFrames';
 import { getFullRegion, sampleFrame } from './sampleFrame';
 
-const GRID_SIZE = 32;
+const GRID_SIZE = 24;
 
 /** Keeps the noise of a nearly uniform frame from being amplified. RGB is in 0–1. */
 const MIN_CONTRAST = 0.05;
@@ -14,16 +13,27 @@ const MIN_CUT_DIFFERENCE = 0.4;
 const MIN_CUT_RATIO = 2.5;
 const HISTORY_LENGTH = 6;
 
+function getMeanDistance(samples: Float32Array, getReference: (index: number) => number): number {
+  const sum = samples.reduce(
+    (total, sample, index) => total + Math.abs(sample - getReference(index)),
+    0,
+  );
+  return sum / samples.length;
+}
+
 /** Brightness and contrast are normalized, so that a flash or a change of exposure is no cut. */
-function getNormalizedSamples(frame: Frame): number[] {
-  const samples = Array.from(sampleFrame(frame, getFullRegion(frame), GRID_SIZE, GRID_SIZE));
-  const brightness = mean(samples);
-  const contrast = meanBy(samples, (sample) => Math.abs(sample - brightness));
-  return samples.map((sample) => (sample - brightness) / Math.max(contrast, MIN_CONTRAST));
+function getNormalizedSamples(frame: Frame): Float32Array {
+  const samples = sampleFrame(frame, getFullRegion(frame), GRID_SIZE, GRID_SIZE);
+  const brightness = getMeanDistance(samples, () => 0);
+  const contrast = Math.max(
+    getMeanDistance(samples, () => brightness),
+    MIN_CONTRAST,
+  );
+  return samples.map((sample) => (sample - brightness) / contrast);
 }
 
 export class SceneCutDetector {
-  private previousSamples: number[] | null = null;
+  private previousSamples: Float32Array | null = null;
   private recentDifferences: number[] = [];
 
   /** Takes every frame in order. Returns true for the first frame of a new shot. */
@@ -33,7 +43,7 @@ export class SceneCutDetector {
     this.previousSamples = samples;
     if (!previousSamples) return false;
 
-    const difference = mean(zipWith(samples, previousSamples, (a, b) => Math.abs(a - b)));
+    const difference = getMeanDistance(samples, (index) => previousSamples[index] ?? 0);
     this.recentDifferences = [...recentDifferences, difference].slice(-HISTORY_LENGTH);
     return (
       recentDifferences.length > 0 &&

@@ -19,6 +19,9 @@ const EDGE_PENALTY = 0.7;
 /** In body lengths: the motion that the detector's noise gives a person who stands still. */
 const RESTING_MOTION = 0.02;
 
+/** A link does not pass between people whose sizes differ more than this. */
+const MIN_MISLINK_SIZE_RATIO = 0.6;
+
 /** How likely the camera is aimed at this person, from their size and centrality. */
 export function getProminence(person: Person, frameWidth: number): number {
   const offCenter = Math.min(1, Math.abs((2 * getBoxCenter(person.box).x) / frameWidth - 1));
@@ -47,7 +50,10 @@ function getMotion(tracklet: Tracklet): number {
 }
 
 export function scoreTracklet(tracklet: Tracklet, frameWidth: number): number {
-  const prominence = sumBy(tracklet, ({ person }) => getProminence(person, frameWidth));
+  const prominence = sumBy(
+    tracklet,
+    ({ person, frameCount }) => getProminence(person, frameWidth) * frameCount,
+  );
   return prominence * (RESTING_MOTION + getMotion(tracklet));
 }
 
@@ -82,7 +88,11 @@ function removeMislinkedSightings(tracklet: Tracklet, detections: Detection[]): 
   const isLookalike = (person: Person): boolean => isSimilar(appearance, person.appearance);
   return tracklet.filter(({ frameIndex, person }) => {
     const detection = detections.find((candidate) => candidate.frameIndex === frameIndex);
-    return isLookalike(person) || !detection?.people.some(isLookalike);
+    const minBodyLength = getBodyLength(person.keypoints) * MIN_MISLINK_SIZE_RATIO;
+    const others = detection?.people.filter(
+      ({ keypoints }) => getBodyLength(keypoints) >= minBodyLength,
+    );
+    return isLookalike(person) || !others?.some(isLookalike);
   });
 }
 

@@ -29,7 +29,9 @@ function getAudioArguments({ audioStreamIndex }: ClipInfo): string[] {
 
 function getRenditionArguments({ clip, format, outputPath }: TranscodeOptions): string[] {
   return [
-    ...['-codec:v', 'libx264', '-preset', 'superfast', '-crf', '25'],
+    ...['-codec:v', 'libx264', '-preset', 'ultrafast', '-crf', '24'],
+    // These recover most of the superfast preset's compression, at little more than half its time.
+    ...['-x264-params', 'cabac=1:deblock=1:8x8dct=1'],
     // x264's output depends on its thread count, and a second tracking pass reads that output.
     ...['-threads', '2'],
     ...['-g', String(Math.ceil(format.fps * KEYFRAME_INTERVAL_SEC))],

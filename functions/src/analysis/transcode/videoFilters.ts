@@ -1,8 +1,23 @@
 import type { ClipInfo } from './probeClip';
 import type { RenditionFormat } from './renditionFormat';
 
-/** PQ (HDR10) and HLG, which is also the base layer of the iPhone's Dolby Vision. */
-const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
+/** Keyed by HDR transfer function. */
+const TONE_MAPPING_FILTERS: Record<string, string[]> = {
+  // HLG, also the base layer of the iPhone's Dolby Vision. Its curve is designed to compress
+  // highlights on an SDR display, so only the gamut is converted.
+  'arib-std-b67': [
+    'zscale=tin=bt709:min=bt2020nc:pin=bt2020:rin=tv:t=bt709:p=bt709:m=bt709:r=tv',
+    'format=yuv420p',
+  ],
+  // PQ (HDR10), with reference white at 203 cd/m².
+  smpte2084: [
+    'zscale=tin=smpte2084:min=bt2020nc:pin=bt2020:rin=tv:t=linear:p=bt709:npl=203',
+    'format=gbrpf32le',
+    'tonemap=mobius:desat=0',
+    'zscale=t=bt709:m=bt709:r=tv',
+    'format=yuv420p',
+  ],
+};
 
 /** The colormatrix filter's name for each matrix that is not BT.709. */
 const COLOR_MATRIX_NAMES: Record<string, string> = {
@@ -11,20 +26,9 @@ const COLOR_MATRIX_NAMES: Record<string, string> = {
   bt2020nc: 'bt2020',
 };
 
-/** 203 cd/m² is the reference white of HDR (ITU-R BT.2408). */
-function getToneMappingFilters(transfer: string): string[] {
-  return [
-    'format=yuv420p10le',
-    `zscale=tin=${transfer}:min=bt2020nc:pin=bt2020:rin=tv:t=linear:p=bt709:npl=203`,
-    'format=gbrpf32le',
-    'tonemap=mobius:desat=0',
-    'zscale=t=bt709:m=bt709:r=tv',
-    'format=yuv420p',
-  ];
-}
-
 function getColorFilters({ colorTransfer = '', colorMatrix = '' }: ClipInfo): string[] {
-  if (HDR_TRANSFERS.includes(colorTransfer)) return getToneMappingFilters(colorTransfer);
+  const toneMappingFilters = TONE_MAPPING_FILTERS[colorTransfer];
+  if (toneMappingFilters) return ['format=yuv420p10le', ...toneMappingFilters];
   const matrixName = COLOR_MATRIX_NAMES[colorMatrix];
   return ['format=yuv420p', ...(matrixName ? [`colormatrix=${matrixName}:bt709`] : [])];
 }
