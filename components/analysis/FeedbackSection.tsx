@@ -29,22 +29,12 @@ export function FeedbackSection({
 
       <IconHeading icon={Target} tone="accent-text" title="Work on" />
       {analysis.improvements.map((finding) => (
-        <FindingCard
-          key={finding.checkpoint_id}
-          finding={finding}
-          kind="improvement"
-          playback={playback}
-        />
+        <FindingCard key={finding.text} finding={finding} kind="improvement" playback={playback} />
       ))}
 
       <IconHeading icon={CircleCheck} tone="success" title="Strengths" />
       {analysis.strengths.map((finding) => (
-        <FindingCard
-          key={finding.checkpoint_id}
-          finding={finding}
-          kind="strength"
-          playback={playback}
-        />
+        <FindingCard key={finding.text} finding={finding} kind="strength" playback={playback} />
       ))}
 
       {analysis.skipped_checkpoints.length > 0 && (

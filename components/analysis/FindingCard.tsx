@@ -18,15 +18,15 @@ interface FindingCardProps {
   playback: PlaybackStore;
 }
 
+const NON_BREAKING_TIMES = '\u00A0×\u00A0';
 const SELECTED_BORDERS = { improvement: 'border-accent/60', strength: 'border-success/60' };
 
 export function FindingCard({ finding, kind, playback }: FindingCardProps): ReactElement {
   const isSelected = useStore(
     playback,
-    ({ highlight }) =>
-      highlight?.kind === kind && highlight.finding.checkpoint_id === finding.checkpoint_id,
+    ({ highlight }) => highlight?.finding.text === finding.text,
   );
-  const hasCue = finding.cue !== null && !finding.text.includes(finding.cue);
+
   return (
     <Pressable
       role="button"
@@ -47,7 +47,7 @@ export function FindingCard({ finding, kind, playback }: FindingCardProps): Reac
             </Text>
           </View>
         </View>
-        <Text tone="muted">{hasCue ? `${finding.text} ${finding.cue}` : finding.text}</Text>
+        <Text tone="muted">{finding.text}</Text>
         <RangeBar measurement={finding} kind={kind} />
         {finding.drill !== null && (
           <View className="flex-row items-center gap-2.5 rounded-xl bg-raised px-3 py-2.5">
@@ -56,7 +56,7 @@ export function FindingCard({ finding, kind, playback }: FindingCardProps): Reac
               <Text variant="label" className="font-semibold">
                 Try:{' '}
               </Text>
-              {finding.drill}
+              {finding.drill.replaceAll(' × ', NON_BREAKING_TIMES)}
             </Text>
           </View>
         )}

@@ -10,7 +10,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { ComparedClip } from '@/hooks/analysis/useComparedClip';
 import { useMember } from '@/hooks/members/useMember';
-import { getNearestFrameIndex } from '@/lib/playback/frames';
 import type { Size } from '@/lib/playback/videoLayout';
 
 const OVERLAY_SCALE = 0.8;
@@ -51,10 +50,7 @@ export function ComparePane({
 }): ReactElement {
   const { video, analysis, rendition, repetition, playback } = clip;
   const owner = useMember(video.owner_id);
-  const focusRange = {
-    first: getNearestFrameIndex(repetition.start_sec, rendition.fps),
-    last: getNearestFrameIndex(repetition.end_sec, rendition.fps),
-  };
+
   return (
     <View testID={`compare-pane-${name}`} className="gap-2" style={{ width: size.width }}>
       <View className="flex-row items-center gap-2">
@@ -73,7 +69,7 @@ export function ComparePane({
           clip={{ rendition, thumbKey: video.thumb_key, keypointsKey: analysis.keypoints_key }}
           playback={playback}
           size={size}
-          focusRange={focusRange}
+          focusRepetitions={[repetition]}
           overlayScale={OVERLAY_SCALE}
         />
         <Badge label={name} tone="on-scrim" className="absolute left-2 top-2" />

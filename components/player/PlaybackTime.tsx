@@ -11,12 +11,13 @@ import {
 export function PlaybackTime({ playback }: { playback: PlaybackStore }): ReactElement {
   const elapsedSec = useStore(playback, selectElapsedWholeSec);
   const durationSec = useStore(playback, selectDurationSec);
+  // On a narrow phone the line breaks before the slash.
   return (
     <Text variant="caption" tone="muted" isNumeric>
       <Text variant="label" isNumeric className="font-semibold">
         {formatPlaybackTime(elapsedSec)}
       </Text>
-      {` / ${formatPlaybackTime(durationSec)}`}
+      {` /\u00A0${formatPlaybackTime(durationSec)}`}
     </Text>
   );
 }

@@ -50,7 +50,10 @@ function Playhead({
   const backgroundColor = usePalette().foreground;
   return (
     <>
-      <View style={[styles.fill, { backgroundColor, transform: [{ scaleX: fraction }] }]} />
+      <View
+        testID="playhead"
+        style={[styles.fill, { backgroundColor, transform: [{ scaleX: fraction }] }]}
+      />
       <View
         style={[
           styles.thumb,

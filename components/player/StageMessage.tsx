@@ -42,7 +42,13 @@ export function StageError({ error, onRetry }: { error: Error; onRetry(): void }
   }
   return (
     <StageMessage icon={VideoOff} message="This clip didn't load.">
-      <Button label="Reload clip" variant="scrim" size="pill" onPress={onRetry} />
+      <Button
+        label="Reload clip"
+        variant="scrim"
+        size="pill"
+        className="bg-on-scrim/15"
+        onPress={onRetry}
+      />
     </StageMessage>
   );
 }

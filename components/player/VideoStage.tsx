@@ -1,3 +1,4 @@
+import type { Repetition } from '@clubform/domain/documents/analysis';
 import type { Rendition } from '@clubform/domain/documents/video';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo, type ReactElement } from 'react';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useKeypoints } from '@/hooks/analysis/useKeypoints';
 import { useRenditionSource } from '@/hooks/playback/useRenditionSource';
-import type { FrameRange } from '@/lib/playback/frames';
 import { computeAthleteBounds, computeVideoRect, type Size } from '@/lib/playback/videoLayout';
 import type { PlaybackStore } from '@/stores/playbackStore';
 import { POINTER_STYLES } from './pointerStyles';
@@ -24,8 +24,8 @@ interface VideoStageProps {
   clip: PlayableClip;
   playback: PlaybackStore;
   size: Size;
-  /** The frames in which the crop must contain the athlete. Default: the whole clip. */
-  focusRange?: FrameRange;
+  /** The crop contains the athlete from the first of these to the last. Omit to show the whole frame. */
+  focusRepetitions?: Repetition[];
   /** Multiplies the overlay's line and label sizes, to suit a stage that is small or scaled down. */
   overlayScale?: number;
 }
@@ -35,7 +35,7 @@ export function VideoStage({
   clip,
   playback,
   size,
-  focusRange,
+  focusRepetitions = [],
   overlayScale = 1,
 }: VideoStageProps): ReactElement {
   const { rendition, thumbKey, keypointsKey } = clip;
@@ -43,11 +43,16 @@ export function VideoStage({
   const keypoints = useKeypoints(keypointsKey);
   const frames = keypoints.data?.frames;
 
-  const { first = 0, last = Infinity } = focusRange ?? {};
   const { width, height } = rendition;
+  const startSec = focusRepetitions[0]?.start_sec ?? Infinity;
+  const endSec = focusRepetitions.at(-1)?.end_sec ?? Infinity;
   const focus = useMemo(
-    () => computeAthleteBounds(frames?.slice(first, last + 1) ?? [], { width, height }),
-    [frames, first, last, width, height],
+    () =>
+      computeAthleteBounds(frames?.filter(({ t }) => t >= startSec && t <= endSec) ?? [], {
+        width,
+        height,
+      }),
+    [frames, startSec, endSec, width, height],
   );
   const videoRect = computeVideoRect(size, rendition, focus);
 

@@ -40,16 +40,18 @@ export function VideoSurface({
   const { x, y, width, height } = videoRect;
   return (
     <View style={POINTER_STYLES.ignore} className="absolute inset-0">
-      <VideoView
-        player={player}
-        nativeControls={false}
-        contentFit="fill"
-        playsInline
-        allowsVideoFrameAnalysis={false}
-        // Android cannot scale or clip the default SurfaceView.
-        surfaceType="textureView"
-        style={{ position: 'absolute', left: x, top: y, width, height }}
-      />
+      <View style={{ position: 'absolute', left: x, top: y, width, height }}>
+        <VideoView
+          player={player}
+          nativeControls={false}
+          contentFit="fill"
+          playsInline
+          allowsVideoFrameAnalysis={false}
+          // Android cannot scale or clip the default SurfaceView.
+          surfaceType="textureView"
+          style={{ width, height }}
+        />
+      </View>
       {hasLoaded ? children : <StageSpinner />}
     </View>
   );

@@ -20,7 +20,7 @@ import { PAGE_MARGIN, type PlayerLayout } from './playerLayout';
 const COLLAPSED_THRESHOLD = 0.7;
 const COLLAPSED_RADIUS = 12;
 /** Keeps the skeleton and the measured angle legible while the stage is scaled down. */
-const COLLAPSED_OVERLAY_SCALE = 1.6;
+const COLLAPSED_OVERLAY_SCALE = 1.4;
 const STAGE_POSITION = {
   position: 'absolute',
   overflow: 'hidden',
@@ -97,6 +97,7 @@ export function CollapsingPlayer({
           clip={clip}
           playback={playback}
           size={stageSize}
+          focusRepetitions={analysis?.repetitions}
           overlayScale={isCollapsed ? COLLAPSED_OVERLAY_SCALE : 1}
         />
         {!isCollapsed && (

@@ -12,7 +12,7 @@ function liftFeet(liftCm: number): Partial<Posture> {
 }
 
 const squat: Animation = {
-  bounds: { left: -50, right: 80, height: 178 },
+  bounds: { left: -45, right: 95, height: 178 },
   createKeyframes: (faults) => {
     const bottom = crouch(114 - 52 * faults['shallow-depth'], 36 + 32 * faults['trunk-lean']);
     return [

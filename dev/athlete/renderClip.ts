@@ -13,7 +13,7 @@ export type { ClipOptions } from './clipOptions';
 const CACHE_DIRECTORY = path.join(__dirname, '../.cache/clips');
 
 /** Part of the cache key: increment it when the drawing or an animation changes. */
-const RENDERER_VERSION = 2;
+const RENDERER_VERSION = 3;
 
 const pendingRenders = new Map<string, Promise<void>>();
 

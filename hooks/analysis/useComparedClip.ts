@@ -22,7 +22,7 @@ function findBestRepetitionIndex({ repetitions }: ScoredAnalysis): number {
   return Math.max(0, scores.indexOf(Math.max(...scores)));
 }
 
-/** A hold, such as a plank, has no repetitions, and is aligned on its middle. */
+/** A clip without repetitions is aligned on its middle. */
 function getWholeClipRepetition({ frame_count, fps }: Rendition): Repetition {
   const endSec = (frame_count - 1) / fps;
   return { start_sec: 0, key_event_sec: endSec / 2, end_sec: endSec, score: null };

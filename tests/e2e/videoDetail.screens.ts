@@ -17,7 +17,7 @@ const TIRING_SQUATS = {
 const SHALLOW_SQUATS = {
   jerseyColor: '#DC2626',
   hasPonytail: true,
-  faults: [{ kind: 'shallow-depth' }, { kind: 'trunk-lean' }],
+  faults: [{ kind: 'shallow-depth' }, { kind: 'trunk-lean', severity: 0.5 }],
 };
 const LAST_WEEK = formatCalendarDate(subDays(new Date(), 7));
 
@@ -114,7 +114,7 @@ test('a landscape clip with a general check and long names', async ({
   await getButton(page, 'Close').click();
 
   await page.context().setOffline(true);
-  await expect(page.getByText("You're offline.")).toBeVisible();
+  await expect(page.getByText("You're offline.", { exact: true })).toBeVisible();
   await inspectScreen(page, 'video-detail-offline');
 });
 
