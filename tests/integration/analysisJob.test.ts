@@ -5,6 +5,7 @@ import { keypointFileSchema } from '@clubform/domain/keypoints';
 import { describe, expect, it, vi } from 'vitest';
 import { renderClip } from '../../dev/athlete/renderClip';
 import { ensurePoseModels } from '../../functions/scripts/ensurePoseModels';
+import { runDeletion } from '../../functions/src/accounts/deletion/runDeletion';
 import { runAnalysisJob } from '../../functions/src/videos/runAnalysisJob';
 import { createUploadFixture } from '../support/uploadFixture';
 
@@ -160,6 +161,23 @@ describe('a fault during analysis', () => {
       expect([...remaining, await listObjectKeys(), pushes].flat()).toEqual([]);
     },
   );
+
+  it("leaves nothing when the owner's account is deleted during the job", async () => {
+    const fixture = await createJobFixture();
+    const { context, team, callAs, tasks, listObjectKeys, listData } = fixture;
+    await context.auth.createUser({ uid: team.player });
+    interceptWrite(fixture, 'application/json', async () => {
+      await callAs('player', 'deleteAccount', {});
+      await runDeletion(context, tasks.at(-1).payload);
+    });
+
+    await fixture.runJob();
+
+    const remaining = await Promise.all(
+      ['videos', 'analyses', 'media', 'notifications'].map(listData),
+    );
+    expect([...remaining, await listObjectKeys()].flat()).toEqual([]);
+  });
 
   it('does nothing for a video that was deleted while queued', async () => {
     const { callAs, videoId, runJob, getAnalysis } = await createJobFixture();
