@@ -1,6 +1,6 @@
 import type { User } from '@clubform/domain/documents/user';
-import { useMemo } from 'react';
-import { getMembershipQuery, getTeamQuery } from '@/services/session/sessionQueries';
+import { useEffect, useMemo } from 'react';
+import { getMembershipQuery, getTeamQuery, getUserQuery } from '@/services/session/sessionQueries';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useLiveQuery, type QueryResult } from '../queries/useLiveQuery';
 import type { TeamSession } from './useSession';
@@ -19,6 +19,13 @@ export function useActiveTeam(user: User | null): ActiveTeam {
   const memberQuery = useLiveQuery(user && teamId ? getMembershipQuery(teamId, user.id) : null);
   const team = teamQuery.status === 'ready' ? teamQuery.data : null;
   const member = memberQuery.status === 'ready' ? memberQuery.data : null;
+
+  const { refresh: refreshUser } = useLiveQuery(user && getUserQuery(user.id));
+  const hasLostTeam = teamQuery.status === 'not-found' || memberQuery.status === 'not-found';
+  useEffect(() => {
+    // Firestore can hold back the new team_ids when the same commit closes the team's listeners.
+    if (hasLostTeam) void refreshUser();
+  }, [hasLostTeam, refreshUser]);
 
   const session = useMemo(
     () => user && team && member && { user, team, member, isCoach: member.role === 'coach' },
