@@ -85,7 +85,7 @@ export async function trackClip(options: TrackClipOptions): Promise<TrackedClip>
 
   const { shots } = scan;
   const sightings = selectAthlete(shots, format, athletePoint);
-  const poses = isTrackOnAthlete(scan.poses, shots, sightings)
+  const poses = isTrackOnAthlete(scan, sightings)
     ? scan.poses
     : await followAthlete({
         frames: reportProgress(
@@ -94,7 +94,7 @@ export async function trackClip(options: TrackClipOptions): Promise<TrackedClip>
         ),
         fps,
         estimator: inference,
-        shots,
+        scan,
         sightings,
       });
   const sceneCutFrameIndexes = shots.slice(1).flatMap(([first]) => first?.frameIndex ?? []);

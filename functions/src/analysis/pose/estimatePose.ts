@@ -118,18 +118,23 @@ export async function estimatePose(
   };
 }
 
-/** Estimates from rough keypoints in JOINT order, then once more in the model's own crop. */
-export async function estimatePoseFromSeed(
-  landmarker: Model,
-  frame: Frame,
-  seed: Point[],
-): Promise<PoseEstimate> {
+/** A crop from rough keypoints in JOINT order, for a person who has no previous crop. */
+export function getSeedCrop(seed: Point[]): Region {
   const midHip = getMidHip(seed);
   const midShoulder = getMidShoulder(seed);
   const radius = Math.max(
     ...seed.map((point) => getDistance(point, midHip) * RADIUS_PER_REACH),
     getDistance(midShoulder, midHip) * RADIUS_PER_TORSO_LENGTH,
   );
-  const first = await estimatePose(landmarker, frame, createCrop(midHip, midShoulder, radius));
+  return createCrop(midHip, midShoulder, radius);
+}
+
+/** Estimates in the seed's crop, then once more in the crop that the model asks for. */
+export async function estimatePoseFromSeed(
+  landmarker: Model,
+  frame: Frame,
+  seed: Point[],
+): Promise<PoseEstimate> {
+  const first = await estimatePose(landmarker, frame, getSeedCrop(seed));
   return estimatePose(landmarker, frame, first.nextCrop);
 }

@@ -1,9 +1,11 @@
+import { range, windowed } from 'es-toolkit';
 import type { Pose } from '../poseTrack';
 import type { Frame } from '../transcode/readFrames';
 import type { Person } from './detectPeople';
 import type { Detection, Sighting } from './linkDetections';
 import { findMatchingPerson, getPoseDistance } from './poseDistance';
 import { PoseTracker, type PoseEstimator } from './poseTracker';
+import type { ClipScan } from './scanClip';
 
 /** In body lengths. The detector's keypoints are rough, so only a pose this far off has drifted. */
 const MAX_DRIFT = 0.5;
@@ -19,34 +21,50 @@ function isOffAthlete(pose: Pose, { people }: Detection, athlete: Person | undef
 }
 
 /** Whether the first pass tracked the person who was then selected, and nobody else. */
-export function isTrackOnAthlete(
-  poses: (Pose | null)[],
-  shots: Detection[][],
-  sightings: Sighting[],
-): boolean {
+export function isTrackOnAthlete({ poses, shots }: ClipScan, sightings: Sighting[]): boolean {
   return shots.flat().every((detection) => {
     const pose = poses[detection.frameIndex];
-    return !pose || !isOffAthlete(pose, detection, findAthlete(detection, sightings));
+    const athlete = findAthlete(detection, sightings);
+    return pose ? !isOffAthlete(pose, detection, athlete) : athlete === undefined;
   });
+}
+
+/** The frames between two detections at both of which the first pass was on the athlete. */
+function findVerifiedFrames({ poses, shots }: ClipScan, sightings: Sighting[]): Set<number> {
+  function isVerified(detection: Detection): boolean {
+    const pose = poses[detection.frameIndex];
+    const person = pose && findMatchingPerson(pose.keypoints, detection.people);
+    return Boolean(person) && person === findAthlete(detection, sightings);
+  }
+  const spans = shots
+    .flatMap((detections) => windowed(detections, 2))
+    .filter((pair) => pair.every(isVerified))
+    .map(([start, end]) => (start && end ? range(start.frameIndex, end.frameIndex + 1) : []));
+  return new Set(spans.filter((span) => span.every((frameIndex) => poses[frameIndex])).flat());
 }
 
 interface FollowOptions {
   frames: AsyncIterable<Frame>;
   fps: number;
   estimator: PoseEstimator;
-  shots: Detection[][];
+  scan: ClipScan;
   sightings: Sighting[];
 }
 
-/** The second pass: tracks the selected athlete, checking the track at every detection. */
+/** The second pass: tracks the selected athlete wherever the first pass did not. */
 export async function followAthlete(options: FollowOptions): Promise<(Pose | null)[]> {
-  const { frames, fps, estimator, shots, sightings } = options;
+  const { frames, fps, estimator, scan, sightings } = options;
   const tracker = new PoseTracker(estimator, fps);
-  const detections = new Map(shots.flat().map((detection) => [detection.frameIndex, detection]));
+  const verifiedFrames = findVerifiedFrames(scan, sightings);
 
   for await (const frame of frames) {
-    const detection = detections.get(frame.index);
-    if (detection && shots.some(([first]) => first === detection)) await tracker.reset();
+    const scannedPose = scan.poses[frame.index];
+    if (scannedPose && verifiedFrames.has(frame.index)) {
+      await tracker.addKnownPose(frame, scannedPose);
+      continue;
+    }
+    const detection = scan.shots.flat().find(({ frameIndex }) => frameIndex === frame.index);
+    if (detection && scan.shots.some(([first]) => first === detection)) await tracker.reset();
     await tracker.addFrame(frame);
     if (!detection) continue;
 

@@ -2,7 +2,7 @@ import { MIN_KEYPOINT_CONFIDENCE } from '@clubform/domain/keypoints';
 import { clamp } from 'es-toolkit';
 import type { Pose } from '../poseTrack';
 import type { Frame } from '../transcode/readFrames';
-import type { PoseEstimate } from './estimatePose';
+import { getSeedCrop, type PoseEstimate } from './estimatePose';
 import {
   BODY_JOINTS,
   getBodyLength,
@@ -77,6 +77,13 @@ export class PoseTracker {
     const recentFrameCount = Math.ceil(BACKTRACK_DURATION_SEC * this.fps);
     this.recentFrames = [...this.recentFrames.slice(-recentFrameCount), frame];
     if (this.pendingFrames.length >= this.stride) await this.flush();
+  }
+
+  /** Adds a frame whose pose is already known to be the right person's. */
+  async addKnownPose(frame: Frame, pose: Pose): Promise<void> {
+    await this.reset();
+    this.accept(frame, { pose, presence: 1, nextCrop: getSeedCrop(pose.keypoints) });
+    this.confirm();
   }
 
   /** Resolves the poses of all added frames. */

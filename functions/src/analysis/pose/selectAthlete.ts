@@ -49,7 +49,7 @@ function getMotion(tracklet: Tracklet): number {
   return hipMotion + limbMotion;
 }
 
-export function scoreTracklet(tracklet: Tracklet, frameWidth: number): number {
+function scoreTracklet(tracklet: Tracklet, frameWidth: number): number {
   const prominence = sumBy(
     tracklet,
     ({ person, frameCount }) => getProminence(person, frameWidth) * frameCount,

@@ -73,6 +73,8 @@ export async function runFfprobe(inputPath: string, signal?: AbortSignal): Promi
   } catch (error) {
     // Without an exit code, ffprobe was killed or did not start, which says nothing of the file.
     if (!(error instanceof ExecaError) || error.exitCode === undefined) throw error;
-    throw new InvalidClipError(await classifyUnreadableFile(inputPath), error.message);
+    const isOversized = error.message.includes('exceeds specified max pixel count');
+    const reason = isOversized ? 'frame_too_large' : await classifyUnreadableFile(inputPath);
+    throw new InvalidClipError(reason, error.message);
   }
 }

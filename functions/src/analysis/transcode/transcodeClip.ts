@@ -39,7 +39,7 @@ function getRenditionArguments({ clip, format, outputPath }: TranscodeOptions): 
     ...['-color_range', 'tv'],
     ...getAudioArguments(clip),
     ...['-map_metadata', '-1', '-map_chapters', '-1'],
-    ...['-t', String(clip.durationSec + 1 / format.fps)],
+
     ...['-max_muxing_queue_size', '4096'],
     ...['-movflags', '+faststart', '-f', 'mp4', '-y', toFileUrl(outputPath)],
   ];
@@ -53,10 +53,12 @@ export async function* transcodeClip(options: TranscodeOptions): AsyncGenerator<
   const { inputPath, clip, format, signal } = options;
   const filters = getVideoFilters(clip, format).join(',');
   const ffmpegArguments = [
+    // Bounds the work if the file holds more than the probe read.
+    ...['-t', String(clip.durationSec + 1)],
     ...['-threads', '2', ...getInputArguments(inputPath)],
     ...['-filter_complex', `[0:${clip.videoStreamIndex}]${filters},split[rendition][raw]`],
     ...['-map', '[rendition]', ...getRenditionArguments(options)],
-    ...['-map', '[raw]', '-t', String(clip.durationSec + 1 / format.fps), ...RAW_OUTPUT_ARGUMENTS],
+    ...['-map', '[raw]', ...RAW_OUTPUT_ARGUMENTS],
   ];
   try {
     yield* readFrames(ffmpegArguments, format, signal);

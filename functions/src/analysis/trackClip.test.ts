@@ -1,0 +1,100 @@
+import { JOINT } from '@clubform/domain/keypoints';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { renderClip } from '../../../dev/athlete/renderClip';
+import { setUpClipFiles } from '../../../tests/support/clipFiles';
+import { ensurePoseModels } from '../../scripts/ensurePoseModels';
+import type { PoseTrack } from './poseTrack';
+import { trackClip, type TrackClipOptions, type TrackedClip } from './trackClip';
+
+const { createPath, runFfmpeg } = setUpClipFiles();
+
+const SQUAT = { durationSec: 3, fps: 15, shortSidePx: 360 };
+
+let modelDirectory: string;
+beforeAll(async () => {
+  modelDirectory = await ensurePoseModels();
+});
+
+function track(inputPath: string, options: Partial<TrackClipOptions> = {}): Promise<TrackedClip> {
+  return trackClip({ inputPath, outputDirectory: createPath(), modelDirectory, ...options });
+}
+
+/** The left hip's x in every frame, in 0–1; NaN where there is no pose. */
+function getHipPositions({ poses, width }: PoseTrack): number[] {
+  return poses.map((pose) => (pose?.keypoints[JOINT.leftHip].x ?? NaN) / width);
+}
+
+describe('trackClip', () => {
+  it('gives the same track for the same file', async () => {
+    const inputPath = await renderClip(SQUAT);
+
+    expect((await track(inputPath)).track).toEqual((await track(inputPath)).track);
+  });
+
+  it('follows a small athlete while the camera pans', async () => {
+    const pan = 'pad=1600:900:800:200:gray,crop=960:900:240+120*t:0';
+    const original = await track(await renderClip(SQUAT));
+
+    const panned = await track(
+      await runFfmpeg('.mp4', '-i', [await renderClip(SQUAT)], `-vf ${pan} -preset ultrafast`),
+    );
+
+    const errors = getHipPositions(original.track).map((x, index) => {
+      const expected = (x * 360 + 560 - (120 * index) / SQUAT.fps) / 960;
+      return Math.abs(getHipPositions(panned.track)[index] - expected);
+    });
+    expect(Math.max(...errors)).toBeLessThan(0.03);
+  });
+
+  it('finds a cut and tracks the athlete on both sides of it', async () => {
+    const cut =
+      '[0]split[a][b];[a]pad=960:640:0:0:black[l];[b]pad=960:640:600:0:white[r];[l][r]concat';
+    const inputPath = await runFfmpeg(
+      '.mp4',
+      '-t 1 -i',
+      [await renderClip(SQUAT)],
+      `-filter_complex ${cut} -preset ultrafast`,
+    );
+
+    const result = await track(inputPath);
+
+    expect(result.track.sceneCutFrameIndexes).toEqual([15]);
+    expect(getHipPositions(result.track).map(Math.round).join('')).toBe(
+      '0'.repeat(15) + '1'.repeat(15),
+    );
+  });
+
+  describe('with a teammate in the frame', () => {
+    let inputPath: string;
+    let automatic: TrackedClip;
+    beforeAll(async () => {
+      inputPath = await renderClip({
+        ...SQUAT,
+        orientation: 'landscape',
+        secondPerson: 'exercising',
+      });
+      automatic = await track(inputPath);
+    });
+
+    it('stays on the nearer, central person', () => {
+      expect(Math.min(...getHipPositions(automatic.track))).toBeGreaterThan(0.35);
+    });
+
+    it('lists both people and marks one as the athlete', () => {
+      const flags = automatic.detectedPeople?.boxes.map((box) => box.is_athlete);
+
+      expect(flags?.sort()).toEqual([false, true]);
+    });
+
+    it('tracks the teammate when the user picks them', async () => {
+      const { t_sec, boxes } = automatic.detectedPeople!;
+      const { x, y, width, height } = boxes.find((box) => !box.is_athlete)!;
+
+      const picked = await track(inputPath, {
+        athletePoint: { t_sec, x: x + width / 2, y: y + height / 2 },
+      });
+
+      expect(Math.max(...getHipPositions(picked.track))).toBeLessThan(0.35);
+    });
+  });
+});
