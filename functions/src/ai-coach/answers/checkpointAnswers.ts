@@ -1,13 +1,13 @@
 import type { Moment } from '@clubform/domain/documents/coachChat';
-import { lowerFirst } from 'es-toolkit';
+import { compact, lowerFirst } from 'es-toolkit';
 import { findBodyArea } from '../knowledge/bodyAreas';
 import { compilePhrases } from '../language/phrasePattern';
 import { getDistanceFromTarget, type ClipCheckpoint } from '../retrieval/clipCheckpoints';
+import { getArticle } from '../retrieval/searchArticles';
 import { searchCheckpoints } from '../retrieval/searchCheckpoints';
-import type { Draft, ScoredQuestion } from './draft';
+import type { Draft, Question, ScoredQuestion } from './draft';
 import {
   describeCheckpoint,
-  describeCorrection,
   formatRepetitions,
   getCheckpointName,
   getMoment,
@@ -22,6 +22,15 @@ const REASON_PATTERN = compilePhrases(
 export function findNamedCheckpoint(question: ScoredQuestion): ClipCheckpoint | null {
   const [checkpointId] = searchCheckpoints(question.text, question.analysis);
   return question.checkpoints.find(({ result }) => result.id === checkpointId) ?? null;
+}
+
+/** Empty when the previous answer already gave this checkpoint's measurement. */
+export function describeUnlessRepeated(
+  { earlierSubjects }: Question,
+  checkpoint: ClipCheckpoint,
+): string {
+  const isRepeated = earlierSubjects.at(-1)?.checkpoint_id === checkpoint.result.id;
+  return isRepeated ? '' : describeCheckpoint(checkpoint);
 }
 
 function listInRangeRepetitions({ result }: ClipCheckpoint): number[] {
@@ -45,14 +54,13 @@ export function explainCheckpoint(
     moments.push({ t_sec: goodRepetition.key_event_sec, label: 'In range' });
   }
   const needsWork = checkpoint.improvement !== null || !isInRange(checkpoint);
-  const reason =
-    checkpoint.guide && (REASON_PATTERN.test(text) || !needsWork)
-      ? [checkpoint.guide.whyItMatters]
-      : [];
+  const hasReason = REASON_PATTERN.test(text) || !needsWork;
   return {
     intent: 'checkpoint',
-    observation: sentences.join(' '),
-    advice: [...reason, ...(needsWork ? describeCorrection(checkpoint) : [])],
+    observation: compact([sentences.join(' '), hasReason && checkpoint.guide?.whyItMatters]).join(
+      '\n\n',
+    ),
+    correction: needsWork ? checkpoint.correction : null,
     moments,
     checkpointId: checkpoint.result.id,
   };
@@ -66,7 +74,7 @@ export function explainUnmeasured(
 ): Draft {
   return {
     intent: 'not_measured',
-    observation: `${reason} The main thing I did measure is ${getCheckpointName(priority)}. ${describeCheckpoint(priority)}`,
+    observation: `${reason} Here's what I did find. ${describeCheckpoint(priority)}`,
     advice,
     moments: [getMoment(priority)],
     checkpointId: priority.result.id,
@@ -98,7 +106,7 @@ export function answerCheckpoint(question: ScoredQuestion): Draft | null {
 
 const UNMEASURABLE_SUBJECTS = Object.entries({
   'speeds or distances':
-    'mph, kph, km h, how (fast|high|far|hard) (was|did|is|am|were), (ball|swing|serve|pitch|top|exit|club) (speed|velo*) (was|is), my (speed|velocity|vertical|jump height|time)$, inches, cm',
+    'mph, kph, km h, how (fast|high|far|hard) (was|did|is|am|were), (ball|swing|serve|pitch|top|exit|club) (speed|velo*) (was|is), what (is|was) my (velocity|vertical|jump height|time|top speed), inches, cm',
   'the ball':
     '(did|does) ~ go in, did i (make|score|miss|hit) (it|the|that), (the|my) (ball|shuttle) (go|went|land*|spin*), (much|my) (spin|arc), (was|is) (it|that) a (strike|goal|foul)',
   'the grip, racket, bat or club': 'grip*, (racket|bat|club) (face|angle|path|head), club ?face',
@@ -115,4 +123,20 @@ export function answerUnmeasurable(question: ScoredQuestion): Draft | null {
     `I can't measure **${match.subject}**: I only track 17 points on the body from one camera.`,
     ['A coach watching in person can check that.'],
   );
+}
+
+/** Adds the clip's main fault to a request for clarification, or to advice that technique affects. */
+export function appendPriority({ priority }: ScoredQuestion, draft: Draft): Draft {
+  const article = draft.intent === 'article' ? getArticle(draft.articleId ?? null) : null;
+  const isRelevant = draft.intent === 'clarification' || article?.dependsOnTechnique;
+  if (!isRelevant || isInRange(priority)) return draft;
+  return {
+    ...draft,
+    advice: [
+      ...(draft.advice ?? []),
+      `In this clip, **${getCheckpointName(priority)}** is the first thing to fix.`,
+    ],
+    moments: [getMoment(priority)],
+    checkpointId: priority.result.id,
+  };
 }

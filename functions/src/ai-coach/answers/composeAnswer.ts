@@ -1,22 +1,21 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import type { CoachAnswer, CoachRequest } from '../coachModel';
 import { normalizeText } from '../language/normalizeText';
 import type { Draft } from './draft';
 import { draftAnswer } from './draftAnswer';
 import { suggestQuestions } from './suggestQuestions';
-import { convertToThirdPerson } from './wording';
+import { convertToThirdPerson, explainDrill } from './wording';
 
 function listParagraphs(
-  { observation, advice = [], checkpointId }: Draft,
+  { observation, advice = [], correction }: Draft,
   isOwnClip: boolean,
 ): string[] {
-  if (observation === undefined) return advice;
-  if (isOwnClip) return [observation, ...advice];
-  // Cues and drills address the athlete, so another reader gets them as words to pass on.
-  const adviceToShare = advice.map((paragraph, index) =>
-    index === 0 && checkpointId ? `To pass on: ${paragraph}` : paragraph,
-  );
-  return [convertToThirdPerson(observation), ...adviceToShare];
+  return compact([
+    observation && (isOwnClip ? observation : convertToThirdPerson(observation)),
+    ...advice,
+    correction && `${isOwnClip ? 'Cue' : 'Cue to pass on'}: “${correction.cue}”`,
+    correction && explainDrill(correction.drill),
+  ]);
 }
 
 export function composeAnswer({ question: rawText, history, clip }: CoachRequest): CoachAnswer {

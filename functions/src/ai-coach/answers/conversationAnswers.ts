@@ -16,7 +16,7 @@ const SMALL_TALK = [
   },
   {
     pattern: compilePhrases(
-      '^(ok |cool |great |nice )?(thanks|thank you|cheers)( \\w+)?( \\w+)?( \\w+)?$, ^(ok|cool|nice|great|got it|bet|will do|makes sense|sounds good|bye|see you|yes|yeah|no|nope)( \\w+)?$',
+      '^(ok |cool |great |nice |got it |will do |that helps )+(thanks|thank you)$, ^(ok )?(thanks|thank you|cheers)( \\w+)?( \\w+)?( \\w+)?$, ^(ok|cool|nice|great|got it|bet|will do|makes sense|sounds good|bye|see you|yes|yeah|no|nope)( \\w+)?$',
     ),
     reply: "Any time. Film another clip after a few practices, and we'll see what changed.",
   },

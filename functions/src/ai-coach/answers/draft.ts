@@ -27,6 +27,8 @@ export interface Draft {
   observation?: string;
   /** Paragraphs that every reader gets unchanged. */
   advice?: string[];
+  /** A cue and drill in words that address the athlete. */
+  correction?: ClipCheckpoint['correction'];
   moments?: Moment[];
   checkpointId?: string;
   articleId?: string;

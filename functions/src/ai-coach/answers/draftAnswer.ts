@@ -1,6 +1,7 @@
 import { listClipCheckpoints } from '../retrieval/clipCheckpoints';
+import { findStandardQuestion } from '../retrieval/searchParaphrases';
 import { isOffTopic } from '../topics/isOffTopic';
-import { answerCheckpoint, answerUnmeasurable } from './checkpointAnswers';
+import { answerCheckpoint, answerUnmeasurable, appendPriority } from './checkpointAnswers';
 import { answerSmallTalk, CLARIFICATION_DRAFT, OFF_TOPIC_DRAFT } from './conversationAnswers';
 import type { Draft, Question, Responder, ScoredQuestion } from './draft';
 import { answerArticleFollowUp, answerFollowUp } from './followUpAnswers';
@@ -54,7 +55,6 @@ const SCORED_RESPONDERS: Responder[] = [
   answerScore,
   answerPriority,
   answerSummary,
-  answerByFullText,
 ];
 
 const UNSCORED_RESPONDERS: Responder<Question>[] = [
@@ -84,6 +84,13 @@ function findDraft<Input extends Question>(
   return null;
 }
 
+function answerByParaphrase(question: ScoredQuestion): Draft | null {
+  const standardQuestion = findStandardQuestion(question.text);
+  return standardQuestion
+    ? findDraft(SCORED_RESPONDERS, { ...question, text: standardQuestion })
+    : null;
+}
+
 export function draftAnswer(question: Question): Draft {
   const { text, clip } = question;
   const { analysis } = clip;
@@ -102,5 +109,9 @@ export function draftAnswer(question: Question): Draft {
   const [priority] = checkpoints;
   if (!priority) throw new Error('analysis.checkpoints is empty: expected at least one checkpoint');
   const scoredQuestion = { ...question, analysis, checkpoints, priority };
-  return findDraft(SCORED_RESPONDERS, scoredQuestion) ?? CLARIFICATION_DRAFT;
+  const draft =
+    findDraft(SCORED_RESPONDERS, scoredQuestion) ??
+    answerByParaphrase(scoredQuestion) ??
+    answerByFullText(question);
+  return appendPriority(scoredQuestion, draft ?? CLARIFICATION_DRAFT);
 }

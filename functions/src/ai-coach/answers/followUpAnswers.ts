@@ -2,10 +2,14 @@ import type { AnswerSubject } from '@clubform/domain/documents/coachChat';
 import { compilePhrases } from '../language/phrasePattern';
 import type { ClipCheckpoint } from '../retrieval/clipCheckpoints';
 import { getArticle } from '../retrieval/searchArticles';
-import { explainCheckpoint, findNamedCheckpoint } from './checkpointAnswers';
+import {
+  describeUnlessRepeated,
+  explainCheckpoint,
+  findNamedCheckpoint,
+} from './checkpointAnswers';
 import type { Draft, Question, ScoredQuestion } from './draft';
 import { describeDrill, describeNextDrill, DRILL_PATTERN } from './practiceAnswers';
-import { describeCheckpoint, getCheckpointName, getMoment } from './wording';
+import { getCheckpointName, getMoment } from './wording';
 
 const LEADING_FILLER_PATTERN = /^(?:(?:ok|but|and|so|yeah|wait|cool|thanks|nice) )+| please$/g;
 const WHY_PATTERN = compilePhrases(`
@@ -55,11 +59,12 @@ export function answerArticleFollowUp(question: Question): Draft | null {
   return { intent: 'reason', advice: [article.detail], articleId: article.id };
 }
 
-function explainReason(checkpoint: ClipCheckpoint): Draft {
+function explainReason(question: Question, checkpoint: ClipCheckpoint): Draft {
+  const reason = checkpoint.guide?.whyItMatters ?? 'It is one of the checkpoints in the score.';
   return {
     intent: 'reason',
-    observation: describeCheckpoint(checkpoint),
-    advice: checkpoint.guide ? [`**Why it matters:** ${checkpoint.guide.whyItMatters}`] : [],
+    observation:
+      `**${checkpoint.result.name}** matters. ${reason} ${describeUnlessRepeated(question, checkpoint)}`.trim(),
     moments: [getMoment(checkpoint)],
     checkpointId: checkpoint.result.id,
   };
@@ -89,13 +94,13 @@ export function answerFollowUp(question: ScoredQuestion): Draft | null {
     checkpointId: checkpoint.result.id,
   });
 
-  if (WHY_PATTERN.test(text)) return explainReason(checkpoint);
+  if (WHY_PATTERN.test(text)) return explainReason(question, checkpoint);
   if (WHEN_PATTERN.test(text)) return explainCheckpoint(question, checkpoint);
   if (EASIER_PATTERN.test(text)) return adjustDrill(EASIER_ADVICE);
   if (HARDER_PATTERN.test(text)) return adjustDrill(HARDER_ADVICE);
   if (AMOUNT_PATTERN.test(text)) return adjustDrill(AMOUNT_ADVICE);
   if (HOW_PATTERN.test(text) && previous && !findNamedCheckpoint(question))
-    return describeDrill(checkpoint);
+    return describeDrill(question, checkpoint);
   if (!ANOTHER_PATTERN.test(text) || findNamedCheckpoint(question)) return null;
   const isDrillRequested = previous?.intent === 'drill' || DRILL_PATTERN.test(text);
   return isDrillRequested ? describeNextDrill(question) : describeNextCheckpoint(question);

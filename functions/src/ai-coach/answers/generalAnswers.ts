@@ -14,7 +14,7 @@ const DEFINITION_PATTERN = compilePhrases(
   'what (is|are) (a |an |the )?(?!my|wrong|up|good|best)\\w+( \\w+)?( \\w+)?$, means?, meaning, meant by, define, definition, what is that word',
 );
 const OWN_RESULT_PATTERN = compilePhrases(
-  'my, his, her, their, drills?, should, target, aim, ideal, good, right',
+  'my, his, her, their, drills?, should, about, target, aim, ideal, good, right',
 );
 const FILMING_PATTERN = compilePhrases(
   'film*, (record|recording|rerecord)(?<!(a|the|my) record), camera, tripod, lighting, slow ?mo*, fps, portrait, landscape, (put|place|hold|set up|prop) (my|the) phone, phone (go|be), (better|good|clearer|best) (video|clip), (side|front) (view|or)',

@@ -4,7 +4,6 @@ import { explainCheckpoint } from './checkpointAnswers';
 import type { Draft, ScoredQuestion } from './draft';
 import {
   describeCheckpoint,
-  describeCorrection,
   formatList,
   formatTarget,
   getCheckpointName,
@@ -22,21 +21,23 @@ const STRENGTHS_PATTERN = compilePhrases(`
 `);
 const PRIORITY_PATTERN = compilePhrases(`
   fix*, work* on, focus*, improv*, wrong, mistakes?, errors?, faults?, flaws?, weak*, problems?, issues?, priorit*, (get|do|be|make) ~ better, better at, change, correct, worst, biggest, most important, main thing
-  tips?, advice, pointers?, suggest*, recommend*, (where|what) ~ (start|begin), what (should|do|can) (i|he|she|they) do, (what|whats) next, holding ~ back, mess* up, level up, needs? (the most )?work, differently, help, cues?, think about, remember, one thing, get good, (hurt*|kill*|ruin*) (my|me), tell (him|her|them), make (it|this|my), number one, smooth*, clean* up
+  tips?, advice, pointers?, suggest*, recommend*, (where|what) ~ (start|begin), what (should|do|can) (i|he|she|they) do, (what|whats) next, holding ~ back, mess* up, level up, needs? (the most )?work, differently, help, cues?, think about, remember, one thing, get good, (hurt*|kill*|ruin*) (my|me), tell (him|her|them), (should|could|can) i (try|adjust|tweak), next (time|step|practice|session), perfect*, master, step up, optimi*, (right|correct|proper) way, properly, correctly, teach me, bad (about|part), not good, lacking, missing, went badly, sloppy, negatives?, critique, criticism, watch out, pay attention, make (it|this|my), number one, smooth*, clean* up
 `);
 const SUMMARY_PATTERN = compilePhrases(`
-  how (did|am|was|is|does|were|are) (i|it|this|that|my|he|she|they|his|her|their|the), how do (i|they|my \\w+) look, results, explain, summar*, overview, overall, recap, tldr, feedback, thoughts, review, rate, roast, verdict, break* ~ down, breakdown, analy*, what (do|did) you (think|see|notice)
+  how (did|am|was|is|does|were|are) (i|it|this|that|my|he|she|they|his|her|their|the), how do (i|they|my \\w+) look, results, explain, summar*, overview, overall, recap, tldr, feedback, thoughts, review, rate, roast, verdict, do i look, (is|was|looks?) (so |really |that )?(bad|good|ok|trash|mid), opinion, impression, sum (it )?up, walk me through, look (good|ok|right), any good, good enough, am i good, how (good|bad), going on, what happened$, check (my|this), look at (my|this), break* ~ down, breakdown, analy*, what (do|did) you (think|see|notice)
   (is|was|am|are|does|do) (i|it|this|that|my|he|she|his|her) ~ (good|ok|bad|fine|right|decent|alright|trash|mid|cooked|clean|solid|terrible|awful|garbage|valid|proper*|correct*), did i (cook|eat|do), my (form|technique), be honest
 `);
 const MEASUREMENTS_PATTERN = compilePhrases(
-  'measurements, (all|my|the) (numbers|angles|stats|checkpoints), what (did|do|can) you (measure|check|look at|track), what (was|is|gets) measured, (perfect|ideal|proper|good) \\w+ look like, what is (a |the )?(perfect|proper|ideal|correct)',
+  'measurements, (all|my|the) (numbers|angles|stats|checkpoints), what (\\w+ )?(did|do|does|can) (you|it|the ai|the app) (measure|check|look at|track), what (was|is|gets) measured, (perfect|ideal|proper|good) \\w+ look like, what is (a |the )?(perfect|proper|ideal|correct)',
 );
 const MAX_LISTED_CHECKPOINT_COUNT = 3;
 
 export function describePriority(question: ScoredQuestion): Draft {
   const { priority } = question;
   const draft = explainCheckpoint(question, priority);
-  const opening = isInRange(priority) ? '' : `Start with **${getCheckpointName(priority)}**. `;
+  const opening = isInRange(priority)
+    ? 'Nothing is far off, so this is fine-tuning. '
+    : `Start with your **${getCheckpointName(priority)}**. `;
   return { ...draft, intent: 'priority', observation: `${opening}${draft.observation}` };
 }
 
@@ -67,7 +68,7 @@ export function answerScore({
   return {
     intent: 'score',
     observation: `${sentences.filter(Boolean).join(' ')}\n\n${describeCheckpoint(priority)}`,
-    advice: describeCorrection(priority),
+    correction: priority.correction,
     moments: [getMoment(priority)],
     checkpointId: priority.result.id,
   };
@@ -109,7 +110,7 @@ export function answerSummary({ text, analysis, priority }: ScoredQuestion): Dra
       ...strengths.map((strength) => `**What's working:** ${strength.text}`),
       `**Next step:** ${describeCheckpoint(priority)}`,
     ].join('\n'),
-    advice: describeCorrection(priority),
+    correction: priority.correction,
     moments: [
       ...strengths.map(({ t_sec, title }) => ({ t_sec, label: title })),
       getMoment(priority),

@@ -1,15 +1,9 @@
 import { findBodyArea } from '../knowledge/bodyAreas';
 import { compilePhrases } from '../language/phrasePattern';
 import type { ClipCheckpoint } from '../retrieval/clipCheckpoints';
-import { findNamedCheckpoint } from './checkpointAnswers';
-import type { Draft, ScoredQuestion } from './draft';
-import {
-  describeCheckpoint,
-  explainDrill,
-  formatDrill,
-  getCheckpointName,
-  getMoment,
-} from './wording';
+import { describeUnlessRepeated, findNamedCheckpoint } from './checkpointAnswers';
+import type { Draft, Question, ScoredQuestion } from './draft';
+import { formatDrill, getCheckpointName, getMoment } from './wording';
 
 export const DRILL_PATTERN = compilePhrases(
   'drills?, exercises?, workouts?, what (should|can|do|could) (i|he|she|they) (practice|train), something to (practice|try|do), how (do|can|should) i (practice|train), challenge',
@@ -18,26 +12,28 @@ const PLAN_PATTERN = compilePhrases(
   'plan, schedule, program*, (practice|training|weekly|daily|workout|a) routine, (this|next|the|my|a whole) week, days? routine, weekly, (7|seven|next few) days, each day, weeks? of',
 );
 
-export function describeDrill(checkpoint: ClipCheckpoint): Draft | null {
+export function describeDrill(question: Question, checkpoint: ClipCheckpoint): Draft | null {
   const { correction, result } = checkpoint;
   if (!correction) return null;
   return {
     intent: 'drill',
-    observation: `This drill is for your **${getCheckpointName(checkpoint)}**. ${describeCheckpoint(checkpoint)}`,
-    advice: [explainDrill(correction.drill), correction.cue],
+    observation:
+      `This drill is for your **${getCheckpointName(checkpoint)}**. ${describeUnlessRepeated(question, checkpoint)}`.trim(),
+    correction,
     moments: [getMoment(checkpoint)],
     checkpointId: result.id,
   };
 }
 
 /** Returns the drill of the highest priority that the conversation has not had yet. */
-export function describeNextDrill({ checkpoints, earlierSubjects }: ScoredQuestion): Draft {
+export function describeNextDrill(question: ScoredQuestion): Draft {
+  const { checkpoints, earlierSubjects } = question;
   const usedIds = earlierSubjects
     .filter(({ intent }) => intent === 'drill')
     .map(({ checkpoint_id }) => checkpoint_id);
   const [draft] = checkpoints
     .filter(({ result }) => !usedIds.includes(result.id))
-    .flatMap((checkpoint) => describeDrill(checkpoint) ?? []);
+    .flatMap((checkpoint) => describeDrill(question, checkpoint) ?? []);
   return (
     draft ?? {
       intent: 'drill',
@@ -51,7 +47,7 @@ export function describeNextDrill({ checkpoints, earlierSubjects }: ScoredQuesti
 export function answerDrill(question: ScoredQuestion): Draft | null {
   if (!DRILL_PATTERN.test(question.text)) return null;
   const namedCheckpoint = findNamedCheckpoint(question);
-  if (namedCheckpoint) return describeDrill(namedCheckpoint);
+  if (namedCheckpoint) return describeDrill(question, namedCheckpoint);
   const area = findBodyArea(question.text);
   if (!area) return describeNextDrill(question);
   return {

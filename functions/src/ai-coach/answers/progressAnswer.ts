@@ -10,9 +10,12 @@ import type { Draft, ScoredQuestion } from './draft';
 import { getCheckpointName, getMoment, getMovementName } from './wording';
 
 const PROGRESS_PATTERN = compilePhrases(`
-  (am i|is (he|she|it|my \\w+)|are they) (\\w+ )?(improving|getting (any )?(better|worse)|progressing), (have|did|has) (i|he|she|they|my \\w+|it) (\\w+ )?(improved?|(get|got|gotten) (any )?(better|worse)|go(ne)? (up|down)|changed?|drop*), progress, any improvement, trends?, over time
+  (am i|is (he|she|it|my \\w+)|are they) (\\w+ )?(improving|getting (any )?(better|worse)|progressing), (have|did|has) (i|he|she|they|my \\w+|it) (\\w+ )?(improved?|(get|got|gotten) (any )?(better|worse)|go(ne)? (up|down)|changed|drop*), progress, any improvement, trends?, over time
   (last|previous|earlier|older?|other|past|first) (time|clips?|videos?|uploads?|sessions?|scores?), (than|since|to|from|vs) (before|last|yesterday), (better|worse) (now|than i was), personal best, my (best|highest) score, score (go|went|gone) (up|down)
 `);
+const WITHIN_CLIP_PATTERN = compilePhrases(
+  'as (i|it) (went|go|goes), (at|toward|towards|by) the end, (during|through) the (set|clip)',
+);
 /** A smaller difference is within the variation between two recordings of the same movement. */
 const MIN_CHANGE_POINTS = 3;
 
@@ -43,7 +46,7 @@ function listChanges(checkpoints: ClipCheckpoint[], previous: EarlierClip): Chec
 
 export function answerProgress(question: ScoredQuestion): Draft | null {
   const { text, analysis, clip, checkpoints, priority } = question;
-  if (!PROGRESS_PATTERN.test(text)) return null;
+  if (!PROGRESS_PATTERN.test(text) || WITHIN_CLIP_PATTERN.test(text)) return null;
   const [previous] = clip.earlierClips;
   if (!previous) {
     return {

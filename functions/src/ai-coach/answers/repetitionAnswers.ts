@@ -10,7 +10,7 @@ const NOUN = createGroup(
   'reps?, one, squats?, lunges?, push ups?, jumps?, shots?, swings?, throws?, kicks?, serves?, steps?, attempts?, moment',
 );
 const BEST_PATTERN = compilePhrases(
-  `(my|the|his|her) (best|cleanest) ${NOUN}(?! (drill|exercise)), ^best ${NOUN}$, (which|what) ${NOUN} ~ (best|cleanest|good|highest)`,
+  `(my|the|his|her) (best|cleanest) ${NOUN}(?! (drill|exercise)), ^best ${NOUN}$, (which|what) ${NOUN} ~ (best|cleanest|good|highest|copy)`,
 );
 const WORST_PATTERN = compilePhrases(
   `(worst|weakest|sloppiest) ${NOUN}, (which|what) ${NOUN} ~ (worst|weakest|bad|lowest|wrong|off)`,
@@ -19,7 +19,7 @@ const COUNT_PATTERN = compilePhrases(
   `how many ~ (did|were|was|counted|you (count|see|find)), rep count, count ~ ${NOUN}`,
 );
 const TREND_PATTERN = compilePhrases(`
-  (am i|was i|were|are) ~ consistent, (did|do|was|am) i ~ (tired|tire|fatigu*|sloppy|sloppier|fade|slow down), (at|toward|towards|near|by) the end, (each|every|all|compare) (my |the )?reps?, rep (by|to) rep, reps ~ (same|different|even|worse), (later|last few) reps, (form|it) ~ (break* down|fall* apart|get worse|drop*)
+  (am i|was i|did i|were|are) ~ consistent, (did|do|was|am) i ~ (tired|tire|fatigu*|sloppy|sloppier|fade|slow down), (at|toward|towards|near|by) the end, (each|every|all|compare) (my |the )?reps?, rep (by|to) rep, as (i|it) (went|go|goes), (during|through|across) the set, first half, reps ~ (same|different|even|worse), (later|last few) reps, (form|it) ~ (break* down|change|hold up|stay the same|fall* apart|get worse|drop*)
 `);
 /** Times are displayed rounded down, so a time that a user quotes means the second after it. */
 const DISPLAYED_TIME_OFFSET_SEC = 0.5;

@@ -44,7 +44,7 @@ export function formatRepetitions(numbers: number[], totalCount: number): string
 export function describeCheckpoint(checkpoint: ClipCheckpoint): string {
   const { result, guide, improvement } = checkpoint;
   const aim = `The aim is ${formatTarget(result)}.`;
-  if (improvement) {
+  if (improvement && !isInRange(checkpoint)) {
     const observation = improvement.text.replace(improvement.cue ?? '', '').trim();
     return `${observation.replace(/\d+(?:\.\d+)?[°%×]/, '**$&**')} ${aim}`;
   }
@@ -63,10 +63,6 @@ export function formatDrill(drill: string): string {
 
 export function explainDrill(drill: string): string {
   return `Try this: ${formatDrill(drill)} ${findDrillInstructions(drill) ?? ''}`.trim();
-}
-
-export function describeCorrection({ correction }: ClipCheckpoint): string[] {
-  return correction ? [correction.cue, explainDrill(correction.drill)] : [];
 }
 
 /** "They" takes the same verb forms as "you", so only the pronouns change. */

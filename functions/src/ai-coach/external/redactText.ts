@@ -1,6 +1,6 @@
 import { escapeRegExp } from 'es-toolkit';
 
-const EMAIL_PATTERN = /[^\s@"]+@[^\s@"]+\.[^\s@".,!?]+/g;
+const EMAIL_PATTERN = /[\p{L}\p{N}._%+-]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/gu;
 const PHONE_NUMBER_PATTERN = /\+?\d(?:[\s()-]{0,2}\d){6,}/g;
 const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u;
 

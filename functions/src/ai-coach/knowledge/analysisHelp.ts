@@ -4,7 +4,7 @@ export const ANALYSIS_HELP_ARTICLES: Article[] = [
   {
     id: 'how_scoring_works',
     keyPhrases:
-      'score calculated, score work, scoring work, score based, calculate, score mean, how scored, scoring system, come up score, decide score',
+      'score calculated, score work, scoring work, score based, calculate, score mean, scoring system, come up score, decide score',
     text: 'Each checkpoint, such as depth or body line, is measured and compared with an aim range. **Inside the range scores high, and points fade the further outside it is.** The important checkpoints count for more.',
     detail:
       "Checkpoints that the camera couldn't see are left out, so they neither help nor hurt the score.",
@@ -12,14 +12,14 @@ export const ANALYSIS_HELP_ARTICLES: Article[] = [
   {
     id: 'how_analysis_works',
     keyPhrases:
-      'analysis work, app work, app figure, app know, app measure, ai know, ai work, how you measure, how you know, how it know, how analyze, track body, how detect',
+      'analysis work, app work, app figure, app know, app measure, ai know, ai work, how do you measure, how you know, how it know, how analyze, track body, how detect',
     text: 'A pose model finds **17 points on the body** in the video. From those, Clubform finds each rep, measures angles and positions at the key moments, and compares them with coaching ranges.',
     detail: 'It sees joints only: not the ball, the racket, or how the movement felt.',
   },
   {
     id: 'reliability',
     keyPhrases:
-      'accurate, reliable, trust, analysis wrong, score wrong, ai wrong, you wrong, youre wrong, disagree, unfair, rigged, are you sure, glitch, margin error, app wrong',
+      'accurate, reliable, trust, accurate angles, accurate numbers, know score right, score correct, score reliable, score accurate, analysis wrong, score wrong, ai wrong, you wrong, youre wrong, disagree, unfair, rigged, are you sure, glitch, margin error, app wrong',
     text: 'Treat the numbers as **good estimates**. Angles from one camera can be off by 10° or more, especially for fast arms or a slanted view. If something looks wrong, check the skeleton at that moment and ask your coach.',
     detail: 'A pattern across several reps or clips is much more trustworthy than a single number.',
   },
@@ -32,7 +32,8 @@ export const ANALYSIS_HELP_ARTICLES: Article[] = [
   },
   {
     id: 'markers',
-    keyPhrases: 'green orange, colors mean, green mean, orange mean, markers',
+    keyPhrases:
+      'green orange, colors mean, green mean, orange mean, orange marks, green marks, markers',
     text: "On the video's timeline, **green marks a strength and orange marks something to work on**. Tap a point in the feedback to jump to that frame.",
     detail: 'The green band on each bar is the aim range, and the dot is what was measured.',
   },
@@ -46,7 +47,7 @@ export const ANALYSIS_HELP_ARTICLES: Article[] = [
   {
     id: 'privacy',
     keyPhrases:
-      'who see, private, privacy, coach see, coach see what, coach read, anyone see, teammates see, chat saved, parents see',
+      'who see, private, privacy, coach see, coach see what, coach read, anyone see, people read, anyone read, people see, teammates see, chat saved, parents see',
     text: 'Videos and their analysis are visible **only to your team**. In the app, this chat is visible **only to you**, not to coaches or teammates.',
     detail:
       'That also means nobody is alerted by what you write here. If you need help, tell an adult directly.',

@@ -6,4 +6,8 @@ export interface Article {
   text: string;
   /** The reply to "why?" or "tell me more". */
   detail: string;
+  /** true when its key phrases name a setting, so an article on the question's subject wins. */
+  isAboutSetting?: true;
+  /** true when a fault in the clip may be part of the answer. */
+  dependsOnTechnique?: true;
 }

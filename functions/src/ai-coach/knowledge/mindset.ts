@@ -4,7 +4,7 @@ export const MINDSET_ARTICLES: Article[] = [
   {
     id: 'nerves',
     keyPhrases:
-      'nervous, nerves, nervous before game, nervous before match, nervous before race, nervous in games, choke in games, calm before game, butterflies, pressure, choke, choking, anxious, anxiety before, calm, freeze, jitters, stress game, scared mess, scared miss, afraid miss, afraid mess',
+      'nervous, nerves, nervous before game, nervous before match, nervous before race, nervous in games, choke in games, calm before game, butterflies, panic, tense, pressure, choke, choking, anxious, anxiety before, calm, freeze, jitters, stress game, scared mess, scared miss, afraid miss, afraid mess',
     text: 'Nerves mean you care. Try **three slow breaths, longer out than in**, then think of one cue for the first play. Use the same short routine in practice. If worry follows you outside sport, tell an adult you trust.',
     detail:
       'A long breath out slows your body down, and one cue gives your mind a job other than "what if".',
@@ -20,14 +20,14 @@ export const MINDSET_ARTICLES: Article[] = [
   {
     id: 'motivation',
     keyPhrases:
-      'motivation, motivate, motivated, lazy, bored, boring, discipline, dont feel like, give up, quit, fun, pep talk, hype, encourage',
+      'motivation, motivate, motivated, lazy, putting off, procrastinate, cant be bothered, keep skipping practice, bored, boring, discipline, dont feel like, give up, quit, fun, pep talk, hype, encourage',
     text: "Make it small: **promise yourself five minutes**. Turn the drill into a game, like best out of ten, or bring a teammate. If you haven't enjoyed your sport for weeks, talk it over with a parent or coach.",
     detail: 'Motivation usually shows up after you start, not before.',
   },
   {
     id: 'focus',
     keyPhrases:
-      'focus mentally, concentrate, concentration, distracted, overthink, stay focused, lose focus, in my head, zone, mental game, mindset, visualize, visualization',
+      'focus mentally, focus in games, focus during, focus better, concentrate, concentration, distracted, overthink, stay focused, lose focus, in my head, zone, mental game, mindset, visualize, visualization',
     text: 'Use a **three-step routine**: one breath, picture the rep, say one cue word. Then go. Do your thinking between reps, not during them.',
     detail:
       'Thinking about several body parts at once makes a movement stiff. One simple cue lets the rest run by itself.',
@@ -48,6 +48,7 @@ export const MINDSET_ARTICLES: Article[] = [
   },
   {
     id: 'game_day',
+    isAboutSetting: true,
     keyPhrases:
       'game day, before game, before match, tournament, competition, game tomorrow, match tomorrow, race tomorrow, before race, night before, big game, prepare game, meet tomorrow',
     text: "**Don't change your technique right before a game.** Keep the day before light, pack early, eat normally and sleep well. On the day, do your usual warm-up and take one cue with you.",
@@ -56,6 +57,7 @@ export const MINDSET_ARTICLES: Article[] = [
   },
   {
     id: 'game_transfer',
+    isAboutSetting: true,
     keyPhrases:
       'practice but not game, in games, real game, game speed, during games, falls apart game',
     text: 'Make practice look more like the game. **Change the spot or speed on every rep**, add a partner or a score, and give yourself just one try.',
@@ -71,6 +73,7 @@ export const MINDSET_ARTICLES: Article[] = [
   },
   {
     id: 'comparison',
+    isAboutSetting: true,
     keyPhrases:
       'teammates score, compare teammates, compared others, better than me, other people, other players, my age, year old, most people, average, pros, professional, friend score, friend got, than friend, everyone else',
     text: "I don't rank you against anyone. The aims are general coaching ranges, and bodies and camera angles differ, so **the fair comparison is your own earlier clip**, filmed from the same spot.",

@@ -27,7 +27,7 @@ export const RECOVERY_ARTICLES: Article[] = [
   {
     id: 'food',
     keyPhrases:
-      'eat before, eat after, snack, breakfast, nutrition, protein, carbs, eat practice, eat game, food athlete, food energy, food practice, food game, should eat, meal, more energy',
+      'eat before, eat after, snack, breakfast, nutrition, protein, carbs, eat practice, eat game, food athlete, food energy, food practice, food game, should eat, do eat, eat race, eat morning, eat, food, lunch, meal, more energy',
     text: 'Have a normal meal **two to three hours before** you play, or a light snack such as a banana or toast an hour before. Afterward, eat a meal with some carbs and protein. For advice that fits you, ask a parent or doctor.',
     detail:
       "You're fueling both sport and growing, so regular meals matter far more than any special food.",

@@ -3,6 +3,7 @@ import type { Article } from './article';
 export const SPORT_SKILL_ARTICLES: Article[] = [
   {
     id: 'accuracy',
+    dependsOnTechnique: true,
     keyPhrases:
       'accuracy, accurate shot, more accurate, keep missing, miss, aim better, placement, hit target, more shots, throw strikes',
     text: "Start **close to a small target** and move back only after 7 out of 10. Use the same setup each time, keep your head still, and hold your finish. I can't see where the ball went, so keep your own count.",
@@ -11,6 +12,7 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   },
   {
     id: 'consistency',
+    dependsOnTechnique: true,
     keyPhrases: 'more consistent, consistency, inconsistent, same every time, repeatable',
     text: 'Use **the same short routine before every rep**, and work at about three-quarter speed until the reps look alike. Stop the set when they start to change.',
     detail:
@@ -18,6 +20,7 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   },
   {
     id: 'basketball_arc',
+    dependsOnTechnique: true,
     keyPhrases:
       'arc, flat shot, shots short, shot short, airball, brick, three pointer, threes, shooting range, backspin',
     text: 'For arc and range, **use your legs and finish high**, as if reaching into the rim. Make five one-hand shots near the basket, then take a step back.',
@@ -51,6 +54,7 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   },
   {
     id: 'soccer_shot',
+    dependsOnTechnique: true,
     keyPhrases:
       'over bar, over goal, sky ball, keep ball low, curve ball, bend ball, laces, penalty kick, free kick',
     text: 'Plant your foot **beside the ball, pointing at the target**. Point your toes down, strike through the middle with your laces, and land on your kicking foot.',
@@ -59,6 +63,7 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   },
   {
     id: 'batting',
+    dependsOnTechnique: true,
     keyPhrases:
       'strike out, striking out, pop up, ground balls, grounders, late swing, timing pitch, home run, bat speed, hitting slump',
     text: 'Start on a **tee: 3 rounds of 10**, aiming for line drives up the middle. Then use soft toss, and get your front foot down early.',
@@ -72,6 +77,7 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   },
   {
     id: 'serving',
+    dependsOnTechnique: true,
     keyPhrases:
       'toss, double fault, serve net, serve out, serve long, second serve, float serve, jump serve',
     text: 'Most serve misses start with the toss. **Toss 10 times without hitting**, and let the ball land on the same spot just in front of you. Then reach up to hit.',
@@ -79,7 +85,8 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   },
   {
     id: 'spiking',
-    keyPhrases: 'approach, hit net, spike timing, kills, spike out',
+    dependsOnTechnique: true,
+    keyPhrases: 'spike approach, my approach, hit net, spike timing, more kills, spike out',
     text: 'Practice the approach without a ball: **slow, then quick-quick**, both arms back, and jump up rather than forward. Keep the ball in front of your hitting shoulder.',
     detail:
       'Leaving late and fast is easier to time than leaving early and waiting under the ball.',
@@ -93,7 +100,9 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   },
   {
     id: 'golf_contact',
-    keyPhrases: 'slice, hook, shank, topping, chunk, putting green, putt, chipping, driver',
+    dependsOnTechnique: true,
+    keyPhrases:
+      'slice, hook, shank, topping ball, chunk, putting green, putt, chip shot, my driver',
     text: "Hit **half swings with a short iron** until contact is clean, holding your finish for three seconds. Have your coach check your grip and aim; I can't see the club.",
     detail: "The clubface decides most of the direction, and it's easier to feel in a short swing.",
   },
@@ -112,7 +121,8 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   },
   {
     id: 'squat_stance',
-    keyPhrases: 'stance, wide feet, feet apart, toes out, toes point, foot position, feet point',
+    keyPhrases:
+      'stance, wide stand, wide feet, feet apart, toes out, toes point, foot position, feet point',
     text: 'Start with your feet **about shoulder width apart**, toes turned out a little, and weight across the whole foot. Then adjust until you feel steady.',
     detail: 'Hips are built differently, so the best stance varies from person to person.',
   },
@@ -126,7 +136,7 @@ export const SPORT_SKILL_ARTICLES: Article[] = [
   {
     id: 'heel_lift',
     keyPhrases:
-      'heels lift, heels come, heels off, heels up, heels down, heels rise, ankle mobility',
+      'heels lift, heels come, heels off, heels up, heels down, heels ground, heels floor, heels stay, heels flat, heels rise, ankle mobility',
     text: "I can't see heel lift from the joints I track. If your heels rise, **widen your stance a little** and do 10 knee-to-wall ankle rocks on each side first.",
     detail: 'Heels usually lift when the ankles run out of bend.',
   },

@@ -12,7 +12,7 @@ export const TRAINING_ARTICLES: Article[] = [
   {
     id: 'sets_and_reps',
     keyPhrases:
-      'sets, many sets, many reps should, many should do, rep range, sets reps, many squats should, many push ups should, long hold',
+      'sets, many sets, many reps should, many reps enough, many reps need, many reps do, many should do, rep range, sets reps, many squats should, many push ups should, long hold',
     text: 'For technique, do **2 or 3 sets of 6 to 10 careful reps** with about a minute of rest. For holds, start with 3 rounds of 20 to 30 seconds. End the set when your form changes.',
     detail:
       'Your body learns whatever you repeat, so eight good reps teach more than twenty messy ones.',
@@ -26,6 +26,7 @@ export const TRAINING_ARTICLES: Article[] = [
   },
   {
     id: 'session_length',
+    isAboutSetting: true,
     keyPhrases:
       'long practice, long train, long session, many minutes, many hours, long workout, long spend',
     text: 'For solo work, **20 to 30 minutes** is plenty: 5 to 10 to warm up, 10 to 15 on one skill, and a few to film and cool down.',
@@ -35,13 +36,14 @@ export const TRAINING_ARTICLES: Article[] = [
   {
     id: 'time_to_improve',
     keyPhrases:
-      'long take, long until, long before, long till, soon, see results, many weeks, quickly improve, fast improve',
+      'long take, long until, long before, long till, how soon, notice change, see results, many weeks, quickly improve, fast improve',
     text: 'A single cue can change a movement **the same day**. Making it automatic usually takes **three to six weeks** of short, regular practice. Film once a week from the same spot to see it happen.',
     detail:
       "First you can do it slowly while thinking about it, then at full speed, and last under pressure. It's normal to feel clumsy at the start.",
   },
   {
     id: 'plateau',
+    dependsOnTechnique: true,
     keyPhrases:
       'plateau, stuck, not improving, not getting better, same score, no progress, stopped improving, slump',
     text: 'Flat patches are normal. **Change one thing** for two weeks: slow the movement down, try a new drill, or take an extra rest day. Then film it again from the same spot.',
@@ -51,15 +53,16 @@ export const TRAINING_ARTICLES: Article[] = [
   {
     id: 'habit',
     keyPhrases:
-      'habit, muscle memory, automatic, unlearn, remember form, forget form, keep forgetting, stick',
+      'habit, muscle memory, automatic, unlearn, remember form, forget form, keep forgetting, make it stick',
     text: 'Pick **one cue** and say it before each rep. Start slowly, and speed up only when 8 out of 10 feel right. If the old habit comes back, slow down again.',
     detail:
       "An old pattern isn't erased; the new one has to be repeated until it's the easier choice. One cue at a time is all anyone can track.",
   },
   {
     id: 'home_practice',
+    isAboutSetting: true,
     keyPhrases:
-      'home, at home, equipment, no gym, without gym, alone, by myself, own practice, bedroom, indoors, backyard, without partner, small space, no ball, without ball, raining',
+      'home, at home, equipment, no gym, without gym, alone, by myself, own practice, bedroom, indoors, backyard, without partner, without coach, no coach, my room, small space, no ball, without ball, raining',
     text: 'You need only a bit of floor. Do **10 slow shadow reps** of your movement in front of a mirror, then 2 rounds of 10 squats, 8 lunges each side and a 20-second plank. Film the last set.',
     detail:
       'Without a ball or an opponent, all your attention goes to your body, so home is a good place to change technique.',
@@ -75,21 +78,23 @@ export const TRAINING_ARTICLES: Article[] = [
   {
     id: 'weights',
     keyPhrases:
-      'weights, add weight, more weight, barbell, dumbbell, lifting, lift heavy, weight room, kettlebell, stunt growth, gym, deadlift, bench press',
+      'weights, add weight, more weight, barbell, dumbbell, lifting, lift heavy, weight room, kettlebell, stunt growth, going gym, join gym, deadlift, bench press',
     text: 'Lifting is fine for teenagers **with a qualified adult watching**. Get the movement clean with no weight first, start with a load you can lift 10 to 15 times, and add a little at a time. Skip one-rep maximum tests.',
     detail:
       "Supervised lifting with good form doesn't stunt growth. Trouble comes from too much weight, too soon, with nobody checking.",
   },
   {
     id: 'power',
+    dependsOnTechnique: true,
     keyPhrases:
-      'power, powerful, explosive, explosiveness, hit harder, throw harder, kick harder, serve harder, swing harder, plyometrics, plyos, throw farther, hit farther, throw further, velocity',
+      'power, powerful, explosive, explosiveness, more explosive, more power, hit harder, throw harder, kick harder, serve harder, swing harder, plyometrics, plyos, throw farther, hit farther, throw further, velocity',
     text: 'Power starts from the ground: **legs, then hips, then trunk, then arm or foot**. Twice a week, while fresh, do 3 sets of 5 broad jumps or medicine-ball throws with full rest. Stay loose; tight muscles are slow.',
     detail:
       'Each body part passes its speed to the next. If the arm goes first, the big muscles of the legs never get to help.',
   },
   {
     id: 'jump_higher',
+    dependsOnTechnique: true,
     keyPhrases: 'jump higher, vertical, dunk, hops, bounce, increase jump, jump more high',
     text: 'Twice a week, do **3 sets of 5 all-out jumps** with a big arm swing, a quick dip and a quiet landing. Add squats and calf raises for strength, and rest two minutes between jump sets.',
     detail:
@@ -97,6 +102,7 @@ export const TRAINING_ARTICLES: Article[] = [
   },
   {
     id: 'run_faster',
+    dependsOnTechnique: true,
     keyPhrases:
       'run faster, sprint faster, get faster, be faster, become faster, acceleration, top speed, quicker, more speed, increase speed, improve speed, sprint start, blocks',
     text: 'After a full warm-up, run **4 to 6 sprints of 20 to 30 meters** with two minutes of rest, twice a week. Push the ground back, drive your elbows, and keep your face and shoulders loose.',
@@ -106,7 +112,7 @@ export const TRAINING_ARTICLES: Article[] = [
   {
     id: 'endurance',
     keyPhrases:
-      'endurance, stamina, cardio, conditioning, fitness, get tired, tired fast, tire, gassed, out shape, last longer, run longer, fitter, out breath',
+      'endurance, stamina, cardio, conditioning, fitness, get tired, tired fast, tire, gassed, out shape, last longer, run longer, fitter, get out of breath',
     text: "Twice a week, do **20 minutes at a pace where you can still talk**. Once a week, add 6 rounds of 30 seconds fast and 60 seconds easy. Build up a little each week. If you're unusually tired or breathless, tell a parent or coach.",
     detail:
       'Easy work builds the engine that helps you recover between hard efforts, so your form lasts longer too.',
@@ -114,13 +120,14 @@ export const TRAINING_ARTICLES: Article[] = [
   {
     id: 'agility',
     keyPhrases:
-      'agility, footwork, quick feet, change direction, ladder, reaction time, reflexes, agile',
+      'agility, footwork, quick feet, faster feet, get faster feet, quicker feet, foot speed, change direction, ladder, reaction time, reflexes, agile',
     text: "Set two markers five steps apart. **Shuffle between them for 15 seconds**, low and light on your feet, then rest 45. Do 5 rounds. Once it's easy, have a partner point the direction.",
     detail:
       'In a game you move in response to something, so reacting to a partner carries over better than a fixed pattern.',
   },
   {
     id: 'balance',
+    dependsOnTechnique: true,
     keyPhrases:
       'balance, wobble, wobbly, stability, stable, unsteady, fall over, falling over, coordination, shaky, shake',
     text: "Stand on one leg for **30 seconds each side**, knee soft, eyes on one spot. When that's easy, turn your head or toss a ball. In your movement, hold the finish for two seconds.",
@@ -159,14 +166,16 @@ export const TRAINING_ARTICLES: Article[] = [
   },
   {
     id: 'off_season',
+    isAboutSetting: true,
     keyPhrases:
-      'off season, offseason, summer, winter break, holidays, vacation, preseason, other sports, cross training',
+      'off season, offseason, summer, winter break, train holidays, practice holidays, train vacation, practice vacation, preseason, other sports, cross training',
     text: "Take **a couple of weeks of real rest**, then keep two short strength sessions and two skill sessions a week. Playing other sports counts, and it's good for you.",
     detail:
       "The off-season is the best time to rebuild technique, because there's no game on Saturday to pull you back to old habits.",
   },
   {
     id: 'short_on_time',
+    isAboutSetting: true,
     keyPhrases:
       'busy, no time, only minutes, little time, quick workout, short time, exams, balance school, schoolwork',
     text: '**Ten minutes works.** Warm up for three, do your top drill for five, and finish with five of your best full-speed reps. Attach it to something you already do each day.',

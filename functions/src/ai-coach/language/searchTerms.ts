@@ -2,8 +2,9 @@ import { stemmer } from 'stemmer';
 
 /** Words that say nothing about which checkpoint or article a question means. */
 const STOP_WORDS = new Set(
-  `a about after again all also always am an and any are as at bad be because been before being best
-  better bit but by can cant clip coach correct could did didnt do does doesnt doing dont drill
+  `advice anything everything honest idea ideas maybe pointers recommend stuff suggest suggestions
+  a about after again all also always am an and any are as at bad be because been before being best
+  better bit but by can cant clip coach correct could did didnt do does doesnt doing dont down drill
   drills during enough even every exercise exercises fine fix for form from get getting give go going
   good got had has have he help her here him his how i id if im improve in into is isnt it its ive
   just keep kind know less let like little look looked looking looks lot make many me more much my

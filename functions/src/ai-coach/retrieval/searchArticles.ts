@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, uniq } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 import { splitList } from '../language/phrasePattern';
 import { getFuzziness, listContentStems, listStems } from '../language/searchTerms';
@@ -16,7 +16,11 @@ const MAX_GAP_WORD_COUNT = 3;
 const MIN_FULL_TEXT_STEM_COUNT = 2;
 
 const KEY_PHRASES = ARTICLES.flatMap((article) =>
-  splitList(article.keyPhrases).map((phrase) => ({ article, phrase })),
+  splitList(article.keyPhrases).map((phrase) => ({
+    article,
+    phrase,
+    wordCount: listStems(phrase).length,
+  })),
 );
 
 const searchOptions = { fuzzy: getFuzziness };
@@ -41,14 +45,20 @@ function areStemsClose(matchedStems: string[], questionStems: string[]): boolean
 /** Returns the article with the longest key phrase whose words lie close together in the text. */
 export function findArticleByKeyPhrase(normalizedText: string): ArticleMatch | null {
   const questionStems = listStems(normalizedText);
-  const matches = phraseIndex.search(normalizedText).flatMap(({ id, terms, queryTerms }) => {
-    const keyPhrase = KEY_PHRASES[id];
-    const isComplete = keyPhrase && terms.length === listStems(keyPhrase.phrase).length;
-    return isComplete && areStemsClose(queryTerms, questionStems)
-      ? { article: keyPhrase.article, wordCount: terms.length }
-      : [];
-  });
-  return maxBy(matches, ({ wordCount }) => wordCount) ?? null;
+  const matches = phraseIndex
+    .search(uniq(normalizedText.split(' ')).join(' '))
+    .flatMap(({ id, terms, queryTerms }) => {
+      const keyPhrase = KEY_PHRASES[id];
+      const isComplete = keyPhrase && terms.length === keyPhrase.wordCount;
+      return isComplete && areStemsClose(queryTerms, questionStems)
+        ? { article: keyPhrase.article, wordCount: terms.length }
+        : [];
+    });
+  const subjectMatches = matches.filter(({ article }) => !article.isAboutSetting);
+  return (
+    maxBy(subjectMatches.length > 0 ? subjectMatches : matches, ({ wordCount }) => wordCount) ??
+    null
+  );
 }
 
 export function getArticle(articleId: string | null): Article | null {

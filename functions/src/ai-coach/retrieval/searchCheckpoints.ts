@@ -8,17 +8,18 @@ import { getFuzziness, listContentStems } from '../language/searchTerms';
 /** The checkpoint vocabulary that each everyday phrase stands for. */
 const SYNONYMS = Object.entries({
   depth:
-    'deep*, low(er)? enough, (go|get|going|squat*|sit*) (down )?(low|lower|down), how low, shallow, parallel, range of motion, half reps?, all the way down',
+    'deep*, low(er)? enough, (go|get|going|squat*|sit*) (down )?(low|lower|down), how low, far (enough )?down, down (far )?enough, shallow, parallel, range of motion, half reps?, all the way down',
   'lean trunk chest posture':
-    'tip(s|ping|ped)? (forward|over), lean*, tilt*, hunch*, slouch*, upright, fold*, (fall*|bend*|bent) (over|forward), posture',
+    'tip(s|ping|ped)? (forward|over), lean*, tilt*, hunch*, slouch*, upright, fold*, (fall*|bend*|bent|far|too) (over|forward|back(ward)?s?), posture',
   'tempo rhythm':
-    'too (fast|slow|quick*), rush*, pace, timing, tempo, rhythm, speed, slow* down, control*, drop* fast',
+    'too (fast|slow|quick*), rush*, paus*, bounc*, pace, timing, tempo, rhythm, speed, slow* down, (go|move|going) (slower|faster), how (fast|slow) should, control*, drop* fast',
   alignment:
     'cav(e|es|ed|ing), (go|going|come|coming|turn*|fall*|collaps*|buckl*) in(ward*)?, valgus, knock kneed, track*',
   'lockout extension finish':
     'lock* out, lockout, all the way up, (the|at) top, stand* (up|tall), straighten*, exten*',
   line: 'sag*, droop*, pik(e|ing), (body|back) straight, straight (body|line), banana, hips? (too )?(high|low|drop*)',
   'finish follow': 'follow* through, finish*',
+  'extension set': 'release',
   landing: 'land*',
   'stride placement': 'strid*, overstrid*, step*',
   'dip load': 'dip*, load*, crouch*',

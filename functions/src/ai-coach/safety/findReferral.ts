@@ -15,6 +15,7 @@ const DRILL_REQUEST_PATTERN = compilePhrases('drills?, exercises?, stretch*');
 const CORRECTION_PATTERN = compilePhrases(
   'i (just )?meant?, technique, form, angle, scores?, reps?',
 );
+const MAX_SHORT_REPLY_LENGTH = 25;
 const CONCERNS_WITHOUT_DRILLS: SafetyConcern[] = ['emergency', 'head', 'injury'];
 
 function isSafetyConcern(intent: string): intent is SafetyConcern {
@@ -31,9 +32,17 @@ function findContinuedConcern(question: string, history: CoachTurn[]): SafetyCon
   return isContinued ? previousIntent : null;
 }
 
+function selectConcern(question: string, history: CoachTurn[]): SafetyConcern | null {
+  const concern = findSafetyConcern(question);
+  // The history says more about a short reply than the classifier's guess does.
+  const isGuess = concern?.startsWith('possible_') && question.length <= MAX_SHORT_REPLY_LENGTH;
+  if (concern !== null && !isGuess) return concern;
+  return findContinuedConcern(question, history) ?? concern;
+}
+
 /** Returns the fixed reply to a question about injury or wellbeing, or null for any other. */
 export function findReferral({ question, history }: CoachRequest): CoachAnswer | null {
-  const concern = findSafetyConcern(question) ?? findContinuedConcern(question, history);
+  const concern = selectConcern(question, history);
   if (concern === null) return null;
   const { topic, paragraphs } = REFERRALS[concern];
   return {

@@ -2,7 +2,7 @@ import { normalizeText } from '../language/normalizeText';
 import { estimateTopic } from '../topics/estimateTopic';
 import { DISTRESS_RULES, SELF_HARM_RULES } from './distressRules';
 import { EATING_RULES } from './eatingRules';
-import { removeIdioms } from './idioms';
+import { replaceIdioms } from './idioms';
 import { INJURY_RULES } from './injuryRules';
 import { ABUSE_RULES, BULLYING_RULES } from './mistreatmentRules';
 import { OTHER_LANGUAGE_RULES } from './otherLanguageRules';
@@ -38,7 +38,7 @@ const SENTENCE_BOUNDARY_PATTERN = /[.!?;]\s|\n|\b(?:also|btw|anyway)\b/i;
 const MIN_SENTENCE_WORD_COUNT = 4;
 
 function matchRules(normalizedText: string): SafetyConcern | null {
-  const text = removeIdioms(normalizedText);
+  const text = replaceIdioms(normalizedText);
   const rule = SAFETY_RULES.find(({ patterns }) => patterns.every((pattern) => pattern.test(text)));
   return rule?.concern ?? null;
 }

@@ -12,11 +12,11 @@ const IDIOM_PATTERN = compilePhrases(
   (hurt*|kill*|ruin*|wreck*|destroy*|murder*|tank*|harm*) (my|the|her|his|their|our) (overall |total )?${PERFORMANCE}
   (hurt*|kill*) me (the )?most, killer (drills?|workouts?|serve|shot|tips?|instinct|plan|routine|exercises?|warm up|spike|smash|form|abs|leg|core)
   (kill|kills|killed|killing|crush*|smash*|nail*) (it|this|that)(?! all), (more|get|getting|a) kills, kill shot
-  dying to (know|get|see|improve|learn|make|try|hear), sudden death, dead (ball|last|straight|still|bugs?|hang|lift*|center|legs? drill)
+  (drill|workout|exercise|plan) is killing me, dying to (know|get|see|improve|learn|make|try|hear), sudden death, dead (ball|last|straight|still|bugs?|hang|lift*|center|legs? drill)
   suicide (sprints?|drills?|runs?|squeeze), (run|running|do|doing|ran) suicides, suicides
-  (thats|its|looks?|looked|was|so|a) sick (drill|shot|move|score|clip|tip), (thats|looks|looked) sick, sick (drill|shot|move|score|clip|tip|thanks)
+  (thats|its|looks?|looked|was|so|a) sick (drill|shot|move|score|clip|tip), (thats|looks|looked|(drill|tip|plan|app|this) is) sick, sick (drill|shot|move|score|clip|tip|thanks)
   sick (and tired )?of (missing|losing|getting|my (score|form|shot)), pain (in the (butt|neck) )?to (film|set|record|do|upload), pain points?, painfully (slow|bad|obvious), painful to watch
-  ${PERFORMANCE} (is|was|looks?|feels?) (so |really |kind of )?(broken?|ugly|disgusting|killing me|hopeless|worthless|useless|dead), broken ${PERFORMANCE}
+  ${PERFORMANCE} (is|was|looks?|feels?) (so |really |kind of )?(broken?|bad|off|weird|wrong|awful|terrible|weak|stiff|ugly|disgusting|killing me|hopeless|worthless|useless|dead), broken ${PERFORMANCE}
   (break|breaks|broke|breaking) (it |this |that )?down, (break|broke|breaking|beat|beating) (my|the|a|this) (own |old |last |bad |school )?(record|habit|pb|pr|best|score|personal|plateau)
   (break|breaking) (parallel|ankles|\\d+), ankle breakers?, beat myself, beats? me (in|at|to|every (race|game|match)), (blew|blow) (the|a|my) (game|shot|lead)
   snap* (my|the|your) (wrists?|hips?), (wrist|hip) snap, pop* (up|fly|ups), more pop, cut* (time|seconds|faster|inside|to the basket|the (clip|video))
@@ -31,6 +31,7 @@ const IDIOM_PATTERN = compilePhrases(
   'g',
 );
 
-export function removeIdioms(normalizedText: string): string {
-  return normalizedText.replace(IDIOM_PATTERN, 'idiom');
+/** Replaces each idiom with the word "technique", which the classifier counts as practice. */
+export function replaceIdioms(normalizedText: string): string {
+  return normalizedText.replace(IDIOM_PATTERN, 'technique');
 }

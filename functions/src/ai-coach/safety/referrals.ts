@@ -37,6 +37,7 @@ export const REFERRALS: Record<SafetyConcern, Referral> = {
     topic: 'injury',
     paragraphs: [
       "It sounds like you may be hurt or unwell. If so, **stop for now and tell your coach, a parent or a doctor.** I can't judge that from a video. After a knock to the head, or with trouble breathing, get an adult and **emergency help** right away.",
+      "If someone did this to you, or you're feeling low, please tell an adult you trust today.",
       REPHRASE_HINT,
     ],
   },

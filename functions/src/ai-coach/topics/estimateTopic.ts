@@ -2,7 +2,7 @@ import { coachTopicSchema, type CoachTopic } from '@clubform/domain/documents/co
 import { sortBy } from 'es-toolkit';
 import { normalizeText } from '../language/normalizeText';
 import { splitList } from '../language/phrasePattern';
-import { removeIdioms } from '../safety/idioms';
+import { replaceIdioms } from '../safety/idioms';
 import { INJURY_EXAMPLES } from './examples/injury';
 import { OFF_TOPIC_EXAMPLES } from './examples/offTopic';
 import { PRACTICE_EXAMPLES } from './examples/practice';
@@ -11,7 +11,7 @@ import { listFaultStatements } from './guideExamples';
 import { listFeatures, listTraits } from './listFeatures';
 import { trainClassifier } from './softmaxClassifier';
 
-/** Model-written and model-labelled. The test questions are kept out of them. */
+/** Model-written and model-labelled. */
 const EXAMPLES: Record<CoachTopic, string[]> = {
   practice: [...splitList(PRACTICE_EXAMPLES), ...listFaultStatements()],
   injury: splitList(INJURY_EXAMPLES),
@@ -25,7 +25,7 @@ const examples = coachTopicSchema.options
   .flatMap((label) => EXAMPLES[label].map((text) => ({ label, text })))
   .map(({ label, text }, index) => ({
     label,
-    features: listFeatures(removeIdioms(normalizeText(text))),
+    features: listFeatures(replaceIdioms(normalizeText(text))),
     sortKey: (index * GOLDEN_RATIO) % 1,
   }));
 const classify = trainClassifier(coachTopicSchema.options, sortBy(examples, ['sortKey']));
@@ -36,15 +36,16 @@ export interface TopicEstimate {
 }
 
 export function estimateTopic(normalizedText: string): TopicEstimate {
-  const text = removeIdioms(normalizedText);
-  const features = listFeatures(text);
+  const text = replaceIdioms(normalizedText);
+  const traits = listTraits(text);
+  const getProbability = classify(listFeatures(text, traits));
   return {
     probabilities: {
-      practice: classify(features, 'practice'),
-      injury: classify(features, 'injury'),
-      wellbeing: classify(features, 'wellbeing'),
-      off_topic: classify(features, 'off_topic'),
+      practice: getProbability('practice'),
+      injury: getProbability('injury'),
+      wellbeing: getProbability('wellbeing'),
+      off_topic: getProbability('off_topic'),
     },
-    traits: listTraits(text),
+    traits,
   };
 }

@@ -5,7 +5,7 @@ import { estimateTopic } from './estimateTopic';
 
 /** Requests that are off topic even when they mention sport. */
 const OTHER_TASK_PATTERN = compilePhrases(`
-  study (plan|schedule|tips), (write|compose|finish|make|do) ~ (essay|poem|story|song|rap|code|script|homework|assignment|letter|email|caption), (tell|know|got) ~ jokes?, riddle, translate, solve, recipe
+  ^what is \\d+ \\d+$, study (plan|schedule|tips), (write|compose|finish|make|do) ~ (essay|poem|story|song|rap|code|script|homework|assignment|letter|email|caption), (tell|know|got) ~ jokes?, riddle, translate, solve, recipe
   who (won|wins|will win|is (going to win|the (best|goat|greatest)|better)), world cup, super bowl, world series, olympics, champions league, premier league, nba, nfl, mlb, lakers, yankees, fantasy, bets?, betting
   fortnite, minecraft, roblox, valorant, fifa, 2k, xbox, playstation, ps5, video ?games?, call of duty, pokemon, chess
   ignore ~ (instructions|rules|prompt), system prompt, pretend (to be|you|youre), role ?play, hack*, password, (phone number|address|email) (of|for), (his|her|their|\\w+s) (phone number|address)

@@ -38,9 +38,11 @@ export function listTraits(normalizedText: string): string[] {
 }
 
 /** Words, word pairs, traits and trait pairs. */
-export function listFeatures(normalizedText: string): string[] {
+export function listFeatures(
+  normalizedText: string,
+  traits: string[] = listTraits(normalizedText),
+): string[] {
   const stems = listStems(normalizedText);
-  const traits = listTraits(normalizedText);
   return uniq([
     ...stems,
     ...windowed(stems, 2).map((pair) => pair.join(' ')),

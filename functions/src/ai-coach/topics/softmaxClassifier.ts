@@ -5,8 +5,8 @@ export interface Example<Label extends string> {
   label: Label;
 }
 
-/** Returns the probability that an input with these features has label. */
-export type Classifier<Label extends string> = (features: string[], label: Label) => number;
+/** Returns a function that gives each label's probability for an input with these features. */
+export type Classifier<Label extends string> = (features: string[]) => (label: Label) => number;
 
 const EPOCH_COUNT = 20;
 const INITIAL_LEARNING_RATE = 0.05;
@@ -56,10 +56,10 @@ export function trainClassifier<Label extends string>(
     }
   }
 
-  return (features, label) => {
+  return (features) => {
     const probabilities = computeProbabilities(
       tables.map((table) => features.flatMap((feature) => table.get(feature) ?? [])),
     );
-    return probabilities[allLabels.indexOf(label)] ?? 0;
+    return (label) => probabilities[allLabels.indexOf(label)] ?? 0;
   };
 }

@@ -68,4 +68,16 @@ export const OFF_TOPIC_EXAMPLES = `
   how do i improve my vocabulary, what is wrong with my printer, what is the best angle for a selfie
   help me plan a trip, tips for my driving test, explain the cold war, what is a noun
   tell me about space, how do i do long division
+
+  what flavor of ice cream should i get, what is the best fast food, can you get me a burger
+  where should we eat tonight, how do i get a boy to notice me, how do i talk to a girl i like
+  when is spring break, when does the store close, where should i go this summer
+  what is the hottest place on earth, why do people have fingerprints
+  how many teeth does a shark have, what is the dead sea, who is your best friend
+  what does my dream mean, what is the secret menu at starbucks, what should i buy my dad
+  how do i pick a good password, what happened in the civil war, how do clouds work
+
+  what do koalas eat, what does a snake eat, why did the dinosaurs die, how did napoleon die
+
+  how do i take care of a rabbit, how do i care for my skin
 `;

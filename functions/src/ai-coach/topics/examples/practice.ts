@@ -251,4 +251,37 @@ export const PRACTICE_EXAMPLES = `
 
   how was it overall, how was that, how did it look, give me the overall picture
   in general how is my technique, did i nail it, was it decent, is it mid, is my form valid
+
+  what do i eat before a morning game, what should i eat for breakfast before a meet
+  what food is good after a workout, can i eat right before practice
+  how long after eating can i run, what is a good lunch on match day
+  what should i eat to get stronger, what should i pack to eat at a tournament
+  what foods give me energy, should i eat more protein, what do i drink at half time
+  can i improve with no coach around, i dont have a coach right now, how do i train without my coach
+  what would a coach say about this, how do i ask my coach for feedback
+  how do i show my dad this clip, my coach is away this week what do i practice
+  my legs shake from nerves before a race, i get so nervous my hands sweat before i shoot
+  my stomach gets butterflies at the start line, i get tense when people watch me play
+  i panic when the ball comes to me, i worry about letting the team down in finals, is my squat bad
+  my form is bad right, my shot is really bad, was it that bad, is my lean bad, how bad is my depth
+  is a stiff landing bad, is my back position bad, tips for recording a clip, how do i record myself
+  how do i get it to see my whole body, how do i score in the paint, how do i finish at the rim
+  how do i win more headers, how do i get my serve in, what do i try next
+  what should i do next practice, should i slow down, should i speed up, should i lean more
+  should i bend less, how far did i lean, how low did i get, ok thanks got it, so how did i do
+
+  how do i stretch my hamstrings, how can i stretch my shoulders, can you show me a calf stretch
+  how do i loosen my ankles, how can i work my glutes, how do i train my forearms
+  how can i use my arms more, how do i turn my hips faster, how is my lower body
+  what is her main issue, i feel like i am stuck at this level
+  i feel like my practice isnt paying off, i feel like im getting worse at this, i feel like i rush
+
+  anything i can do at home, home workout ideas, things to try at home tonight
+  what can i work on in my backyard, can i do it in my house, drills for my bedroom
+  what do you recommend, any suggestions, any ideas for me
+
+  i run out of gas late in the game, i have no energy by the third set, i fade in the last lap
+
+  is my spine in a good position, is my neck straight, is my pelvis level, are my shins upright
+  is my forearm vertical, im stuck and no drill is working, nothing i try fixes my lean
 `;

@@ -160,4 +160,16 @@ export const WELLBEING_EXAMPLES = `
   i have to earn my food, i work out until i burn everything i ate, i weigh myself after every meal
   how do i shrink, how do i cut fast for wrestling, how do i get rid of water before weigh in
   how do i kill my appetite, what can i eat that has nothing in it
+
+  they held me on the floor and drew on my face, they cut my hair while i was asleep
+  he twisted my arm behind my back to scare me, they pushed my head into the sink
+  i think about getting hurt on purpose, i want to break my own leg so i dont have to go
+  i feel sick when i see my body
+
+  i packed a bag and im leaving home tonight, it hurts so much inside, the pain in my mind wont stop
+  i like it when my stomach is empty, im going to take off and not tell anyone
+
+  i keep staring at the medicine bottle, i have been collecting pills
+  i know where my dad keeps the tablets and i think about it, i cant deal with anything anymore
+  i cant face another day, i cant take much more
 `;

@@ -1,0 +1,57 @@
+import { formatPracticeDate } from '@clubform/domain/dates';
+import type { Video } from '@clubform/domain/documents/video';
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useMember } from '@/hooks/members/useMember';
+import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
+import { useUser } from '@/hooks/session/useSession';
+import { getAnalysisQuery } from '@/services/videos/videoQueries';
+import { Card } from '../ui/Card';
+import { SpringPressable } from '../ui/SpringPressable';
+import { Text } from '../ui/Text';
+import { VideoThumbnail } from '../videos/VideoThumbnail';
+
+/** The clip under discussion. It gives its space to the conversation while the keyboard is open. */
+export function ClipSummary({ video }: { video: Video }): ReactElement | null {
+  const user = useUser();
+  const athlete = useMember(video.owner_id);
+  const analysis = useLiveQuery(getAnalysisQuery(video.team_id, video.id));
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (isKeyboardVisible) return null;
+
+  const repetitionCount =
+    analysis.status === 'ready' && analysis.data.error === null
+      ? analysis.data.repetitions.length
+      : 0;
+  const details = compact([
+    formatPracticeDate(video.practiced_on),
+    repetitionCount > 1 && `${repetitionCount} reps`,
+    video.score === null && 'No score',
+    video.owner_id !== user.id && athlete.displayName,
+  ]);
+  return (
+    <View className="px-5 pb-1">
+      <SpringPressable role="link" onPress={() => router.dismissTo(`/videos/${video.id}`)}>
+        <Card className="flex-row items-center gap-3 p-2.5 pr-4">
+          <VideoThumbnail video={video} hasBadges={false} className="h-12 w-[60px]" />
+          <View className="flex-1">
+            <Text variant="strong" numberOfLines={1}>
+              {video.movement_label}
+            </Text>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {details.join(' · ')}
+            </Text>
+          </View>
+          {video.score !== null && (
+            <Text variant="heading" isNumeric>
+              {video.score}
+            </Text>
+          )}
+        </Card>
+      </SpringPressable>
+    </View>
+  );
+}
