@@ -7,21 +7,57 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/classNames';
 
+const BACKDROP_BLUR_RADIUS = 24;
+
+/** "contain" shows the whole picture, over a blurred copy that fills the frame. */
+export type ClipFit = 'cover' | 'contain';
+
+function ClipPicture({
+  thumbKey,
+  contentFit,
+}: {
+  thumbKey: string;
+  contentFit: ClipFit;
+}): ReactElement {
+  if (contentFit === 'cover')
+    return <MediaImage mediaKey={thumbKey} className="absolute inset-0" />;
+  return (
+    <>
+      <MediaImage
+        mediaKey={thumbKey}
+        blurRadius={BACKDROP_BLUR_RADIUS}
+        className="absolute inset-0"
+      />
+      <MediaImage
+        mediaKey={thumbKey}
+        contentFit="contain"
+        className="absolute inset-0 bg-scrim/30"
+      />
+    </>
+  );
+}
+
 interface ClipFrameProps {
   /** null until the clip has been transcoded. */
   thumbKey: string | null;
+  contentFit?: ClipFit;
   className?: string;
   /** Drawn over the picture. */
   children?: ReactNode;
 }
 
-export function ClipFrame({ thumbKey, className, children }: ClipFrameProps): ReactElement {
+export function ClipFrame({
+  thumbKey,
+  contentFit = 'cover',
+  className,
+  children,
+}: ClipFrameProps): ReactElement {
   return (
     <View
       className={cn('items-center justify-center overflow-hidden rounded-xl bg-raised', className)}
     >
       {thumbKey ? (
-        <MediaImage mediaKey={thumbKey} className="absolute inset-0" />
+        <ClipPicture thumbKey={thumbKey} contentFit={contentFit} />
       ) : (
         <Icon as={PersonStanding} tone="muted" size={40} strokeWidth={1.25} />
       )}

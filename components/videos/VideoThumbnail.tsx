@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
-import { ClipFrame, ClipStatus } from './ClipFrame';
+import { ClipFrame, ClipStatus, type ClipFit } from './ClipFrame';
 import { describeVideoStatus } from './describeVideoStatus';
 
 function VideoBadges({ video }: { video: Video }): ReactElement {
@@ -35,6 +35,7 @@ function VideoBadges({ video }: { video: Video }): ReactElement {
 
 interface VideoThumbnailProps {
   video: Video;
+  contentFit?: ClipFit;
   /** Sets the size. The default is a square as wide as its parent. */
   className?: string;
   /** false for a thumbnail too small for badges. */
@@ -44,11 +45,12 @@ interface VideoThumbnailProps {
 /** A clip's picture, with its score and duration or the progress toward them. */
 export function VideoThumbnail({
   video,
+  contentFit,
   className = 'aspect-square w-full',
   hasBadges = true,
 }: VideoThumbnailProps): ReactElement {
   return (
-    <ClipFrame thumbKey={video.thumb_key} className={className}>
+    <ClipFrame thumbKey={video.thumb_key} contentFit={contentFit} className={className}>
       {hasBadges && <VideoBadges video={video} />}
     </ClipFrame>
   );
