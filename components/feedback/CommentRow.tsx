@@ -31,7 +31,7 @@ export function CommentRow({ comment, onOpenMenu, onSeek }: CommentRowProps): Re
         <View className="flex-row items-center gap-2 pr-9">
           <MemberName profile={author} />
           {!outboxEntry && (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" className="shrink-0">
               {formatTimestamp(comment.created_at)}
             </Text>
           )}

@@ -1,5 +1,6 @@
 import { formatPracticeDate } from '@clubform/domain/dates';
 import type { Post } from '@clubform/domain/documents/post';
+import { truncateText } from '@clubform/domain/truncateText';
 import { compact } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
@@ -9,6 +10,8 @@ import { Avatar } from '@/components/members/Avatar';
 import { MemberName } from '@/components/members/MemberName';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+
+const MAX_SHOWN_POSITION_LENGTH = 20;
 
 function describePractice(practicedOn: string): string {
   const day = formatPracticeDate(practicedOn);
@@ -23,7 +26,7 @@ interface PostHeaderProps {
 export function PostHeader({ post, onOpenMenu }: PostHeaderProps): ReactElement {
   const author = useMember(post.author_id);
   const details = compact([
-    author.position,
+    author.position && truncateText(author.position, MAX_SHOWN_POSITION_LENGTH),
     describePractice(post.practiced_on),
     post.edited_at !== null && 'Edited',
   ]).join(' · ');

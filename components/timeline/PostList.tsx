@@ -10,6 +10,8 @@ import type { Timeline, TimelinePost } from '@/hooks/timeline/useTimeline';
 import type { ContentMenuState } from '@/components/moderation/ContentMenu';
 import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
+import { runOnline } from '@/services/runOnline';
+import { showErrorToast } from '@/stores/toastStore';
 import { PostCard } from './PostCard';
 
 const CONTENT_STYLE = { paddingHorizontal: 20, paddingTop: 4 };
@@ -26,7 +28,10 @@ export function PostList({ query, posts, onOpenMenu }: PostListProps): ReactElem
   const palette = usePalette();
   const listRef = useRef<FlashListRef<TimelinePost>>(null);
   const { hasNewPosts, scrollToTop, onScroll } = useNewPosts(listRef, posts);
-  const refresh = useMutation({ mutationFn: query.refresh });
+  const refresh = useMutation({
+    mutationFn: () => runOnline(query.refresh),
+    onError: showErrorToast,
+  });
   const hasMore = query.status === 'ready' && query.hasMore;
   useScrollToTop(listRef);
 

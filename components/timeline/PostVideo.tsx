@@ -13,6 +13,8 @@ export function PostVideo({ videoId }: { videoId: string }): ReactElement | null
   if (attachment.status === 'loading') return <SkeletonBlock className="aspect-[3/2] w-full" />;
 
   const { video } = attachment;
+  // Cropping a portrait picture to a wide frame would cut off the athlete's head and feet.
+  const isPortrait = video.rendition !== null && video.rendition.height > video.rendition.width;
   const scoreSuffix = video.score === null ? '' : `, score ${video.score}`;
   return (
     <Pressable
@@ -21,7 +23,11 @@ export function PostVideo({ videoId }: { videoId: string }): ReactElement | null
       onPress={() => router.push(`/videos/${video.id}`)}
       className="active:opacity-80"
     >
-      <VideoThumbnail video={video} className="aspect-[3/2] w-full" />
+      <VideoThumbnail
+        video={video}
+        contentFit={isPortrait ? 'contain' : 'cover'}
+        className={isPortrait ? 'aspect-square w-full' : 'aspect-[3/2] w-full'}
+      />
       <Badge
         tone="on-scrim"
         label={video.movement_label}

@@ -6,6 +6,7 @@ import { getPostQuery, getTimelineQuery } from '@/services/timeline/postQueries'
 import { updatePost } from '@/services/timeline/postWrites';
 import { getVideoLookupQuery, getVideoQuery } from '@/services/videos/videoQueries';
 import { enqueueOutboxItem } from '@/stores/outboxStore';
+import { useToastStore } from '@/stores/toastStore';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { createAttachedVideo, createPost, setUpOutbox } from '@/tests/support/timelineFixtures';
 import { EditPostScreen } from './EditPostScreen';
@@ -74,6 +75,14 @@ describe('TimelineScreen', () => {
     await userEvent.press(screen.getByText('Good practice today.'));
 
     expect(router.push).toHaveBeenCalledWith('/posts/post-1');
+  });
+
+  it('ends a pull to refresh with the cause while offline', async () => {
+    await renderTimeline([createPost()], { isOnline: false });
+
+    await act(async () => screen.getByTestId('timeline').props.refreshControl.props.onRefresh());
+
+    await waitFor(() => expect(useToastStore.getState().toast?.message).toMatch(/offline/));
   });
 
   it('hides the posts of a blocked member', async () => {

@@ -46,7 +46,7 @@ test('timeline, post and new post', async ({ backend: { db }, team, openApp, add
 
   const page = await openApp(team.player);
   await expect(getButton(page, '2 comments')).toBeVisible();
-  await expect(page.getByRole('link', { name: /Watch/ }).locator('img')).toBeVisible();
+  await expect(page.getByRole('link', { name: /Watch/ }).locator('img').first()).toBeVisible();
   await inspectScreen(page, 'timeline');
 
   await page.getByText(body).click();
@@ -59,7 +59,7 @@ test('timeline, post and new post', async ({ backend: { db }, team, openApp, add
   await inspectScreen(page, 'new-post-empty');
   await page.getByLabel('How did practice go?').fill('Knees stayed out on all five reps.');
   await getButton(page, 'Attach a clip').click();
-  await expect(page.getByRole('dialog').locator('img')).toBeVisible();
+  await expect(page.getByRole('dialog').locator('img').first()).toBeVisible();
   await inspectScreen(page, 'new-post-clip-picker');
 
   await page.goto(`/posts/new?videoId=${video_id}`);
@@ -94,6 +94,7 @@ test('long names, Japanese and a deleted video', async ({ backend: { db }, team,
   await storeComment(db, team, postId, { author_id: team.coach, body: 'a'.repeat(90) });
   await getButton(page, '2 comments').click();
   await expect(page.getByRole('listitem')).toHaveCount(2);
+  await expect(page.getByText('田中 純一郎')).toBeVisible();
   await page.context().setOffline(true);
   await page.getByLabel('Add a comment').fill('See you tomorrow!');
   await getButton(page, 'Send comment').click();

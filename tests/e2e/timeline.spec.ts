@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { buildMember, buildVideo } from '../../dev/seed/documentBuilders';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-import { getButton, getPostCard, storePost, storePosts } from './support/timeline';
+import { getButton, getPostCard, storePost, storePosts, writePost } from './support/timeline';
 
 test("acceptance 8: another team's post shows Not found", async ({ backend, team, openApp }) => {
   const postId = await storePost(backend.db, team, { body: 'Our new play.' });
@@ -100,6 +100,18 @@ test('a new post does not move a reader who has scrolled', async ({ backend, tea
   await storePost(backend.db, team, { body: 'Seen from the top' });
 
   await expect(getPostCard(page, 'Seen from the top')).toBeInViewport({ ratio: 1 });
+});
+
+test("a reader's own new post is scrolled into view", async ({ backend, team, openApp }) => {
+  await storePosts(backend.db, team, 15);
+  const page = await openApp(team.teammate);
+  await getPostCard(page, 'Post 1').hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(getPostCard(page, 'Post 1')).not.toBeInViewport();
+
+  await writePost(page, 'Mine');
+
+  await expect(getPostCard(page, 'Mine')).toBeInViewport({ ratio: 1 });
 });
 
 test('a page of posts makes one query for authors and one for videos', async ({

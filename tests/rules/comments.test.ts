@@ -131,6 +131,13 @@ describe('changing a comment', () => {
     await assertSucceeds(deleteDoc(doc(getDb('teammate'), await storeComment())));
   });
 
+  it('allows repeating a deletion, as the SDK does after a lost acknowledgement', async () => {
+    const reference = doc(getDb('teammate'), await storeComment());
+    await deleteDoc(reference);
+
+    await assertSucceeds(deleteDoc(reference));
+  });
+
   it.each(['player', 'coach', ...NON_MEMBERS])('denies %s deleting it', async (caller) => {
     await assertFails(deleteDoc(doc(getDb(caller), await storeComment())));
   });
