@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeading } from '@/components/ui/Header';
+import { FieldMessage } from '@/components/ui/TextField';
 import { useOperation } from '@/hooks/queries/useOperation';
 import { AccountTypePicker } from './AccountTypePicker';
 import { CommunityRules } from './CommunityRules';
@@ -20,7 +21,7 @@ const formSchema = z.object({
 
 export function CreateProfileForm(): ReactElement {
   const creation = useOperation('createProfile');
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: '', hasAcceptedRules: false },
   });
@@ -55,6 +56,9 @@ export function CreateProfileForm(): ReactElement {
           <RulesCheckbox value={value} error={error?.message} onChange={onChange} />
         )}
       />
+      {formState.errors.accountType && (
+        <FieldMessage error="Scroll up and choose player or coach." />
+      )}
       <SubmitButton label="Continue" mutation={creation} onPress={() => submitForm()} />
     </>
   );

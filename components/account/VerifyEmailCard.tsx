@@ -27,7 +27,7 @@ export function VerifyEmailCard(): ReactElement | null {
         <ListRow
           leading={<Icon as={MailWarning} tone="warning" />}
           label="Verify your email"
-          description="So you can always get back into your account."
+          description="It keeps your account yours."
           onPress={() => setIsSheetOpen(true)}
         />
       </ListGroup>

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { useAccountStore } from '@/stores/accountStore';
 import { ContactRow } from './ContactRow';
 import { CreateProfileForm } from './CreateProfileForm';
-import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { DeleteAccountRow } from './DeleteAccountRow';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutRow } from './SignOutRow';
 
 export function WelcomeScreen(): ReactElement {

@@ -5,34 +5,38 @@ import {
 } from '@clubform/domain/credentials';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useServices } from '@/hooks/useServices';
 import {
   requestEmailCode,
-  signInWithCode,
   signInWithPassword,
   signUpWithPassword,
   type PasswordCredentials,
 } from '@/services/account/authentication';
-import { reportInvalidatedPassword } from '@/stores/accountStore';
-import { CodeForm } from './CodeForm';
+import { CodeSignInStep } from './CodeSignInStep';
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
 import { ForgotPasswordLink } from './ForgotPasswordLink';
 import { MethodControl, type AuthMethod } from './MethodControl';
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
-import { TextLink } from './TextLink';
 
 const MODES = {
   signIn: { label: 'Sign in', schema: existingPasswordSchema, submit: signInWithPassword },
   signUp: { label: 'Create account', schema: newPasswordSchema, submit: signUpWithPassword },
 };
 
+interface CredentialsFormProps {
+  mode: keyof typeof MODES;
+  /** Above the fields. The code step replaces it, and footer. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
 /** On success the route guards replace the screen, so this form never navigates. */
-export function CredentialsForm({ mode }: { mode: keyof typeof MODES }): ReactElement {
+export function CredentialsForm({ mode, header, footer }: CredentialsFormProps): ReactElement {
   const services = useServices();
   const { label, schema, submit } = MODES[mode];
   const [method, setMethod] = useState<AuthMethod>('password');
@@ -58,20 +62,17 @@ export function CredentialsForm({ mode }: { mode: keyof typeof MODES }): ReactEl
   });
 
   if (codeRequest.isSuccess) {
-    const email = codeRequest.variables;
     return (
-      <>
-        <CodeForm
-          email={email}
-          submitLabel={label}
-          onSubmit={(code) => signInWithCode(services, { email, code }, reportInvalidatedPassword)}
-        />
-        <TextLink prompt="Wrong email?" label="Change it" onPress={codeRequest.reset} />
-      </>
+      <CodeSignInStep
+        email={codeRequest.variables}
+        submitLabel={label}
+        onBack={codeRequest.reset}
+      />
     );
   }
   return (
     <>
+      {header}
       <MethodControl value={method} onChange={setMethod} />
       <FormTextField
         {...EMAIL_FIELD_PROPS}
@@ -99,6 +100,7 @@ export function CredentialsForm({ mode }: { mode: keyof typeof MODES }): ReactEl
         mutation={request}
         onPress={() => submitForm()}
       />
+      {footer}
     </>
   );
 }

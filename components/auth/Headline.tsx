@@ -6,12 +6,12 @@ interface HeadlineProps {
   title: string;
   /** A second line in the accent colour. */
   accentTitle?: string;
-  description: string;
+  description?: string;
 }
 
 export function Headline({ title, accentTitle, description }: HeadlineProps): ReactElement {
   return (
-    <View className="mb-2 gap-3">
+    <View className="gap-3">
       <View role="heading" accessible>
         <Text variant="figure">{title}</Text>
         {accentTitle && (
@@ -20,7 +20,11 @@ export function Headline({ title, accentTitle, description }: HeadlineProps): Re
           </Text>
         )}
       </View>
-      <Text tone="muted">{description}</Text>
+      {description && (
+        <Text tone="muted" className="mb-2">
+          {description}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { existingPasswordSchema } from '@clubform/domain/credentials';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Spinner } from '@/components/ui/Spinner';
@@ -55,11 +55,16 @@ export function ReauthenticationForm(props: ReauthenticationFormProps): ReactEle
   const services = useServices();
   const identity = useAuthIdentity();
   const [method, setMethod] = useState<AuthMethod>('password');
+  // A code works once, so a retry of onAuthenticated must not redeem it again.
+  const redeemedCode = useRef<string | null>(null);
   if (!identity) return <Spinner />;
   const { email, hasPassword } = identity;
 
   async function confirmCode(code: string): Promise<void> {
-    await signInWithCode(services, { email, code }, reportInvalidatedPassword);
+    if (code !== redeemedCode.current) {
+      await signInWithCode(services, { email, code }, reportInvalidatedPassword);
+      redeemedCode.current = code;
+    }
     await props.onAuthenticated();
   }
 

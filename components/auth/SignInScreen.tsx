@@ -12,22 +12,30 @@ export function SignInScreen(): ReactElement {
   const { SignInFooter } = useServices();
   return (
     <Screen>
-      <FormContent>
-        <View className="mb-2 max-h-32 min-h-20 grow justify-end">
+      <FormContent className="pt-[6vh]">
+        <View className="mb-2">
           <Logo />
         </View>
-        <Headline
-          title="See your form."
-          accentTitle="Grow as a team."
-          description="Only your teammates and coaches see what you share."
+        <CredentialsForm
+          mode="signIn"
+          header={
+            <Headline
+              title="See your form."
+              accentTitle="Grow as a team."
+              description="Only your teammates and coaches see what you share."
+            />
+          }
+          footer={
+            <>
+              <TextLink
+                prompt="New to Clubform?"
+                label="Create account"
+                onPress={() => router.push('/sign-up')}
+              />
+              {SignInFooter && <SignInFooter />}
+            </>
+          }
         />
-        <CredentialsForm mode="signIn" />
-        <TextLink
-          prompt="New to Clubform?"
-          label="Create account"
-          onPress={() => router.push('/sign-up')}
-        />
-        {SignInFooter && <SignInFooter />}
       </FormContent>
     </Screen>
   );

@@ -11,13 +11,19 @@ export function SignUpScreen(): ReactElement {
     <Screen>
       <StackHeader title="" onBack={returnToSignIn} />
       <FormContent>
-        <Headline
-          title="Create your"
-          accentTitle="account."
-          description="Your email is only for signing in. Teammates and coaches never see it."
+        <CredentialsForm
+          mode="signUp"
+          header={
+            <Headline
+              title="Create your"
+              accentTitle="account."
+              description="Your email is only for signing in. Teammates and coaches never see it."
+            />
+          }
+          footer={
+            <TextLink prompt="Already have an account?" label="Sign in" onPress={returnToSignIn} />
+          }
         />
-        <CredentialsForm mode="signUp" />
-        <TextLink prompt="Already have an account?" label="Sign in" onPress={returnToSignIn} />
       </FormContent>
     </Screen>
   );

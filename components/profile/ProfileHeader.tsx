@@ -9,14 +9,17 @@ import { Text } from '@/components/ui/Text';
 import { useOwnProfile } from '@/hooks/account/useOwnProfile';
 import { EditProfileSheet } from './EditProfileSheet';
 
+const MAX_HEADING_NAME_LENGTH = 20;
+
 export function ProfileHeader(): ReactElement {
   const profile = useOwnProfile();
   const [isEditing, setIsEditing] = useState(false);
+  const isLongName = profile.displayName.length > MAX_HEADING_NAME_LENGTH;
   return (
     <View className="flex-row items-center gap-4 pb-1.5 pt-3">
       <Avatar profile={profile} size={68} />
       <View className="flex-1 gap-1">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant={isLongName ? 'subheading' : 'heading'}>
           {profile.displayName}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -9,10 +9,10 @@ import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 
 const LIFETIME_OPTIONS: { days: InviteLifetimeDays; label: string }[] = [
-  { days: null, label: 'Never' },
-  { days: 1, label: 'In 1 day' },
-  { days: 7, label: 'In 7 days' },
-  { days: 30, label: 'In 30 days' },
+  { days: null, label: 'No limit' },
+  { days: 1, label: '1 day' },
+  { days: 7, label: '7 days' },
+  { days: 30, label: '30 days' },
 ];
 
 interface InviteLifetimeSheetProps extends Omit<SheetProps, 'children'> {
@@ -33,9 +33,13 @@ function LifetimeForm(props: InviteLifetimeSheetProps): ReactElement {
       <Text tone="muted">{props.message}</Text>
       <View className="gap-0.5">
         <Text variant="caption" tone="muted">
-          Expires
+          The code works for
         </Text>
-        <View role="radiogroup" aria-label="Expires" className="flex-row flex-wrap gap-x-2">
+        <View
+          role="radiogroup"
+          aria-label="The code works for"
+          className="flex-row flex-wrap gap-x-2"
+        >
           {LIFETIME_OPTIONS.map(({ days, label }) => (
             <Chip
               key={label}
