@@ -1,11 +1,14 @@
-import { AppError } from '@clubform/domain/errors';
+import { AppError, getErrorCode } from '@clubform/domain/errors';
 import { doc, getDocFromServer, runTransaction, type DocumentData } from 'firebase/firestore';
+import pRetry from 'p-retry';
 import { uploadImage } from '../media/uploadImage';
 import { runOnline } from '../runOnline';
 import type { Services } from '../services';
 import { buildDocument, getDocumentPath } from './outboxDocuments';
 import type { OutboxItem } from './outboxItem';
 import { isTransientError, type OutboxSender, type SendOptions } from './outboxSender';
+
+const DENIAL_RETRY_DELAY_MS = 250;
 
 type SenderServices = Pick<Services, 'db' | 'callOperation' | 'mediaStore' | 'fileSystem'>;
 
@@ -36,13 +39,18 @@ export function createFirestoreOutboxSender(
 
   // setDoc would add the write to the SDK's own queue, which shows it to listeners as if it were
   // sent and cannot be cancelled. A transaction commits now or fails.
-  function createDocument(item: OutboxItem, data: DocumentData): Promise<unknown> {
+  function createDocument(item: OutboxItem, data: DocumentData): Promise<void> {
     const reference = doc(db, getDocumentPath(item));
-    return runOnline(() =>
+    const commitDocument = (): Promise<void> =>
       runTransaction(db, async (transaction) => void transaction.set(reference, data), {
         maxAttempts: 1,
-      }),
-    );
+      });
+    // A document lookup that fails inside the rules is also reported as a denial, so one is repeated.
+    return pRetry(() => runOnline(commitDocument), {
+      retries: 1,
+      minTimeout: DENIAL_RETRY_DELAY_MS,
+      shouldRetry: (error) => getErrorCode(error) === 'forbidden',
+    });
   }
 
   async function hasOwnDocument(item: OutboxItem): Promise<boolean> {

@@ -58,7 +58,9 @@ test('clears the unread badge when the notification is opened', async ({ backend
   await page.getByRole('button', { name: 'Unread, Dana Kim, Sent you a message.' }).click();
 
   await expect(page.getByRole('button', { name: 'Dana Kim: Good work today.' })).toBeVisible();
-  await page.goto('/');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'Notifications' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { formatCalendarDate } from '@clubform/domain/dates';
 import { AppError } from '@clubform/domain/errors';
+import { runTransaction } from 'firebase/firestore';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildPost } from '../../dev/seed/documentBuilders';
 import { createFirestoreOutboxSender } from '../../services/outbox/firestoreOutboxSender';
@@ -9,6 +10,11 @@ import { createOutboxStorage } from '../../services/outbox/outboxStorage';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { createRulesEnvironment } from '../support/rulesEnvironment';
 import { createThreadFixture } from '../support/threadFixture';
+
+vi.mock('firebase/firestore', async (importOriginal) => {
+  const original = await importOriginal();
+  return { ...original, runTransaction: vi.fn(original.runTransaction) };
+});
 
 const { adminDb, getClientDb } = await createRulesEnvironment();
 
@@ -141,3 +147,17 @@ it('sends a message that follows a comment on a deleted post', async () => {
 
   expect(entries).toMatchObject([{ status: 'rejected' }, { status: 'sent' }]);
 });
+
+it.each(['permission-denied', 'aborted'])(
+  'sends a message whose first write fails with %s',
+  async (code) => {
+    const { startApp, listBodies } = await setUp();
+    const app = await startApp();
+    await app.enqueue('message', 'Contended');
+    runTransaction.mockRejectedValueOnce({ code });
+
+    await app.flush();
+
+    expect(await listBodies('message')).toEqual(['Contended']);
+  },
+);
