@@ -14,7 +14,8 @@ import { createPlaybackStore, type PlaybackStore } from '@/stores/playbackStore'
 import { ReanalyzeButton } from './ReanalyzeButton';
 
 const MAX_HEIGHT_TO_WINDOW = 0.45;
-const SMALL_BOX_HIT_SLOP = 12;
+/** A detected box ends at the outermost joints, inside the body's outline. */
+const BOX_PADDING = 8;
 
 type PersonBox = DetectedPeople['boxes'][number];
 
@@ -79,17 +80,17 @@ export function AthletePicker({
               role="radio"
               aria-checked={isSelected}
               aria-label={`Person ${position} from the left`}
-              hitSlop={SMALL_BOX_HIT_SLOP}
+              hitSlop={BOX_PADDING}
               onPress={() => setPickedBox(box)}
               className={cn(
                 'absolute items-center justify-end rounded-lg border-2 pb-1',
                 isSelected ? 'border-accent bg-accent/20' : 'border-dashed border-on-scrim',
               )}
               style={{
-                left: videoRect.x + box.x * videoRect.width,
-                top: videoRect.y + box.y * videoRect.height,
-                width: box.width * videoRect.width,
-                height: box.height * videoRect.height,
+                left: videoRect.x + box.x * videoRect.width - BOX_PADDING,
+                top: videoRect.y + box.y * videoRect.height - BOX_PADDING,
+                width: box.width * videoRect.width + 2 * BOX_PADDING,
+                height: box.height * videoRect.height + 2 * BOX_PADDING,
               }}
             >
               <Badge label={String(position)} tone="on-scrim" />

@@ -1,15 +1,7 @@
 import type { ScoredAnalysis } from '@clubform/domain/documents/analysis';
 import { Stack } from 'expo-router';
-import {
-  useEffect,
-  useImperativeHandle,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { FullScreenPlayer } from '@/components/player/FullScreenPlayer';
 import { PlaybackControls } from '@/components/player/PlaybackControls';
@@ -58,13 +50,6 @@ export function PlayerScrollView({
   const [summarySize, onSummaryLayout] = useLayoutSize();
   const [viewportSize, onViewportLayout] = useLayoutSize();
   const [isFullScreen, setIsFullScreen] = useState(false);
-
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-
-  // The keyboard leaves no room for the comments below an expanded player.
-  useEffect(() => {
-    if (isKeyboardVisible) scrollRef.current?.scrollToEnd();
-  }, [isKeyboardVisible, scrollRef]);
 
   useImperativeHandle(ref, () => ({
     scrollToContent: () => scrollRef.current?.scrollTo({ y: summarySize.height }),

@@ -1,10 +1,11 @@
 import { formatPracticeDate } from '@clubform/domain/dates';
 import type { FeedbackTarget } from '@clubform/domain/documents/feedback';
 import type { Video } from '@clubform/domain/documents/video';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AnglesSection } from '@/components/analysis/AnglesSection';
 import { FeedbackSection } from '@/components/analysis/FeedbackSection';
 import { CommentComposer } from '@/components/feedback/CommentComposer';
@@ -24,17 +25,17 @@ import { AnalysisSummary } from './AnalysisSummary';
 import { DetailTabs, type DetailTab } from './DetailTabs';
 import { PendingStage } from './PendingStage';
 import { PlayerScrollView, type PlayerScrollViewHandle } from './PlayerScrollView';
+import { useLinkedTime } from './useLinkedTime';
 import { useScrubberMarkers } from './useScrubberMarkers';
 import { useVideoActions } from './useVideoActions';
 import { VideoSheets } from './VideoSheets';
 
 interface VideoDetailProps {
   video: Video;
-  linkedTimeSec: number | null;
   onDelete(): Promise<unknown>;
 }
 
-export function VideoDetail({ video, linkedTimeSec, onDelete }: VideoDetailProps): ReactElement {
+export function VideoDetail({ video, onDelete }: VideoDetailProps): ReactElement {
   const { rendition } = video;
   const target: FeedbackTarget = { type: 'video', id: video.id };
   const owner = useMember(video.owner_id);
@@ -48,12 +49,14 @@ export function VideoDetail({ video, linkedTimeSec, onDelete }: VideoDetailProps
   const [selectedTab, setSelectedTab] = useState<DetailTab>('feedback');
   const tab = video.status === 'analyzed' ? selectedTab : 'comments';
 
+  useLinkedTime(playback, rendition !== null);
+
+  // The keyboard leaves no room for the comments below an expanded player.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isWritingComment = useIsFocused() && isKeyboardVisible && actions.openSheet === null;
   useEffect(() => {
-    if (linkedTimeSec === null || !rendition) return;
-    playback.getState().pauseAtTime(linkedTimeSec);
-    // Clearing the parameter lets a later link to the same time seek again.
-    router.setParams({ t: undefined });
-  }, [playback, rendition, linkedTimeSec]);
+    if (isWritingComment) scrollView.current?.scrollToEnd();
+  }, [isWritingComment]);
 
   function selectTab(nextTab: DetailTab): void {
     setSelectedTab(nextTab);

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { OtherTeamState } from '@/components/members/OtherTeamState';
 import { navigateBack, StackHeader } from '@/components/ui/Header';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -12,11 +11,9 @@ import { showToast } from '@/stores/toastStore';
 import { VideoDetail } from './VideoDetail';
 import { VideoDetailSkeleton } from './VideoDetailSkeleton';
 
-const linkedTimeSchema = z.coerce.number().nonnegative().nullable().catch(null);
-
 /** /videos/[videoId]; the optional search parameter t is the time in seconds to show. */
 export function VideoDetailScreen(): ReactElement {
-  const { videoId, t } = useLocalSearchParams();
+  const { videoId } = useLocalSearchParams();
   const { team } = useTeamSession();
   const query = useLinkedVideo(videoId);
   // The mutation lives here because the row, and with it VideoDetail, is gone before it resolves.
@@ -32,7 +29,7 @@ export function VideoDetailScreen(): ReactElement {
       <VideoDetail
         key={query.data.id}
         video={query.data}
-        linkedTimeSec={linkedTimeSchema.parse(t)}
+
         onDelete={() =>
           deletion.mutateAsync({ videoId: query.data.id }, { onSuccess: leaveDeletedVideo })
         }

@@ -67,7 +67,15 @@ test('a scored portrait clip', async ({ backend, team, addVideo, openApp }) => {
   await getButton(page, 'Full screen').click();
   await expect(page.getByTestId('finding-highlight')).toBeVisible();
   await inspectScreen(page, 'video-detail-full-screen');
-  await getButton(page, 'Exit full screen').click();
+});
+
+test('a comparison of two clips with several repetitions', async ({ team, addVideo, openApp }) => {
+  await addVideo({ clip: SHALLOW_SQUATS, practicedOn: LAST_WEEK });
+  const page = await openVideo(
+    openApp,
+    team.player,
+    await addVideo({ clip: { hasPonytail: true } }),
+  );
 
   await getButton(page, 'Video options').click();
   await inspectScreen(page, 'video-detail-menu');
