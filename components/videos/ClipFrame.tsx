@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -37,9 +38,39 @@ function ClipPicture({
   );
 }
 
+/** What is happening to a clip that has no score yet. */
+export interface ClipStatus {
+  label: string;
+  /** 0–1. Omit when the amount is unknown. */
+  progress?: number;
+}
+
+function StatusOverlay({
+  label,
+  progress,
+  isOnPicture,
+}: ClipStatus & { isOnPicture: boolean }): ReactElement {
+  return (
+    <View className={cn('absolute inset-0 justify-end gap-2 p-3', isOnPicture && 'bg-scrim/65')}>
+      <Text
+        variant="caption"
+        tone={isOnPicture ? 'on-scrim' : 'foreground'}
+        isNumeric
+        className="font-semibold"
+      >
+        {label}
+      </Text>
+      {progress !== undefined && <ProgressBar fraction={progress} label={label} />}
+    </View>
+  );
+}
+
 interface ClipFrameProps {
   /** null until the clip has been transcoded. */
   thumbKey: string | null;
+  /** Shown while there is no picture. */
+  placeholderIcon?: LucideIcon;
+  status?: ClipStatus;
   contentFit?: ClipFit;
   className?: string;
   /** Drawn over the picture. */
@@ -48,6 +79,8 @@ interface ClipFrameProps {
 
 export function ClipFrame({
   thumbKey,
+  placeholderIcon = PersonStanding,
+  status,
   contentFit = 'cover',
   className,
   children,
@@ -59,27 +92,17 @@ export function ClipFrame({
       {thumbKey ? (
         <ClipPicture thumbKey={thumbKey} contentFit={contentFit} />
       ) : (
-        <Icon as={PersonStanding} tone="muted" size={40} strokeWidth={1.25} />
+        <View
+          className={cn(
+            'h-12 w-12 items-center justify-center rounded-full bg-accent/15',
+            status && 'mb-8',
+          )}
+        >
+          <Icon as={placeholderIcon} tone="accent-text" size={24} strokeWidth={1.75} />
+        </View>
       )}
+      {status && <StatusOverlay {...status} isOnPicture={thumbKey !== null} />}
       {children}
-    </View>
-  );
-}
-
-interface ClipStatusProps {
-  label: string;
-  /** 0–1. Omit when the amount is unknown. */
-  progress?: number;
-}
-
-/** Dims a ClipFrame and says what is happening to its clip. */
-export function ClipStatus({ label, progress }: ClipStatusProps): ReactElement {
-  return (
-    <View className="absolute inset-0 justify-end gap-2 bg-scrim/65 p-3">
-      <Text variant="caption" tone="on-scrim" isNumeric className="font-semibold">
-        {label}
-      </Text>
-      {progress !== undefined && <ProgressBar fraction={progress} label={label} />}
     </View>
   );
 }

@@ -1,8 +1,10 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { useUploadProgress } from '@/hooks/uploads/useUploads';
 import type { VideoUpload } from '@/services/uploads/videoUpload';
-import { ClipFrame, ClipStatus } from './ClipFrame';
+import { ClipFrame } from './ClipFrame';
 import { GridTile } from './GridTile';
 
 export function UploadTile({
@@ -14,6 +16,7 @@ export function UploadTile({
 }): ReactElement {
   const { user } = useTeamSession();
   const { label, progress } = useUploadProgress(upload);
+  const hasFailed = upload.status === 'failed';
   return (
     <GridTile
       ownerId={user.id}
@@ -22,12 +25,12 @@ export function UploadTile({
       statusLabel={label}
       onPress={onPress}
     >
-      <ClipFrame thumbKey={null} className="aspect-square w-full">
-        <ClipStatus
-          label={upload.status === 'failed' ? `${label}. Tap to fix.` : label}
-          progress={progress}
-        />
-      </ClipFrame>
+      <ClipFrame
+        thumbKey={null}
+        placeholderIcon={hasFailed ? CircleAlert : CloudUpload}
+        status={{ label: hasFailed ? `${label}. Tap to fix.` : label, progress }}
+        className="aspect-square w-full"
+      />
     </GridTile>
   );
 }

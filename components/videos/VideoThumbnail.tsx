@@ -4,15 +4,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
-import { ClipFrame, ClipStatus, type ClipFit } from './ClipFrame';
+import { ClipFrame, type ClipFit, type ClipStatus } from './ClipFrame';
 import { describeVideoStatus } from './describeVideoStatus';
 
+function getPendingStatus(video: Video): ClipStatus | undefined {
+  if (video.status === 'analyzed' || video.status === 'failed') return undefined;
+  const progress = video.status === 'uploading' ? undefined : video.analysis_progress;
+  return { label: describeVideoStatus(video), progress };
+}
+
 function VideoBadges({ video }: { video: Video }): ReactElement {
-  const { status, score } = video;
-  if (status !== 'analyzed' && status !== 'failed') {
-    const progress = status === 'uploading' ? undefined : video.analysis_progress;
-    return <ClipStatus label={describeVideoStatus(video)} progress={progress} />;
-  }
+  const { score } = video;
   return (
     <>
       <Badge
@@ -49,9 +51,15 @@ export function VideoThumbnail({
   className = 'aspect-square w-full',
   hasBadges = true,
 }: VideoThumbnailProps): ReactElement {
+  const status = hasBadges ? getPendingStatus(video) : undefined;
   return (
-    <ClipFrame thumbKey={video.thumb_key} contentFit={contentFit} className={className}>
-      {hasBadges && <VideoBadges video={video} />}
+    <ClipFrame
+      thumbKey={video.thumb_key}
+      status={status}
+      contentFit={contentFit}
+      className={className}
+    >
+      {hasBadges && !status && <VideoBadges video={video} />}
     </ClipFrame>
   );
 }
