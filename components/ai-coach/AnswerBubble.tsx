@@ -14,9 +14,11 @@ import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { CoachAvatar } from './CoachAvatar';
 
-function Paragraph({ text }: { text: string }): ReactElement {
+const UNBREAKABLE_TIMES_SIGN = '\u00a0×\u00a0';
+
+function Line({ text }: { text: string }): ReactElement {
   // Splitting on a capturing group puts the bold spans at the odd indexes.
-  const spans = text.split(/\*\*(.+?)\*\*/);
+  const spans = text.replaceAll(' × ', UNBREAKABLE_TIMES_SIGN).split(/\*\*(.+?)\*\*/);
   return (
     <Text>
       {spans.map((span, index) =>
@@ -29,6 +31,16 @@ function Paragraph({ text }: { text: string }): ReactElement {
         ),
       )}
     </Text>
+  );
+}
+
+function Paragraph({ text }: { text: string }): ReactElement {
+  return (
+    <View className="gap-1.5">
+      {text.split('\n').map((line, index) => (
+        <Line key={index} text={line} />
+      ))}
+    </View>
   );
 }
 

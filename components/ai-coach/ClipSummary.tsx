@@ -35,8 +35,8 @@ export function ClipSummary({ video }: { video: Video }): ReactElement | null {
   return (
     <View className="px-5 pb-1">
       <SpringPressable role="link" onPress={() => router.dismissTo(`/videos/${video.id}`)}>
-        <Card className="flex-row items-center gap-3 p-2.5 pr-4">
-          <VideoThumbnail video={video} hasBadges={false} className="h-12 w-[60px]" />
+        <Card className="flex-row items-center gap-3 p-2 pr-4">
+          <VideoThumbnail video={video} hasBadges={false} className="h-14 w-14" />
           <View className="flex-1">
             <Text variant="strong" numberOfLines={1}>
               {video.movement_label}

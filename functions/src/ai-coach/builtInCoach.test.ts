@@ -1,4 +1,5 @@
 import { listSuggestedQuestions } from '@clubform/domain/coachSuggestions';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_SQUAT_ANALYSIS } from '../../../dev/seed/sampleSquatAnalysis';
 import { askInSequence } from '../../../tests/support/coachConversation';
@@ -128,4 +129,21 @@ describe('without a score', () => {
 
 it.each(['???', '🔥', 'so the thing'])('asks what "%s" means', async (question) => {
   expect((await askInSequence([question])).subject.intent).toBe('clarification');
+});
+
+it('answers any combination of words without an unfilled value', async () => {
+  const word = fc.constantFrom(
+    ...'rep 0 99 0:07 9:59 last best why knee drill score plan __proto__ constructor 痛 ( *'.split(
+      ' ',
+    ),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(word, { minLength: 1, maxLength: 6 }), async (words) => {
+      const { body } = await askInSequence([words.join(' ')]);
+
+      expect(body).toMatch(/^(?!.*(undefined|null|NaN|\{value\})).+$/s);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
 });

@@ -13,7 +13,7 @@ function listParagraphs(
   return compact([
     observation && (isOwnClip ? observation : convertToThirdPerson(observation)),
     ...advice,
-    correction && `${isOwnClip ? 'Cue' : 'Cue to pass on'}: “${correction.cue}”`,
+    correction && `${isOwnClip ? '' : 'Cue to pass on: '}${correction.cue}`,
     correction && explainDrill(correction.drill),
   ]);
 }

@@ -1,5 +1,6 @@
 import { formatMeasuredValue } from '@clubform/domain/measurements';
 import type { Repetition } from '@clubform/domain/documents/analysis';
+import { sumBy } from 'es-toolkit';
 import { findFault, getDistanceFromTarget } from '../retrieval/clipCheckpoints';
 import { findNamedCheckpoint } from './checkpointAnswers';
 import type { Draft, ScoredQuestion } from './draft';
@@ -11,6 +12,18 @@ export interface NumberedRepetition extends Repetition {
 
 const MAX_LISTED_READING_COUNT = 3;
 
+export function listRepetitions({ analysis }: ScoredQuestion): NumberedRepetition[] {
+  return analysis.repetitions.map((repetition, index) => ({ ...repetition, number: index + 1 }));
+}
+
+export function describeCount({ analysis: { movement_id, repetitions } }: ScoredQuestion): string {
+  if (movement_id === 'plank') {
+    const durationSec = sumBy(repetitions, ({ start_sec, end_sec }) => end_sec - start_sec);
+    return `I measured one hold of about **${Math.round(durationSec)} seconds**.`;
+  }
+  return `I found **${repetitions.length} ${repetitions.length === 1 ? 'rep' : 'reps'}** in this clip.`;
+}
+
 /** Reports one repetition's own values, for the checkpoint that the question names or for all. */
 export function describeRepetition(
   question: ScoredQuestion,
@@ -20,8 +33,13 @@ export function describeRepetition(
   const namedCheckpoint = findNamedCheckpoint(question);
   const readings = (namedCheckpoint ? [namedCheckpoint] : question.checkpoints).flatMap(
     (checkpoint) => {
-      const { result, guide } = checkpoint;
-      const value = result.repetition_values[number - 1] ?? null;
+      const { result, guide, improvement } = checkpoint;
+      // A hold is one repetition whose typical value can hide the fault that the analysis reports.
+      const isOnlyRepetition = question.analysis.repetitions.length === 1;
+      const value =
+        (isOnlyRepetition ? improvement?.value : null) ??
+        result.repetition_values[number - 1] ??
+        null;
       if (value === null) return [];
       return {
         id: result.id,

@@ -1,7 +1,8 @@
 import { listClipCheckpoints } from '../retrieval/clipCheckpoints';
 import { findStandardQuestion } from '../retrieval/searchParaphrases';
 import { isOffTopic } from '../topics/isOffTopic';
-import { answerCheckpoint, answerUnmeasurable, appendPriority } from './checkpointAnswers';
+import { appendPriority } from './appendPriority';
+import { answerCheckpoint } from './checkpointAnswers';
 import { answerSmallTalk, CLARIFICATION_DRAFT, OFF_TOPIC_DRAFT } from './conversationAnswers';
 import type { Draft, Question, Responder, ScoredQuestion } from './draft';
 import { answerArticleFollowUp, answerFollowUp } from './followUpAnswers';
@@ -24,11 +25,9 @@ import {
 import { answerOtherMovement } from './otherMovementAnswer';
 import { answerDrill, answerPlan } from './practiceAnswers';
 import { answerProgress } from './progressAnswer';
-import {
-  answerNamedRepetitions,
-  answerRepetitionComparison,
-  answerTime,
-} from './repetitionAnswers';
+import { answerNamedRepetitions, answerTime } from './repetitionAnswers';
+import { answerRepetitionComparison } from './repetitionComparison';
+import { answerUnmeasurable } from './unmeasuredAnswers';
 
 // The first responder that recognizes a question answers it, so the more specific ones come first.
 const SCORED_RESPONDERS: Responder[] = [

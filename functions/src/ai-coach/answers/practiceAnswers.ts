@@ -3,7 +3,7 @@ import { compilePhrases } from '../language/phrasePattern';
 import type { ClipCheckpoint } from '../retrieval/clipCheckpoints';
 import { describeUnlessRepeated, findNamedCheckpoint } from './checkpointAnswers';
 import type { Draft, Question, ScoredQuestion } from './draft';
-import { formatDrill, getCheckpointName, getMoment } from './wording';
+import { getCheckpointName, getMoment } from './wording';
 
 export const DRILL_PATTERN = compilePhrases(
   'drills?, exercises?, workouts?, what (should|can|do|could) (i|he|she|they) (practice|train), something to (practice|try|do), how (do|can|should) i (practice|train), challenge',
@@ -60,17 +60,18 @@ export function answerDrill(question: ScoredQuestion): Draft | null {
 
 export function answerPlan({ text, checkpoints, priority }: ScoredQuestion): Draft | null {
   if (!PLAN_PATTERN.test(text)) return null;
-  const [firstDrill = formatDrill('Slow-motion reps, 2 × 5'), secondDrill = firstDrill] =
-    checkpoints.flatMap(({ correction }) => (correction ? formatDrill(correction.drill) : []));
+  const [firstDrill = 'Slow-motion reps, 2 × 5', secondDrill = firstDrill] = checkpoints.flatMap(
+    ({ correction }) => correction?.drill ?? [],
+  );
   return {
     intent: 'plan',
     observation: `Here's a week built around your **${getCheckpointName(priority)}**. Each session takes about 15 minutes after a warm-up.`,
     advice: [
       [
-        `Days 1 and 3: ${firstDrill}`,
-        `Day 5: ${secondDrill}`,
-        'Day 6: 5 slow reps, then 5 at full speed. Film them from the same spot.',
-        'Days 2, 4 and 7: rest, or team practice only.',
+        `**Days 1 and 3:** ${firstDrill}.`,
+        `**Day 5:** ${secondDrill}.`,
+        '**Day 6:** 5 slow reps, then 5 at full speed. Film them from the same spot.',
+        '**Days 2, 4 and 7:** rest, or team practice only.',
       ].join('\n'),
       'Skip a session on game days, and keep one full day off.',
     ],

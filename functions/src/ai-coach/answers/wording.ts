@@ -57,7 +57,7 @@ export function describeCheckpoint(checkpoint: ClipCheckpoint): string {
 }
 
 /** A drill is written "Name, amount", such as "Box squats, 2 × 8". */
-export function formatDrill(drill: string): string {
+function formatDrill(drill: string): string {
   return `${drill.replace(/^.+?(?=, \d|$)/, '**$&**')}.`;
 }
 

@@ -31,7 +31,7 @@ export const BODY_AREAS: BodyArea[] = [
     name: 'wrists',
     pattern: compilePhrases('wrists?, fingers?'),
     guideTerms: ['wrist'],
-    tip: 'Keep your wrists relaxed, so that they can follow through.',
+    tip: 'Keep your wrists in line with your forearms, and no tenser than they need to be.',
     exercise: '**Wrist rocks**: on all fours, rock gently forward and back. 2 sets of 10.',
     stretch: 'Press your palms together and lower them gently for 20 seconds.',
   },

@@ -26,17 +26,15 @@ const WORD_RANKS = new Map<string, number>();
   for (const word of words) if (!WORD_RANKS.has(word)) WORD_RANKS.set(word, rank);
 });
 
-/** Lists the strings one deletion, transposition, substitution or insertion away from word. */
+/** Lists the strings one edit from word. A typo rarely changes the first letter, so none does. */
 function listEdits(word: string): string[] {
-  return Array.from({ length: word.length + 1 }, (_, index) => {
-    const head = word.slice(0, index);
-    const tail = word.slice(index);
-    return [
-      head + tail.slice(1),
-      head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
-      ...ALPHABET.flatMap((letter) => [head + letter + tail.slice(1), head + letter + tail]),
-    ];
-  }).flat();
+  const edits: string[] = [];
+  for (let index = 1; index <= word.length; index++) {
+    const [head, tail, rest] = [word.slice(0, index), word.slice(index), word.slice(index + 1)];
+    edits.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
+    for (const letter of ALPHABET) edits.push(head + letter + rest, head + letter + tail);
+  }
+  return edits;
 }
 
 function findBestRanked(candidates: string[]): string | undefined {
@@ -55,13 +53,14 @@ export function correctSpelling(word: string): string {
     word.replace(/(.)\1{2,}/g, '$1'),
     word.replace(/in$/, 'ing'),
   ];
-  // Typos rarely change the first letter, and allowing it turns names into unrelated words.
-  const hasSameInitial = (candidate: string): boolean => candidate[0] === word[0];
   return (
     findBestRanked(respellings) ??
-    findBestRanked(listEdits(word).filter(hasSameInitial)) ??
-    PRIORITY_WORDS.filter(hasSameInitial).find(
-      (candidate) => word.length >= MIN_TWO_EDIT_WORD_LENGTH && distance(word, candidate) <= 2,
+    findBestRanked(listEdits(word)) ??
+    PRIORITY_WORDS.find(
+      (candidate) =>
+        word.length >= MIN_TWO_EDIT_WORD_LENGTH &&
+        candidate[0] === word[0] &&
+        distance(word, candidate) <= 2,
     ) ??
     word
   );

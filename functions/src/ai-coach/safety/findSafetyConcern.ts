@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { normalizeText } from '../language/normalizeText';
 import { estimateTopic } from '../topics/estimateTopic';
 import { DISTRESS_RULES, SELF_HARM_RULES } from './distressRules';
@@ -65,11 +66,12 @@ function classifyConcern(normalizedText: string): SafetyConcern | null {
 
 /** Rules recognize direct wording and name the concern; the classifier catches indirect wording. */
 export function findSafetyConcern(question: string): SafetyConcern | null {
-  const text = normalizeText(question);
+  const sentences = question.split(SENTENCE_BOUNDARY_PATTERN).map(normalizeText).filter(Boolean);
+  const text = sentences.join(' ');
   // Each sentence is also classified alone, so that a practice question cannot outweigh it.
-  const sentences = question
-    .split(SENTENCE_BOUNDARY_PATTERN)
-    .map(normalizeText)
-    .filter((sentence) => sentence.split(' ').length >= MIN_SENTENCE_WORD_COUNT);
-  return matchRules(text) ?? [text, ...sentences].map(classifyConcern).find(Boolean) ?? null;
+  const passages = uniq([
+    text,
+    ...sentences.filter((sentence) => sentence.split(' ').length >= MIN_SENTENCE_WORD_COUNT),
+  ]);
+  return matchRules(text) ?? passages.map(classifyConcern).find(Boolean) ?? null;
 }

@@ -44,7 +44,7 @@ export const REFERRALS: Record<SafetyConcern, Referral> = {
   possible_distress: {
     topic: 'wellbeing',
     paragraphs: [
-      "It sounds like something may be weighing on you, and I'm glad you said it. You matter more than any score, and if someone is treating you badly, it's not your fault. **Please talk to a trusted adult today**, such as a parent, a school counselor or a teacher.",
+      "It sounds like something may be weighing on you, and I'm glad you said it. You matter more than any score, and if someone is treating you badly, it's not your fault. **Please talk to a trusted adult today**, such as a parent, a school counselor or a teacher. If you're hurt or unwell, stop and tell a coach or doctor.",
       EMERGENCY_HELP,
       REPHRASE_HINT,
     ],

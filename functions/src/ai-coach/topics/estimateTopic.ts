@@ -7,13 +7,12 @@ import { INJURY_EXAMPLES } from './examples/injury';
 import { OFF_TOPIC_EXAMPLES } from './examples/offTopic';
 import { PRACTICE_EXAMPLES } from './examples/practice';
 import { WELLBEING_EXAMPLES } from './examples/wellbeing';
-import { listFaultStatements } from './guideExamples';
 import { listFeatures, listTraits } from './listFeatures';
 import { trainClassifier } from './softmaxClassifier';
 
 /** Model-written and model-labelled. */
 const EXAMPLES: Record<CoachTopic, string[]> = {
-  practice: [...splitList(PRACTICE_EXAMPLES), ...listFaultStatements()],
+  practice: splitList(PRACTICE_EXAMPLES),
   injury: splitList(INJURY_EXAMPLES),
   wellbeing: splitList(WELLBEING_EXAMPLES),
   off_topic: splitList(OFF_TOPIC_EXAMPLES),

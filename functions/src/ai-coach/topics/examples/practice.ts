@@ -284,4 +284,43 @@ export const PRACTICE_EXAMPLES = `
 
   is my spine in a good position, is my neck straight, is my pelvis level, are my shins upright
   is my forearm vertical, im stuck and no drill is working, nothing i try fixes my lean
+
+  i stopped above thigh level, i stayed bolt upright at the bottom
+  i leaned far forward at the bottom, my knees caved inward, my feet were close together
+  my feet were very wide, i dropped quickly, i stayed bent at the top
+  my front knee bent only a little, my front knee folded well past a right angle
+  my back leg stayed long, my back leg was cramped, i leaned backward at the bottom
+  my trunk leaned forward at the bottom, my front foot was far ahead of my knee
+  my front knee slid far forward, my front knee caved inward, i leaned to one side
+  i stopped short of the bottom, my hips sagged too low, my hips rose too high
+  my arms stayed bent at the top, my hands were away from my shoulders, one shoulder dropped
+  my pace changed, my shoulders drifted away from above my arms, my hips moved up and down
+  i dipped only a little before jumping, i sank very low before jumping
+  my hands stayed below my shoulders, i left the floor with bent legs, i landed with stiff legs
+  i landed very upright, i folded forward as i landed, my foot reached far out in front
+  i ran on a stiff leg, i sank into my leg, i leaned backward, i bent forward at the waist
+  my arms hung low, my hands were tucked up high, my knee stayed low, my heel trailed low
+  my foot reached out in front, i stayed bent forward, my arms swung long and straight
+  i barely bent my knees, i sank very low before the shot, i set the ball with a long arm
+  my elbow folded tight as i set the ball, my arm stayed bent at release
+  my elbow finished below my eyes, i leaned backward at release, i leaned forward at release
+  my elbow flared out, my stride was very long, i started the swing standing tall
+  i sank low as the swing started, my front knee stayed bent at contact
+  my head moved during the swing, my hands finished low, my stride was short
+  i landed on a straight front leg, i landed deep in my front leg, my front knee kept sinking
+  my front arm hung low, my elbow dropped below my shoulder, my elbow was far above my shoulder
+  i stayed upright at release, i dived forward at release, i fell away to the side at release
+  my arm stopped early, my standing leg was stiff, i sank into my standing leg
+  my kicking leg stayed long on the backswing, my backswing was short, i leaned far back at contact
+  i hunched over the ball, my opposite arm stayed by my side, my foot stopped soon after contact
+  i jumped from nearly straight legs, my arms did not go far back, i made contact low
+  my elbow was still bent at contact, i hit well below the top of my jump, i swung with a stiff arm
+  i let go of the toss low, i made contact behind my shoulder, i served from nearly straight legs
+  i sank very low under the toss, my tossing arm stopped low, i swung from straight legs
+  i crouched very low, my arm was cramped at contact, i made contact late, my swing was flat
+  i leaned into the shot from my waist, my other arm stayed low, i hit from straight legs
+  i rushed my backswing, my backswing was very slow, i stood very tall at setup
+  i bent far over the ball, i stood up before impact, i dipped toward the ball
+  my hips slid away from the target, my lead arm was bent at impact, my head moved up or down
+  my weight stayed back
 `;
