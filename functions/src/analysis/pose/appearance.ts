@@ -28,9 +28,9 @@ function getMedianColor(frame: Frame, centers: Point[], side: number): number[] 
 }
 
 export function describeAppearance(frame: Frame, keypoints: Point[]): Appearance {
-  const getTorsoPoint = (fraction: number) =>
+  const getTorsoPoint = (fraction: number): Point =>
     interpolatePoint(getMidShoulder(keypoints), getMidHip(keypoints), fraction);
-  const getThighPoint = (hip: number, knee: number) =>
+  const getThighPoint = (hip: number, knee: number): Point =>
     interpolatePoint(getJoint(keypoints, hip), getJoint(keypoints, knee), 0.25);
   const bodyParts = [
     [getTorsoPoint(0.25)],

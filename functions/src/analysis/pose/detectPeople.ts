@@ -27,7 +27,7 @@ export interface Person {
 
 /** The cells that score highest among their 8 neighbours, best first. */
 function findPeaks(scores: Float32Array, columnCount: number): number[] {
-  const getScore = (cell: number) => scores[cell] ?? 0;
+  const getScore = (cell: number): number => scores[cell] ?? 0;
   const offsets = [-columnCount, 0, columnCount].flatMap((row) => [row - 1, row, row + 1]);
   return range(scores.length)
     .filter((cell) => getScore(cell) >= MIN_SCORE)

@@ -62,7 +62,7 @@ export function getOverlap(box: Box, other: Box): number {
  * about 1.35 m, and unlike a box or the torso alone it changes little with posture.
  */
 export function getBodyLength(points: Point[]): number {
-  const getLength = (from: number, to: number) =>
+  const getLength = (from: number, to: number): number =>
     getDistance(getJoint(points, from), getJoint(points, to));
   const legLength = Math.max(
     getLength(JOINT.leftHip, JOINT.leftKnee) + getLength(JOINT.leftKnee, JOINT.leftAnkle),

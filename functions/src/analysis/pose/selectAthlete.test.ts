@@ -39,6 +39,15 @@ describe('selectAthlete', () => {
     expect(getColors(selectAthlete([createShot(getPeople)], FORMAT))).toEqual([RED]);
   });
 
+  it('selects a still person in the foreground over a moving one in the background', () => {
+    const shot = createShot((step) => [
+      createPerson({ x: 400, y: getJumpY(step), bodyLength: 120, color: BLUE }),
+      createPerson({ bodyLength: 450 }),
+    ]);
+
+    expect(getColors(selectAthlete([shot], FORMAT))).toEqual([RED]);
+  });
+
   it('keeps the athlete while a teammate walks past', () => {
     const shot = createShot((step) => [
       createPerson({ x: 200 + 80 * step, color: BLUE }),

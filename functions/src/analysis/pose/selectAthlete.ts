@@ -49,10 +49,12 @@ function getMotion(tracklet: Tracklet): number {
   return hipMotion + limbMotion;
 }
 
+/** Size counts twice, so that a plank in the foreground outscores a drill in the background. */
 function scoreTracklet(tracklet: Tracklet, frameWidth: number): number {
   const prominence = sumBy(
     tracklet,
-    ({ person, frameCount }) => getProminence(person, frameWidth) * frameCount,
+    ({ person, frameCount }) =>
+      getProminence(person, frameWidth) * getBodyLength(person.keypoints) * frameCount,
   );
   return prominence * (RESTING_MOTION + getMotion(tracklet));
 }
@@ -68,7 +70,7 @@ function findPickedTracklet(
   { width, height, fps }: RenditionFormat,
 ): Tracklet | undefined {
   const point = { x: athletePoint.x * width, y: athletePoint.y * height };
-  const getFrameOffset = ({ frameIndex }: Sighting) =>
+  const getFrameOffset = ({ frameIndex }: Sighting): number =>
     Math.abs(frameIndex - athletePoint.t_sec * fps);
   const sightings = tracklets.flat();
   const frameIndex = minBy(sightings, getFrameOffset)?.frameIndex;

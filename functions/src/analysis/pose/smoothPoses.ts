@@ -55,7 +55,7 @@ export function smoothPoses(poses: Pose[], fps: number): Pose[] {
           getGaussianWeight(getDistance(keypoint, center), distanceSigma);
         return { keypoint, worldPoint: getJoint(neighbor.worldPoints, joint), weight };
       });
-      const average = (getValue: (sample: (typeof samples)[number]) => number) =>
+      const average = (getValue: (sample: (typeof samples)[number]) => number): number =>
         sumBy(samples, (sample) => getValue(sample) * sample.weight) /
         sumBy(samples, ({ weight }) => weight);
       return {

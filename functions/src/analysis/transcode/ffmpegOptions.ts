@@ -24,12 +24,19 @@ export function getInputArguments(filePath: string): string[] {
   ];
 }
 
+type ProcessOptions = Pick<Options, 'timeout' | 'cancelSignal' | 'killSignal'> & {
+  stdin: 'ignore';
+};
+
 /** SIGKILL, because ffmpeg does not act on SIGTERM while it is blocked on a full pipe. */
-export function getProcessOptions(timeoutMs: number, signal: AbortSignal | undefined) {
+export function getProcessOptions(
+  timeoutMs: number,
+  signal: AbortSignal | undefined,
+): ProcessOptions {
   return {
     stdin: 'ignore',
     timeout: timeoutMs,
     cancelSignal: signal,
     killSignal: 'SIGKILL',
-  } satisfies Options;
+  };
 }

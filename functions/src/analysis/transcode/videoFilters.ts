@@ -5,10 +5,7 @@ import type { RenditionFormat } from './renditionFormat';
 const TONE_MAPPING_FILTERS: Record<string, string[]> = {
   // HLG, also the base layer of the iPhone's Dolby Vision. Its curve is designed to compress
   // highlights on an SDR display, so only the gamut is converted.
-  'arib-std-b67': [
-    'zscale=tin=bt709:min=bt2020nc:pin=bt2020:rin=tv:t=bt709:p=bt709:m=bt709:r=tv',
-    'format=yuv420p',
-  ],
+  'arib-std-b67': ['colorspace=iall=bt2020:irange=tv:all=bt709:range=tv:format=yuv420p'],
   // PQ (HDR10), with reference white at 203 cd/m².
   smpte2084: [
     'zscale=tin=smpte2084:min=bt2020nc:pin=bt2020:rin=tv:t=linear:p=bt709:npl=203',
