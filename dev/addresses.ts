@@ -6,6 +6,7 @@ export const DEV_PORTS = {
   auth: 9099,
   firestore: 8080,
   functions: 5001,
+  hub: 4400,
   media: 9199,
   push: 9198,
   smtp: 2525,

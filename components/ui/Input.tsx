@@ -18,7 +18,7 @@ export function Input({ className, ...props }: InputProps): ReactElement {
       keyboardAppearance={useThemeName()}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={cn(
-        'min-w-0 font-normal text-[16px] text-foreground web:outline-none web:placeholder:text-muted',
+        'min-w-0 font-normal text-[16px] text-foreground web:outline-none web:placeholder-shown:text-muted',
         className,
       )}
       {...props}

@@ -1,14 +1,16 @@
+import type { BrowserContextOptions } from '@playwright/test';
+import type { Auth } from 'firebase-admin/auth';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { DEV_APP_CONFIG, DEV_PORTS, LOOPBACK_HOST, PREVIEW_URL } from '../../../dev/addresses';
 import { TEST_PASSWORD } from '../../../dev/testLogins';
 
-export function getEmail(userId) {
+export function getEmail(userId: string): string {
   return `${userId}@clubform.test`;
 }
 
 /** Creates the Auth account of userId unless it exists, and returns its email address. */
-export async function ensureAuthUser(adminAuth, userId) {
+export async function ensureAuthUser(adminAuth: Auth, userId: string): Promise<string> {
   const { users } = await adminAuth.getUsers([{ uid: userId }]);
   const user =
     users[0] ??
@@ -18,11 +20,14 @@ export async function ensureAuthUser(adminAuth, userId) {
       password: TEST_PASSWORD,
       emailVerified: true,
     }));
-  return user.email;
+  return user.email ?? getEmail(userId);
 }
 
 /** The browser storage of a preview in which userId has signed in before. */
-export async function createSignedInState(adminAuth, userId) {
+export async function createSignedInState(
+  adminAuth: Auth,
+  userId: string,
+): Promise<BrowserContextOptions['storageState']> {
   const email = await ensureAuthUser(adminAuth, userId);
   const app = initializeApp(DEV_APP_CONFIG.firebase);
   const auth = getAuth(app);
