@@ -48,7 +48,7 @@ const PIKE = { lean: 100, ...poseLegs(-62, 0) };
 const STRAIGHT = { lean: 70, ...poseLegs(-70, 0), ...poseArms(0, 0) };
 
 export const PUSH_UP: Motion = {
-  repetitionCount: 3,
+  repetitionCount: 4,
   keyframes: {
     ready: { sec: 0.3, ...STRAIGHT },
     bottom: { sec: 0.8, lean: 82, ...poseLegs(-82, 0), ...poseArms(-85, 100) },
@@ -131,7 +131,7 @@ export const RUNNING: Motion = {
   faults: {
     'overstride.tooHigh': { reach: poseLeftLeg(42, 2), strike: poseLeftLeg(34, 4) },
     'stance_knee.tooLow': { strike: poseLeftLeg(14, 10), stance: poseLeftLeg(2, 14) },
-    'stance_knee.tooHigh': { stance: poseLeftLeg(32, 72) },
+    'stance_knee.tooHigh': { stance: { ...poseLeftLeg(32, 72), ...poseRightLeg(15, 135) } },
     'trunk_lean.tooLow': { all: { lean: -9 } },
     'trunk_lean.tooHigh': { all: { lean: 27 } },
     'arm_carry.tooLow': { all: poseArms(-10, 25) },

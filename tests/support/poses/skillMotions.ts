@@ -126,6 +126,7 @@ export const OVERHAND_THROW: Motion = {
     'front_knee.tooLow': { all: poseLeftLeg(38, 2) },
     'front_knee.tooHigh': { all: poseLeftLeg(75, 85) },
     'front_leg_brace.tooHigh': { release: poseLeftLeg(70, 78) },
+    'glove_arm.tooLow': { all: poseLeftArm(35, 0, 85) },
     'elbow_height.tooLow': {
       plant: poseRightArm(50, 70, 90),
       release: { lean: 12, ...poseRightArm(55, 110, 80) },
@@ -231,7 +232,7 @@ export const GOLF_SWING: Motion = {
   },
   faults: {
     'tempo.tooLow': { top: { sec: 0.36 } },
-    'tempo.tooHigh': { top: { sec: 1.9 } },
+    'tempo.tooHigh': { top: { sec: 2.8 } },
     'address_posture.tooLow': { all: { lean: 6 } },
     'address_posture.tooHigh': { all: { lean: 62 } },
     'posture_kept.tooLow': { impact: { lean: 8 } },

@@ -1,8 +1,8 @@
 import { JOINT } from '@clubform/domain/keypoints';
 import { describe, expect, it } from 'vitest';
 import { analyzeScored } from '@/tests/support/poses/analyzeScored';
-import { JUMPING_JACK, PLANK, SQUAT } from '@/tests/support/poses/conditioningMotions';
-import { poseLegs } from '@/tests/support/poses/figure';
+import { JUMPING_JACK, PLANK, PUSH_UP, SQUAT } from '@/tests/support/poses/conditioningMotions';
+import { poseLegs, STANDING } from '@/tests/support/poses/figure';
 import { generateTrack, hideJoints, type TrackOptions } from '@/tests/support/poses/generateTrack';
 import { TENNIS_SERVE } from '@/tests/support/poses/overheadMotions';
 import { analyzeMovement } from './analyzeMovement';
@@ -46,6 +46,23 @@ describe('measurement', () => {
     );
 
     expect(Math.max(...errorsSec)).toBeLessThanOrEqual(Math.max(0.05, 1 / fps));
+  });
+
+  it('finds a straight body line in push-ups from the knees', () => {
+    const track = generateTrack(PUSH_UP, { changes: { all: { leftKnee: 60, rightKnee: 60 } } });
+
+    expect(analyzeScored(track, 'Push-up').checkpoints).toContainEqual(
+      expect.objectContaining({ id: 'body_line', value: expect.closeTo(0) }),
+    );
+  });
+
+  it('leaves getting into a plank out of the hold', () => {
+    const track = generateTrack(PLANK, {
+      changes: { first: STANDING, second: { sec: 1.5 } },
+      changedRepetitions: [1],
+    });
+
+    expect(analyzeScored(track, 'Plank').improvements[0]?.title).toMatch(/^Fine-tune/);
   });
 
   it('leaves idle time out of a repetition', () => {

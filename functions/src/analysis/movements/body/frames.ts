@@ -21,6 +21,7 @@ export interface Frame {
 /** A longer loss of the track ends a segment. */
 const MAX_GAP_SEC = 0.4;
 const SCALE_WINDOW_RADIUS_SEC = 0.3;
+const YAW_WINDOW_RADIUS_SEC = 0.07;
 
 const SCALE_BONES: [JointName, JointName][] = [
   ['shoulder', 'hip'],
@@ -68,14 +69,20 @@ function createFrame(pose: Pose, index: number, fps: number, previous: Frame | u
   };
 }
 
-function smoothTorsoLengths(frames: Frame[], fps: number): Frame[] {
-  const radius = Math.ceil(SCALE_WINDOW_RADIUS_SEC * fps);
+function getLocalMedian(values: number[], offset: number, radius: number): number {
+  return median(values.slice(Math.max(0, offset - radius), offset + radius + 1));
+}
+
+/** Steadies the scale, and removes single frames in which the model turns the athlete around. */
+function smoothFrames(frames: Frame[], fps: number): Frame[] {
+  const yaws = frames.map(({ yawDegrees }) => yawDegrees);
   const torsoMetres = median(frames.map(({ world }) => world.torsoLength));
   const scales = frames.map(({ image, world }) => image.torsoLength / world.torsoLength);
   return frames.map((frame, offset) => {
-    const pixelsPerMetre = median(scales.slice(Math.max(0, offset - radius), offset + radius + 1));
+    const pixelsPerMetre = getLocalMedian(scales, offset, Math.ceil(SCALE_WINDOW_RADIUS_SEC * fps));
     return {
       ...frame,
+      yawDegrees: getLocalMedian(yaws, offset, Math.round(YAW_WINDOW_RADIUS_SEC * fps)),
       image: { ...frame.image, torsoLength: torsoMetres * pixelsPerMetre },
       world: { ...frame.world, torsoLength: torsoMetres },
     };
@@ -97,7 +104,7 @@ export function createSegments(track: PoseTrack): Frame[][] {
     if (isContinuous) segments.at(-1)?.push(frame);
     else segments.push([frame]);
   });
-  return segments.map((frames) => smoothTorsoLengths(frames, track.fps));
+  return segments.map((frames) => smoothFrames(frames, track.fps));
 }
 
 export function areJointsVisible(frame: Frame, joints: number[]): boolean {

@@ -100,7 +100,7 @@ export function getReach(
   );
 }
 
-const MIN_PRONE_TILT_DEGREES = 55;
+const MIN_PRONE_TILT_DEGREES = 50;
 
 /** Both the trunk and the legs are near horizontal. */
 export function isProne(frame: Frame): boolean {

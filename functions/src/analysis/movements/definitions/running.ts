@@ -6,7 +6,7 @@ import {
 } from '../definition';
 import { detectSteps, type StepEvent } from '../detection/detectSteps';
 import { ELBOW_BEND, KNEE_BEND, SHIN_REACH, TRUNK_LEAN, TRUNK_TILT } from '../measures/angles';
-import { measureAt, measureMax, measureMedian } from '../measures/measure';
+import { measureAt, measureMedian } from '../measures/measure';
 import { bindToSide } from '../measures/metric';
 import { SIDE_LEAN } from './sharedCheckpoints';
 
@@ -49,7 +49,7 @@ export const RUNNING: MovementDefinition<StepEvent> = {
       whyItMatters: 'Your knee is your shock absorber: it should give a little, then spring back.',
       bodyParts: ['legs', 'knees'],
       views: ALL_VIEWS,
-      measure: measureMax(KNEE_BEND, 'footStrike', 'midStance'),
+      measure: measureAt(KNEE_BEND, 'midStance'),
       unit: 'degrees',
       tolerance: 10,
       weight: 2,
@@ -64,7 +64,7 @@ export const RUNNING: MovementDefinition<StepEvent> = {
         drill: 'Quiet running on grass, 4 × 30 m',
       },
       tooHigh: {
-        limit: 55,
+        limit: 60,
         title: 'Run taller',
         observation: 'You sank into your leg',
         cue: 'Keep your hips high, as if a string were pulling you up.',

@@ -30,7 +30,7 @@ export const RHYTHM: SharedCheckpoint = {
     cue: 'Count the same beat in your head every time.',
     drill: 'Move to a slow count of "one, two", 2 × 8',
   },
-  unmeasuredTip: 'Repeat the movement at least 3 times to check this.',
+  unmeasuredTip: 'Repeat the movement at least 4 times to check this.',
 };
 
 export const KNEE_ALIGNMENT: SharedCheckpoint = {
@@ -163,7 +163,7 @@ export const HIGH_CONTACT: SharedCheckpoint = {
   bodyParts: ['hitting arm', 'hand', 'shoulder'],
   views: ALL_VIEWS,
   unit: 'percent',
-  tolerance: 10,
+  tolerance: 15,
   weight: 3,
   source: COACHING_CONVENTION,
   valueTemplate: 'your hand {value} of a torso length above your shoulder',

@@ -19,7 +19,7 @@ import {
   isUpright,
 } from '../body/posture';
 import type { Side } from '../body/skeleton';
-import { getDistance } from '../body/vector';
+import { getDistance, subtract } from '../body/vector';
 import type { DetectedRepetition } from '../definition';
 import { findSwings, type Rotation } from './findSwings';
 
@@ -31,6 +31,8 @@ const MIN_BACKSWING_HAND_GAP = 1.1;
 /** The hitting hand crosses the body toward the other hand. */
 const MAX_FINISH_HAND_GAP = 1.2;
 const MAX_CONTACT_HEIGHT = -0.1;
+const MIN_CONTACT_REACH = 0.65;
+const MIN_CONTACT_HAND_GAP = 0.45;
 const MAX_FORWARD_SWING_HEIGHT = 0.1;
 const MAX_BACKSWING_HEIGHT = 0.55;
 const MAX_FINISH_HEIGHT = 0.75;
@@ -40,6 +42,11 @@ const MAX_ANKLE_HEIGHT_GAP = 0.7;
 
 function getWristTravel(from: Frame, to: Frame, side: Side): number {
   return getDistance(from.world[side].wrist, to.world[side].wrist) / from.world.torsoLength;
+}
+
+function getHorizontalReach({ world }: Frame, side: Side): number {
+  const { x, z } = subtract(world[side].wrist, world.center.hip);
+  return Math.hypot(x, z) / world.torsoLength;
 }
 
 function describeForehand(
@@ -62,6 +69,8 @@ function describeForehand(
 
   const isForehand =
     isUpright(contact) &&
+    getHorizontalReach(contact, side) >= MIN_CONTACT_REACH &&
+    getGap(contact.world, 'wrist') >= MIN_CONTACT_HAND_GAP &&
     getMax([...backswing, ...turn], (frame) => getHeightGap(frame, 'ankle')) <=
       MAX_ANKLE_HEIGHT_GAP &&
     getMax(backswing, ({ world }) => getGap(world, 'wrist')) >= MIN_BACKSWING_HAND_GAP &&

@@ -1,8 +1,9 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 import type { Frame } from '../body/frames';
 import {
   getDurationSec,
   getFirstFrame,
+  getFramesAround,
   getLastFrame,
   getMedian,
   getMiddleFrame,
@@ -32,6 +33,7 @@ const MIN_HIP_HEIGHT = 0.6;
 const MIN_HOLD_FOOT_HEIGHT = 0.2;
 /** A repetition has at least this share of the segment's full range. */
 const MIN_RELATIVE_AMPLITUDE = 0.5;
+const FILTER_RADIUS_SEC = 0.13;
 const MIN_HOLD_SEC = 1;
 const MIN_HOLD_KNEE_FLEXION_DEGREES = 45;
 const MIN_HOLD_TRUNK_TILT_DEGREES = 30;
@@ -44,10 +46,24 @@ const SIGNALS: Signal[] = [
   (frame) => -2 * Math.max(MIN_HIP_HEIGHT, getHipHeight(frame)),
 ];
 
+/** Nothing is known about the movement to reject tracking dropouts by, so they are filtered out. */
+function applyMedianFilter(frames: Frame[], signal: Signal): Signal {
+  const values = new Map(
+    frames.map((frame) => [
+      frame,
+      getMedian(getFramesAround(frames, frame, FILTER_RADIUS_SEC), signal),
+    ]),
+  );
+  return (frame) => values.get(frame) ?? signal(frame);
+}
+
 function detectRepeatedMovement(frames: Frame[]): GeneralMovement[] {
-  const signal = maxBy(SIGNALS, (candidate) => getRange(frames, candidate)) ?? getHipHeight;
-  const minProminence = Math.max(MIN_AMPLITUDE, MIN_RELATIVE_AMPLITUDE * getRange(frames, signal));
-  return findPeaks(frames, signal, minProminence).map(({ start, center, end }) => ({
+  const signals = SIGNALS.map((signal) => applyMedianFilter(frames, signal));
+  const largestRange = Math.max(...signals.map((signal) => getRange(frames, signal)));
+  const minProminence = Math.max(MIN_AMPLITUDE, MIN_RELATIVE_AMPLITUDE * largestRange);
+  const candidates = signals.map((signal) => findPeaks(frames, signal, minProminence));
+  const peaks = maxBy(candidates, (candidate) => sumBy(candidate, ({ rise }) => rise)) ?? [];
+  return peaks.map(({ start, center, end }) => ({
     frames,
     side: getCameraSide(center),
     events: { start, peak: center, hold: null, end },

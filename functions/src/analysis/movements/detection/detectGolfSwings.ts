@@ -43,7 +43,7 @@ function describeSwing(
 ): DetectedRepetition<GolfSwingEvent> | null {
   if (backswing.rise < MIN_HAND_RISE) return null;
   const start = findTakeaway(frames, backswing);
-  const top = backswing.apex;
+  const top = backswing.center;
   const end = finish.apex;
   const impact = findMinFrame(sliceFrames(frames, top, end), getHandHeight);
   const rotationDegrees = getRotationDegrees(top, end, 'right');

@@ -1,8 +1,16 @@
 import type { Frame } from '../body/frames';
-import { findRuns, getFirstFrame, getLastFrame, sliceFrames } from '../body/frameSearch';
-import { getGap, getHeight, getHeightGap, getHigherSide, getKneeFlexion } from '../body/posture';
-import { getOppositeSide } from '../body/skeleton';
+import { findMinFrame, getFirstFrame, getLastFrame, sliceFrames } from '../body/frameSearch';
+import {
+  getFacingDirection,
+  getHeight,
+  getHeightGap,
+  getHigherSide,
+  getKneeFlexion,
+  getReach,
+} from '../body/posture';
+import { getOppositeSide, type Side } from '../body/skeleton';
 import type { DetectedRepetition } from '../definition';
+import { isSquat } from './detectSquats';
 import { findCrouches } from './findCrouches';
 import type { Peak } from './findPeaks';
 
@@ -11,41 +19,48 @@ export type LungeEvent = 'bottom';
 const MIN_FRONT_KNEE_FLEXION_DEGREES = 45;
 // Lengths are in torso lengths.
 const MIN_KNEE_HEIGHT_GAP = 0.25;
-const RESTING_KNEE_HEIGHT_GAP = 0.1;
-const MIN_ANKLE_GAP = 0.8;
+const RESTING_KNEE_HEIGHT_GAP = 0.15;
+const MIN_STANCE_LENGTH = 0.5;
 
 const MAX_REAR_KNEE_HEIGHT = 0.65;
+const MIN_POSITION_SHARE = 0.2;
 
-function isLungeBottom(frame: Frame): boolean {
+function isLungePosition(frame: Frame): boolean {
   const frontSide = getHigherSide(frame, 'knee');
+  const getFootReach = (side: Side): number =>
+    getReach(frame, side, 'ankle', getFacingDirection([frame]));
   return (
     getKneeFlexion(frame.world, frontSide) >= MIN_FRONT_KNEE_FLEXION_DEGREES &&
     getHeightGap(frame, 'knee') >= MIN_KNEE_HEIGHT_GAP &&
-    getGap(frame.world, 'ankle') >= MIN_ANKLE_GAP &&
+    getFootReach(frontSide) - getFootReach(getOppositeSide(frontSide)) >= MIN_STANCE_LENGTH &&
     getHeight(frame, getOppositeSide(frontSide), 'knee') <= MAX_REAR_KNEE_HEIGHT
   );
 }
 
-/** Resting in a split stance is part of the crouch, so the repetition is bounded by the knees. */
+/** Tracking can merge the legs for a few frames, so the lunge is judged over the whole crouch. */
 function describeLunge(
   frames: Frame[],
   { start, center, end }: Peak,
-): DetectedRepetition<LungeEvent> {
-  const isLowered = (frame: Frame): boolean =>
-    getHeightGap(frame, 'knee') >= RESTING_KNEE_HEIGHT_GAP;
-  const lunge = findRuns(sliceFrames(frames, start, end), isLowered).find((run) =>
-    run.includes(center),
-  ) ?? [start, end];
+): DetectedRepetition<LungeEvent> | null {
+  // Resting in a split stance can be part of the crouch, so the knees bound the repetition.
+  const lowered = sliceFrames(frames, start, end).filter(
+    (frame) => frame === center || getHeightGap(frame, 'knee') >= RESTING_KNEE_HEIGHT_GAP,
+  );
+  const positions = lowered.filter(isLungePosition);
+  if (positions.length < MIN_POSITION_SHARE * lowered.length) return null;
   return {
     frames,
-    side: getHigherSide(center, 'knee'),
-    events: { start: getFirstFrame(lunge), bottom: center, end: getLastFrame(lunge) },
+    side: getHigherSide(
+      findMinFrame(positions, ({ index }) => Math.abs(index - center.index)),
+      'knee',
+    ),
+    events: { start: getFirstFrame(lowered), bottom: center, end: getLastFrame(lowered) },
   };
 }
 
 /** A lunge is a crouch in a split stance with the rear knee low. side is the front leg. */
 export function detectLunges(frames: Frame[]): DetectedRepetition<LungeEvent>[] {
   return findCrouches(frames)
-    .filter(({ center }) => isLungeBottom(center))
-    .map((peak) => describeLunge(frames, peak));
+    .filter((peak) => !isSquat(frames, peak))
+    .flatMap((peak) => describeLunge(frames, peak) ?? []);
 }

@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit';
 import type { Frame } from '../body/frames';
 import {
   findMaxFrame,
@@ -7,6 +6,7 @@ import {
   getLastFrame,
   getMax,
   getMiddleFrame,
+  getMin,
   sliceFrames,
   sliceWithLeadIn,
   sliceWithLeadOut,
@@ -20,71 +20,28 @@ import {
   getWristHeight,
   isUpright,
 } from '../body/posture';
-import { getOppositeSide, SIDES, type Side } from '../body/skeleton';
+import { getOppositeSide, type Side } from '../body/skeleton';
 import type { DetectedRepetition } from '../definition';
-import { findOpenPeaks, type Peak } from './findPeaks';
+import { findHittingArmRaises, type ArmRaise } from './findHittingArmRaises';
 import { getRotationDegrees } from './findSwings';
 
 export type OverheadStrikeEvent = 'load' | 'cocked' | 'contact' | 'followThrough' | 'landing';
 type Strike = DetectedRepetition<OverheadStrikeEvent>;
 
-/** One arm going overhead and coming down. */
-interface ArmRaise extends Peak {
-  side: Side;
-}
-
 // Lengths are in torso lengths; wrist heights are above the shoulder.
-const MIN_WRIST_DROP = 0.7;
-const MIN_CONTACT_HEIGHT = 0.45;
 const MIN_COCKED_HEIGHT = -0.2;
+const MIN_BENT_ARM_HEIGHT = 0.62;
 const MIN_HAND_GAP = 1.1;
 const MIN_ARM_ASYMMETRY = 0.55;
 const MAX_ANKLE_HEIGHT_GAP = 1;
 const MIN_TOSS_HEIGHT = -0.15;
 const MIN_JUMP_HEIGHT = 0.4;
 const MIN_COCKED_ELBOW_FLEXION_DEGREES = 55;
-const MIN_STRIKE_INTERVAL_SEC = 0.8;
+const MAX_STRAIGHT_ELBOW_FLEXION_DEGREES = 40;
 const MIN_ROTATION_DEGREES = 20;
-/** The trunk turns away from the tossing arm as that arm comes down. */
-const MAX_COUNTER_ROTATION_DEGREES = 20;
 /** The wind-up and the landing last up to this many times the arm's own rise and fall. */
 const APPROACH_RATIO = 2;
 const RECOVERY_RATIO = 3;
-
-function findArmRaises(frames: Frame[]): ArmRaise[] {
-  return SIDES.flatMap((side) =>
-    findOpenPeaks(frames, (frame) => getWristHeight(frame, side), MIN_WRIST_DROP).map((peak) => ({
-      ...peak,
-      side,
-    })),
-  ).filter(
-    ({ apex, end, fall, side }) =>
-      fall >= MIN_WRIST_DROP &&
-      getWristHeight(apex, side) >= MIN_CONTACT_HEIGHT &&
-      getRotationDegrees(apex, end, side) >= -MAX_COUNTER_ROTATION_DEGREES,
-  );
-}
-
-/** A tossing or pointing arm is still up when the hitting arm starts to rise. */
-function isFreeArm(raise: ArmRaise, raises: ArmRaise[]): boolean {
-  return raises.some(
-    (other) =>
-      other.side !== raise.side &&
-      other.apex.index > raise.apex.index &&
-      other.start.index <= raise.end.index,
-  );
-}
-
-/** A blurred arm can drop out of the track mid-swing, which splits one raise into two. */
-function isRebound(raise: ArmRaise, raises: ArmRaise[]): boolean {
-  const getApexHeight = ({ apex, side }: ArmRaise): number => getWristHeight(apex, side);
-  return raises.some(
-    (other) =>
-      other.side === raise.side &&
-      Math.abs(other.apex.timeSec - raise.apex.timeSec) < MIN_STRIKE_INTERVAL_SEC &&
-      getApexHeight(other) > getApexHeight(raise),
-  );
-}
 
 function hasToss(approach: Frame[], hittingSide: Side): boolean {
   return (
@@ -110,7 +67,14 @@ function describeStrike(frames: Frame[], raise: ArmRaise): Strike | null {
     ({ world }) => getElbowFlexion(world, side),
   );
 
+  // A hand that is both low and close to the head is the finish of a sideways swing.
+  const isReaching =
+    getHandHeight(raise.apex) >= MIN_BENT_ARM_HEIGHT ||
+    getMin(sliceFrames(frames, raise.plateauStart, raise.plateauEnd), ({ world }) =>
+      getElbowFlexion(world, side),
+    ) <= MAX_STRAIGHT_ELBOW_FLEXION_DEGREES;
   const isStrike =
+    isReaching &&
     isUpright(contact) &&
     getHeight(raise.apex, side, 'elbow') > getHeight(raise.apex, side, 'shoulder') &&
     getHeightGap(contact, 'ankle') <= MAX_ANKLE_HEIGHT_GAP &&
@@ -149,10 +113,7 @@ function describeStrike(frames: Frame[], raise: ArmRaise): Strike | null {
 
 /** An overhead strike swings one cocked arm through a high point while the arms move apart. */
 export function detectOverheadStrikes(frames: Frame[]): Strike[] {
-  const raises = findArmRaises(frames);
-  return sortBy(raises, [({ apex }) => apex.index])
-    .filter((raise) => !isFreeArm(raise, raises) && !isRebound(raise, raises))
-    .flatMap((raise) => describeStrike(frames, raise) ?? []);
+  return findHittingArmRaises(frames).flatMap((raise) => describeStrike(frames, raise) ?? []);
 }
 
 /** A serve is an overhead strike after the other hand has lifted a toss. */

@@ -15,6 +15,7 @@ export type PlankEvent = 'hold';
 
 const MIN_HOLD_SEC = 2.5;
 const WINDOW_SEC = 1;
+const TRANSITION_SEC = 0.75;
 /** In torso lengths; less is lying on the floor. */
 const MIN_SHOULDER_CLEARANCE = 0.25;
 const MAX_KNEE_FLEXION_DEGREES = 60;
@@ -27,8 +28,16 @@ function isSupported(frame: Frame): boolean {
   );
 }
 
+/** Leaves out getting into and out of the position, where the clip shows them. */
+function trimTransitions(hold: Frame[], frames: Frame[]): Frame[] {
+  const [first, last] = [getFirstFrame(hold), getLastFrame(hold)];
+  const startSec = first.timeSec + (first === getFirstFrame(frames) ? 0 : TRANSITION_SEC);
+  const endSec = last.timeSec - (last === getLastFrame(frames) ? 0 : TRANSITION_SEC);
+  return hold.filter(({ timeSec }) => timeSec >= startSec && timeSec <= endSec);
+}
+
 function splitIntoWindows(hold: Frame[]): Frame[][] {
-  const windowCount = Math.round(getDurationSec(hold) / WINDOW_SEC);
+  const windowCount = Math.max(1, Math.round(getDurationSec(hold) / WINDOW_SEC));
   return chunk(hold, Math.ceil(hold.length / windowCount));
 }
 
@@ -40,7 +49,7 @@ export function detectPlanks(frames: Frame[]): DetectedRepetition<PlankEvent>[] 
 
   return findRuns(frames, (frame) => isSupported(frame) && !isInPushUp(frame))
     .filter((hold) => getDurationSec(hold) >= MIN_HOLD_SEC)
-    .flatMap(splitIntoWindows)
+    .flatMap((hold) => splitIntoWindows(trimTransitions(hold, frames)))
     .map((window) => ({
       frames,
       side: getCameraSide(getMiddleFrame(window)),

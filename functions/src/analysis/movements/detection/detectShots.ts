@@ -13,9 +13,12 @@ import {
 import {
   getCameraSide,
   getElbowFlexion,
+  getFacingDirection,
   getGap,
+  getHeightGap,
   getHigherWristHeight,
   getMeanKneeFlexion,
+  getReach,
   getTrunkTilt,
   getWristHeight,
   isUpright,
@@ -33,13 +36,16 @@ const RELEASE_MARGIN = 0.15;
 const MIN_SET_HEIGHT = -0.1;
 const MAX_HAND_GAP = 1.1;
 const MAX_GATHER_HAND_GAP = 1.3;
+const MAX_ANKLE_HEIGHT_GAP = 0.55;
+/** A hand behind the hips is swinging for a jump, not holding a ball. */
+const MIN_DIP_HAND_REACH = -0.1;
 const MIN_GUIDE_HAND_HEIGHT = -0.35;
 const MIN_WRIST_HEIGHT_DIFFERENCE = 0.12;
 const MIN_SET_ELBOW_FLEXION_DEGREES = 55;
 const MIN_ELBOW_EXTENSION_DEGREES = 25;
 const MIN_DURATION_SEC = 0.5;
 const MAX_TRUNK_TILT_DEGREES = 28;
-const MAX_ROTATION_DEGREES = 60;
+const MAX_ROTATION_DEGREES = 48;
 
 /** The guide hand finishes lower. When the hands overlap, the arm that is visible is measured. */
 function getShootingSide(finish: Frame[]): Side {
@@ -73,6 +79,8 @@ function describeShot(
 
   const isShot =
     isUpright(release) &&
+    getReach(dip, side, 'wrist', getFacingDirection([dip])) >= MIN_DIP_HAND_REACH &&
+    getHeightGap(dip, 'ankle') <= MAX_ANKLE_HEIGHT_GAP &&
     end.timeSec - start.timeSec >= MIN_DURATION_SEC &&
     getTrunkTilt(release.image) <= MAX_TRUNK_TILT_DEGREES &&
     getHigherWristHeight(start) <= MIN_SET_HEIGHT &&

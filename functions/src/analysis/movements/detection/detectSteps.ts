@@ -45,13 +45,12 @@ function describeStep(
   if (!isRunningStep) return null;
 
   const farthest = findMaxFrame(sliceFrames(frames, start, apex), getFootReach);
-  const stance = sliceFrames(frames, farthest, end);
+  const stance = sliceFrames(frames, farthest, apex);
   const footStrike =
     stance.find((frame) => getFootReach(frame) <= getFootReach(farthest) - FOOT_RETRACTION) ??
     farthest;
-  const midStance =
-    sliceFrames(frames, footStrike, end).find((frame) => getFootReach(frame) <= 0) ?? end;
-  return { frames, side, events: { start, footStrike, midStance, end } };
+  // The other heel is highest at mid-stance, which is also when the legs are easiest to tell apart.
+  return { frames, side, events: { start, footStrike, midStance: apex, end } };
 }
 
 function getStepFrameCount({ events }: Step): number {

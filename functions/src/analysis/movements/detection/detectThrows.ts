@@ -25,7 +25,7 @@ const MIN_RELEASE_HAND_GAP = 0.9;
 const MIN_WRIST_DROP = 0.5;
 /** A higher free hand is a toss. */
 const MAX_GLOVE_HEIGHT = 0.6;
-const MIN_STRIDE = 0.9;
+const MIN_STRIDE = 0.75;
 const MIN_WIND_UP_HAND_GAP = 1.3;
 const MAX_ANKLE_HEIGHT_GAP = 0.9;
 

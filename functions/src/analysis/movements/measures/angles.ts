@@ -72,10 +72,13 @@ export const FOREARM_TILT = defineMetric(['elbow', 'wrist'], ({ image }, { side 
   return toDegrees(Math.atan2(Math.abs(wrist.x - elbow.x), wrist.y - elbow.y));
 });
 
-/** The bend at the hip of a prone body: positive with the hip above the shoulder–ankle line. */
+const MIN_KNEELING_FLEXION_DEGREES = 35;
+
+/** The bend at the hip of a prone body, on its feet or knees: positive with the hip too high. */
 export const BODY_LINE = defineMetric(['shoulder', 'hip', 'ankle'], (frame, perspective) => {
-  const { shoulder, hip, ankle } = selectSkeleton(frame, perspective).center;
+  const { shoulder, hip, knee, ankle } = selectSkeleton(frame, perspective).center;
+  const support = getFlexion(hip, knee, ankle) > MIN_KNEELING_FLEXION_DEGREES ? knee : ankle;
   const getSlope = (from: Vector, to: Vector): number =>
     toDegrees(Math.atan2(to.y - from.y, Math.hypot(to.x - from.x, to.z - from.z)));
-  return getSlope(ankle, hip) - getSlope(hip, shoulder);
+  return getSlope(support, hip) - getSlope(hip, shoulder);
 });

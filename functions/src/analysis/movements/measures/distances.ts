@@ -5,7 +5,7 @@ import { JOINT_INDEXES, type JointName } from '../body/skeleton';
 import type { Metric } from '../definition';
 import { defineMetric, definePairMetric, getForwardOffset, selectSkeleton } from './metric';
 
-/** Stature in torso lengths: shoulder and hip joints are at 0.818 and 0.530 of it (Winter 2009). */
+/** In typical body proportions, the shoulder is at 0.818 of stature and the hip at 0.530. */
 const STATURE_IN_TORSO_LENGTHS = 1 / (0.818 - 0.53);
 
 function defineForwardDistance(base: JointName, tip: JointName): Metric {

@@ -14,7 +14,7 @@ export type Measure<Event extends string> = (
 const EVENT_RADIUS_SEC = 0.04;
 /** Two frames on either side at 30 fps, in which a striking arm turns by about 60 degrees. */
 const IMPACT_RADIUS_SEC = 0.07;
-const MIN_RHYTHM_REPETITION_COUNT = 3;
+const MIN_RHYTHM_REPETITION_COUNT = 4;
 /** With fewer frames in a phase, one frame of error changes a duration ratio by over 20%. */
 const MIN_PHASE_FRAME_COUNT = 5;
 

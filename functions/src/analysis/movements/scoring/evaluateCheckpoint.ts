@@ -1,5 +1,5 @@
 import type { CameraView, Measurement } from '@clubform/domain/documents/analysis';
-import { medianBy, round } from 'es-toolkit';
+import { clamp, medianBy, round } from 'es-toolkit';
 import { getOffAxisShare } from '../classifyView';
 import type { Checkpoint, Reading, Repetition } from '../definition';
 
@@ -21,10 +21,9 @@ export interface Evaluation {
   readings: ScoredReading[];
 }
 
-const SCORE_AT_LIMIT = 80;
-const DEDUCTION_PER_TOLERANCE = 18;
-/** How far inside the range a reading earns 100, unless the range is narrower than twice this. */
-const FULL_SCORE_MARGIN_IN_TOLERANCES = 1.5;
+const SCORE_AT_LIMIT = 75;
+const POINTS_PER_TOLERANCE_INSIDE = 10;
+const POINTS_PER_TOLERANCE_OUTSIDE = 18;
 
 /** An angle that is not seen from the side comes from the 3D estimate, so its range is widened. */
 function getTarget(
@@ -41,10 +40,10 @@ function getTarget(
   };
 }
 
-function scoreMargin(margin: number, rangeWidthInTolerances: number): number {
-  if (margin < 0) return Math.max(0, SCORE_AT_LIMIT + DEDUCTION_PER_TOLERANCE * margin);
-  const fullScoreMargin = Math.min(FULL_SCORE_MARGIN_IN_TOLERANCES, rangeWidthInTolerances / 2);
-  return SCORE_AT_LIMIT + (100 - SCORE_AT_LIMIT) * Math.min(1, margin / fullScoreMargin);
+/** Continuous across the limit, so that measurement noise cannot make the score jump. */
+function scoreMargin(margin: number): number {
+  const slope = margin < 0 ? POINTS_PER_TOLERANCE_OUTSIDE : POINTS_PER_TOLERANCE_INSIDE;
+  return clamp(SCORE_AT_LIMIT + slope * margin, 0, 100);
 }
 
 function scoreReading(
@@ -62,7 +61,7 @@ function scoreReading(
     value,
     margin,
     nearerLimit: lowerMargin < upperMargin ? 'tooLow' : 'tooHigh',
-    score: scoreMargin(margin, lowerMargin + upperMargin),
+    score: scoreMargin(margin),
   };
 }
 

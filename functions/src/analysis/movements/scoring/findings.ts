@@ -1,23 +1,12 @@
 import type { Finding } from '@clubform/domain/documents/analysis';
-import { lowerFirst, maxBy, meanBy, minBy, orderBy, sumBy } from 'es-toolkit';
-import { getMedianReading } from '../measures/measure';
-import type { Evaluation, FaultDirection, ScoredReading } from './evaluateCheckpoint';
+import { lowerFirst, maxBy, minBy } from 'es-toolkit';
+
+import type { Evaluation } from './evaluateCheckpoint';
 import { getTimeSec } from './scores';
-import { describeScope, describeValue, type WordingContext } from './wording';
+import { listReadings, selectEvidence } from './selectEvidence';
+import { describeScope, describeValue, type Evidence, type WordingContext } from './wording';
 
 const MAX_FINDING_COUNT = 3;
-/** A fault in fewer repetitions than this share must exceed the measurement error to be reported. */
-const MIN_RECURRING_SHARE = 0.3;
-const MIN_ISOLATED_EXCESS_IN_TOLERANCES = 0.5;
-const FAULT_DIRECTIONS: FaultDirection[] = ['tooLow', 'tooHigh'];
-
-/** The readings that a finding is about, and the one whose frame and value it shows. */
-interface Evidence {
-  evaluation: Evaluation;
-  readings: ScoredReading[];
-  shown: ScoredReading;
-}
-
 export interface Findings {
   headline: string;
   strengths: Finding[];
@@ -43,50 +32,12 @@ function createFinding(
 
 function describeEvidence(
   observation: string,
-  { evaluation, readings, shown }: Evidence,
+  evidence: Evidence,
   context: WordingContext,
 ): string {
-  const scope = describeScope(readings, evaluation, context);
+  const { evaluation, shown } = evidence;
+  const scope = describeScope(evidence, context);
   return `${observation}${scope}, with ${describeValue(evaluation.checkpoint, shown.value)}.`;
-}
-
-function findFault(
-  evaluation: Evaluation,
-  direction: FaultDirection,
-  context: WordingContext,
-): Evidence | null {
-  const readings = evaluation.readings.filter(
-    ({ margin, nearerLimit }) => margin < 0 && nearerLimit === direction,
-  );
-  // A step lasts only a few frames, so a single outlier is more likely a tracking error.
-  const isStep = context.definition.repetitionNoun === 'step';
-  const shown = isStep ? getMedianReading(readings) : minBy(readings, ({ margin }) => margin);
-  if (!shown) return null;
-  const isRecurring = readings.length >= MIN_RECURRING_SHARE * evaluation.readings.length;
-  const isClear = !isStep && shown.margin <= -MIN_ISOLATED_EXCESS_IN_TOLERANCES;
-  return isRecurring || isClear ? { evaluation, readings, shown } : null;
-}
-
-/** Severity and frequency count equally. */
-function getFaultPriority({ evaluation, readings, shown }: Evidence): number {
-  const meanDeduction = sumBy(readings, ({ score }) => 100 - score) / evaluation.readings.length;
-  return evaluation.checkpoint.weight * (100 - shown.score + meanDeduction);
-}
-
-function findInRange(evaluation: Evaluation): Evidence | null {
-  const readings = evaluation.readings.filter(({ margin }) => margin >= 0);
-  const shown = getMedianReading(readings);
-  return shown && { evaluation, readings, shown };
-}
-
-function getStrengthPriority({ evaluation }: Evidence): number {
-  return evaluation.checkpoint.weight * meanBy(evaluation.readings, ({ score }) => score);
-}
-
-function listReadings(evaluations: Evaluation[]): Evidence[] {
-  return evaluations.flatMap((evaluation) =>
-    evaluation.readings.map((shown) => ({ evaluation, readings: [shown], shown })),
-  );
 }
 
 function writeImprovement(evidence: Evidence, context: WordingContext): Finding[] {
@@ -151,18 +102,12 @@ function writeHeadline(strengths: Finding[], improvements: Finding[]): string {
 }
 
 export function writeFindings(evaluations: Evaluation[], context: WordingContext): Findings {
-  const faults = evaluations.flatMap((evaluation) =>
-    FAULT_DIRECTIONS.flatMap((direction) => findFault(evaluation, direction, context) ?? []),
-  );
-  const passes = evaluations
-    .filter((evaluation) => !faults.some((fault) => fault.evaluation === evaluation))
-    .flatMap((evaluation) => findInRange(evaluation) ?? []);
-
-  const improvements = orderBy(faults, [getFaultPriority], ['desc'])
+  const { faults, passes } = selectEvidence(evaluations, context);
+  const improvements = faults
     .slice(0, MAX_FINDING_COUNT)
     .flatMap((evidence) => writeImprovement(evidence, context));
   const nextStep = improvements.length > 0 ? [] : writeNextStep(evaluations, context);
-  const strengths = orderBy(passes, [getStrengthPriority], ['desc'])
+  const strengths = passes
     .filter(({ evaluation }) => evaluation.checkpoint.id !== nextStep[0]?.checkpoint_id)
     .slice(0, MAX_FINDING_COUNT)
     .map((evidence) => writeStrength(evidence, context));

@@ -1,8 +1,15 @@
 import type { CameraView, MeasurementUnit } from '@clubform/domain/documents/analysis';
-import { maxBy, round } from 'es-toolkit';
+import { round } from 'es-toolkit';
 import { findRuns } from '../body/frameSearch';
 import type { Checkpoint, MovementDefinition, Repetition } from '../definition';
 import type { Evaluation, ScoredReading } from './evaluateCheckpoint';
+
+/** The readings that a finding is about, and the one whose frame and value it shows. */
+export interface Evidence {
+  evaluation: Evaluation;
+  readings: ScoredReading[];
+  shown: ScoredReading;
+}
 
 export interface WordingContext {
   definition: MovementDefinition;
@@ -20,26 +27,27 @@ function formatTime(timeSec: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
-/** Names the longest interval of a hold that readings cover. */
-function describeInterval(readings: ScoredReading[], repetitions: Repetition[]): string {
+/** Names the interval of a hold that readings cover around shown. */
+function describeInterval({ readings, shown }: Evidence, repetitions: Repetition[]): string {
   const selected = readings.map(({ repetitionIndex }) => repetitions[repetitionIndex]);
   const runs = findRuns(repetitions, (window) => selected.includes(window));
-  const longest = maxBy(runs, (run) => run.length) ?? [];
-  const from = formatTime(longest[0]?.events.start.timeSec ?? 0);
-  const to = formatTime(longest.at(-1)?.events.end.timeSec ?? 0);
+  const interval =
+    runs.find((run) => run.some((window) => window === repetitions[shown.repetitionIndex])) ?? [];
+  const from = formatTime(interval[0]?.events.start.timeSec ?? 0);
+  const to = formatTime(interval.at(-1)?.events.end.timeSec ?? 0);
   return from === to ? ` at ${from}` : ` from ${from} to ${to}`;
 }
 
 /** A phrase with a leading space, such as " on 3 of 5 reps"; empty for a single repetition. */
 export function describeScope(
-  readings: ScoredReading[],
-  evaluation: Evaluation,
+  evidence: Evidence,
   { definition, repetitions }: WordingContext,
 ): string {
+  const { evaluation, readings } = evidence;
   const noun = definition.repetitionNoun;
   const isEveryRepetition = readings.length === repetitions.length;
   if (noun === 'hold') {
-    return isEveryRepetition ? ' for the whole hold' : describeInterval(readings, repetitions);
+    return isEveryRepetition ? ' for the whole hold' : describeInterval(evidence, repetitions);
   }
   if (repetitions.length === 1) return '';
   if (isEveryRepetition) return readings.length === 2 ? ` on both ${noun}s` : ` on every ${noun}`;
