@@ -6,8 +6,8 @@ import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { formatClipDuration, formatFileSize, type PickedClip } from '@/services/uploads/pickedClip';
@@ -32,41 +32,45 @@ export function ClipPreview({ clip, onReplace }: ClipPreviewProps): ReactElement
   ]);
 
   return (
-    <View className="aspect-[4/3] overflow-hidden rounded-2xl border border-border bg-scrim">
-      <VideoView
-        player={player}
-        nativeControls={false}
-        contentFit="contain"
-        playsInline
-        allowsVideoFrameAnalysis={false}
-        // Android cannot clip the default SurfaceView to rounded corners.
-        surfaceType="textureView"
-        style={FILL}
-      />
-      <View className="absolute inset-0 justify-between p-3">
-        <Badge tone="on-scrim" label={details.join(' · ')} className="self-start" />
+    <Card className="overflow-hidden p-0">
+      <View className="aspect-[16/10] bg-scrim">
+        <VideoView
+          player={player}
+          nativeControls={false}
+          contentFit="contain"
+          playsInline
+          allowsVideoFrameAnalysis={false}
+          // Android cannot clip the default SurfaceView to rounded corners.
+          surfaceType="textureView"
+          style={FILL}
+        />
         {status === 'error' && (
-          <Text tone="on-scrim" className="text-center">
-            There's no preview for this clip. You can still upload it.
-          </Text>
+          <View className="absolute inset-0 justify-center px-6">
+            <Text tone="on-scrim" className="text-center">
+              There's no preview for this clip. You can still upload it.
+            </Text>
+          </View>
         )}
-        <View className="flex-row items-center justify-between">
-          <IconButton
-            icon={isPlaying ? Pause : Play}
-            label={isPlaying ? 'Pause preview' : 'Play preview'}
-            variant="scrim"
-            disabled={status === 'error'}
-            onPress={() => (isPlaying ? player.pause() : player.play())}
-          />
-          <Button
-            label="Replace"
-            icon={RefreshCw}
-            variant="scrim"
-            size="pill"
-            onPress={onReplace}
-          />
-        </View>
       </View>
-    </View>
+      <View className="flex-row items-center gap-3 p-2">
+        <IconButton
+          icon={isPlaying ? Pause : Play}
+          label={isPlaying ? 'Pause preview' : 'Play preview'}
+          variant="secondary"
+          disabled={status === 'error'}
+          onPress={() => (isPlaying ? player.pause() : player.play())}
+        />
+        <Text variant="label" tone="muted" isNumeric className="flex-1">
+          {details.join(' · ')}
+        </Text>
+        <Button
+          label="Replace"
+          icon={RefreshCw}
+          variant="secondary"
+          size="pill"
+          onPress={onReplace}
+        />
+      </View>
+    </Card>
   );
 }

@@ -32,7 +32,7 @@ export function MovementField({
       <TextField
         ref={ref}
         label="Movement"
-        placeholder="Pick one below, or type your own"
+        placeholder="Pick below or type your own"
         value={value}
         onChangeText={onChange}
         error={error}

@@ -1,5 +1,5 @@
 import type { Member } from '@clubform/domain/documents/team';
-import { compact, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import MessageSquareDashed from 'lucide-react-native/icons/message-square-dashed';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
@@ -23,8 +23,20 @@ export function VideoFilterBar({ filter, onChange }: VideoFilterBarProps): React
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [foundPlayer, setFoundPlayer] = useState<Member | null>(null);
   const firstPlayers = query.status === 'ready' ? query.data : [];
-  const players = uniqBy(compact([foundPlayer, ...firstPlayers]), (player) => player.user_id);
-  const displayNames = players.map((player) => player.display_name);
+  const otherPlayers = firstPlayers.filter((player) => player.user_id !== foundPlayer?.user_id);
+  const displayNames = compact([foundPlayer, ...otherPlayers]).map((player) => player.display_name);
+
+  function renderPlayerChip({ user_id, display_name }: Member): ReactElement {
+    return (
+      <Chip
+        key={user_id}
+        label={getShortName(display_name, displayNames)}
+        className="max-w-40"
+        isSelected={filter.ownerId === user_id}
+        onPress={() => onChange({ ...filter, ownerId: user_id })}
+      />
+    );
+  }
 
   function selectFoundPlayer(player: Member): void {
     setFoundPlayer(player);
@@ -48,6 +60,7 @@ export function VideoFilterBar({ filter, onChange }: VideoFilterBarProps): React
           isSelected={filter.ownerId === null}
           onPress={() => onChange({ ...filter, ownerId: null })}
         />
+        {foundPlayer && renderPlayerChip(foundPlayer)}
         {query.status === 'ready' && query.hasMore && (
           <Chip
             label="Find"
@@ -56,15 +69,7 @@ export function VideoFilterBar({ filter, onChange }: VideoFilterBarProps): React
             onPress={() => setIsSearchOpen(true)}
           />
         )}
-        {players.map(({ user_id, display_name }) => (
-          <Chip
-            key={user_id}
-            label={getShortName(display_name, displayNames)}
-            className="max-w-40"
-            isSelected={filter.ownerId === user_id}
-            onPress={() => onChange({ ...filter, ownerId: user_id })}
-          />
-        ))}
+        {otherPlayers.map(renderPlayerChip)}
       </ChipRow>
       <PlayerSearchSheet
         isOpen={isSearchOpen}
