@@ -86,7 +86,7 @@ test('a question typed offline can be sent after reconnecting', async ({
   await askQuestion(page, 'Why do I tip forward at the bottom?');
   await page.context().setOffline(true);
   await page.getByRole('textbox', { name: 'Ask about this clip' }).fill('Give me a drill');
-  await expect(page.getByText(/^You're offline/)).toBeVisible();
+  await expect(page.getByText("You're offline. Reconnect to ask the AI coach.")).toBeVisible();
   await expect(sendButton).toBeDisabled();
   await inspectScreen(page, 'coach-offline');
 
