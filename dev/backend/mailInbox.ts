@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { z } from 'zod';
 import type { Email } from '../../functions/src/mail/mailer';
 
 interface MailInboxOptions {
   host: string;
+  /** 0 selects a free port. */
   port: number;
   /** Called once per recipient, before the sender gets its acknowledgement. */
   onEmail: (email: Email) => void | Promise<void>;
@@ -36,10 +38,12 @@ export async function startMailInbox({
     },
   });
   server.on('error', (error) => console.error('SMTP inbox error:', error));
-  await once(server.listen(port, host), 'listening');
+  const listener = server.listen(port, host);
+  await once(listener, 'listening');
+  const address = z.object({ port: z.number() }).parse(listener.address());
 
   return {
-    smtpUrl: `smtp://${host}:${port}`,
+    smtpUrl: `smtp://${host}:${address.port}`,
     close: () => new Promise((resolve) => server.close(resolve)),
   };
 }

@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { expect, it, onTestFinished } from 'vitest';
 import { startMailInbox } from '../../../dev/backend/mailInbox';
 import { createSmtpMailer } from './mailer';
@@ -7,7 +6,7 @@ const host = '127.0.0.1';
 const email = { to: 'maya@school.example', subject: '練習 🔥', text: 'Your code is 012345.\n' };
 
 async function startInbox(onEmail) {
-  const inbox = await startMailInbox({ host, port: await getPort({ host }), onEmail });
+  const inbox = await startMailInbox({ host, port: 0, onEmail });
   onTestFinished(inbox.close);
   return { inbox, mailer: createSmtpMailer(inbox.smtpUrl, 'no-reply@clubform.example') };
 }
