@@ -1,7 +1,7 @@
 import { JOINT, type KeypointFile } from '@clubform/domain/keypoints';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { PALETTES } from '@/constants/colors';
 import { createBonePath, createDotPath, projectPose } from '@/lib/playback/skeletonGeometry';
@@ -17,45 +17,55 @@ interface SkeletonOverlayProps {
   scale: number;
 }
 
-const OUTLINE = {
-  stroke: PALETTES.dark.scrim,
-  strokeOpacity: 0.75,
-  strokeLinecap: 'round',
-  fill: 'none',
-} as const;
-const LINE = { stroke: PALETTES.dark['on-scrim'], strokeLinecap: 'round', fill: 'none' } as const;
+const OUTLINE = { stroke: PALETTES.dark.scrim, strokeOpacity: 0.75 };
 
-/** Re-renders on every frame while the skeleton is visible. */
-export function SkeletonOverlay({
+/** The only part of the overlay that re-renders on every frame. */
+function SkeletonPaths({
   frames,
   playback,
   videoRect,
-  size,
   scale,
 }: SkeletonOverlayProps): ReactElement | null {
-  const isSkeletonVisible = useStore(playback, (state) => state.isSkeletonVisible);
-  const highlight = useStore(playback, (state) => state.highlight);
-  const frame = useStore(playback, (state) =>
-    isSkeletonVisible || highlight ? frames[state.frameIndex] : undefined,
-  );
+  const frame = useStore(playback, (state) => frames[state.frameIndex]);
   if (!frame) return null;
 
   const pose = projectPose(frame.pts, videoRect);
-  const bones = createBonePath(pose);
-  const faceDots = createDotPath(pose.slice(0, JOINT.leftShoulder));
-  const bodyDots = createDotPath(pose.slice(JOINT.leftShoulder));
+  const bonesAndFace = createBonePath(pose) + createDotPath(pose.slice(0, JOINT.leftShoulder));
+  const bodyJoints = createDotPath(pose.slice(JOINT.leftShoulder));
+  return (
+    <>
+      <Path d={bonesAndFace} {...OUTLINE} strokeWidth={4.5 * scale} />
+      <Path d={bonesAndFace} strokeWidth={2.25 * scale} />
+      <Path d={bodyJoints} {...OUTLINE} strokeWidth={9.5 * scale} />
+      <Path testID="skeleton-joints" d={bodyJoints} strokeWidth={7 * scale} />
+    </>
+  );
+}
+
+export function SkeletonOverlay(props: SkeletonOverlayProps): ReactElement {
+  const { frames, playback, videoRect, size, scale } = props;
+  const isSkeletonVisible = useStore(playback, (state) => state.isSkeletonVisible);
+  const highlight = useStore(playback, (state) => state.highlight);
+  const highlightedFrame = useStore(
+    playback,
+    (state) => state.highlight && frames[state.frameIndex],
+  );
   return (
     <>
       {isSkeletonVisible && (
         <Svg testID="skeleton" {...size} style={StyleSheet.absoluteFill}>
-          <Path d={bones + faceDots} {...OUTLINE} strokeWidth={4.5 * scale} />
-          <Path d={bones + faceDots} {...LINE} strokeWidth={2.25 * scale} />
-          <Path d={bodyDots} {...OUTLINE} strokeWidth={9.5 * scale} />
-          <Path testID="skeleton-joints" d={bodyDots} {...LINE} strokeWidth={7 * scale} />
+          <G fill="none" stroke={PALETTES.dark['on-scrim']} strokeLinecap="round">
+            <SkeletonPaths {...props} />
+          </G>
         </Svg>
       )}
-      {highlight && (
-        <FindingHighlight highlight={highlight} pose={pose} size={size} scale={scale} />
+      {highlight && highlightedFrame && (
+        <FindingHighlight
+          highlight={highlight}
+          pose={projectPose(highlightedFrame.pts, videoRect)}
+          size={size}
+          scale={scale}
+        />
       )}
     </>
   );

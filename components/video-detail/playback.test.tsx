@@ -98,8 +98,8 @@ describe('seeking', () => {
 
 describe('playing', () => {
   it.each([
-    ['Feedback', ['Playhead', 'SkeletonOverlay']],
-    ['Angles', ['AngleCursor', 'Playhead', 'SkeletonOverlay']],
+    ['Feedback', ['Playhead', 'SkeletonPaths']],
+    ['Angles', ['AngleCursor', 'Playhead', 'SkeletonPaths']],
   ])('on the %s tab re-renders only %j for a frame', async (tab, expectedComponents) => {
     const { player } = await renderVideoDetail();
     await screen.findByTestId('skeleton');
