@@ -28,7 +28,7 @@ export function UploadTile({
       <ClipFrame
         thumbKey={null}
         placeholderIcon={hasFailed ? CircleAlert : CloudUpload}
-        status={{ label: hasFailed ? `${label}. Tap to fix.` : label, progress }}
+        status={{ label: hasFailed ? `${label}\nTap to fix` : label, progress }}
         className="aspect-square w-full"
       />
     </GridTile>

@@ -6,6 +6,8 @@ import { GridTile } from './GridTile';
 import { VideoThumbnail } from './VideoThumbnail';
 
 export const VideoTile = memo(function VideoTile({ video }: { video: Video }): ReactElement {
+  // A square crop of a portrait clip cuts off the athlete's head and feet.
+  const isPortrait = video.rendition !== null && video.rendition.height > video.rendition.width;
   return (
     <GridTile
       ownerId={video.owner_id}
@@ -14,7 +16,7 @@ export const VideoTile = memo(function VideoTile({ video }: { video: Video }): R
       statusLabel={describeVideoStatus(video)}
       onPress={() => router.push(`/videos/${video.id}`)}
     >
-      <VideoThumbnail video={video} />
+      <VideoThumbnail video={video} contentFit={isPortrait ? 'contain' : 'cover'} />
     </GridTile>
   );
 });

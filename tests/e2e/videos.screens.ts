@@ -10,7 +10,7 @@ test("the coach's grid", async ({ backend, team, openApp, addVideo }) => {
   const { db } = backend;
   const squatId = await addVideo({ clip: CLIP });
   const lungeId = await addVideo({
-    clip: { ...CLIP, movement: 'lunge', jerseyColor: '#7C3AED' },
+    clip: { ...CLIP, movement: 'lunge', orientation: 'landscape', jerseyColor: '#7C3AED' },
     userId: team.teammate,
     movementLabel: 'Lunge',
   });
@@ -42,7 +42,7 @@ test("the coach's grid", async ({ backend, team, openApp, addVideo }) => {
 
   const page = await openApp(team.coach, '/videos');
 
-  await expect(page.locator('img[src*="signature"]')).toHaveCount(4);
+  await expect(page.locator('img[src*="signature"]').nth(3)).toBeVisible();
   await inspectScreen(page, 'videos-coach');
 });
 
