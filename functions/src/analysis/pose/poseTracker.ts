@@ -1,7 +1,7 @@
 import { MIN_KEYPOINT_CONFIDENCE } from '@clubform/domain/keypoints';
 import { clamp } from 'es-toolkit';
 import type { Pose } from '../poseTrack';
-import type { Frame } from '../transcode/readFrames';
+import { FRAME_BUFFER_COUNT, type Frame } from '../transcode/readFrames';
 import { getSeedCrop, type PoseEstimate } from './estimatePose';
 import {
   BODY_JOINTS,
@@ -74,7 +74,10 @@ export class PoseTracker {
   async addFrame(frame: Frame): Promise<void> {
     this.poses.push(null);
     this.pendingFrames.push(frame);
-    const recentFrameCount = Math.ceil(BACKTRACK_DURATION_SEC * this.fps);
+    const recentFrameCount = Math.min(
+      Math.ceil(BACKTRACK_DURATION_SEC * this.fps),
+      FRAME_BUFFER_COUNT - 1,
+    );
     this.recentFrames = [...this.recentFrames.slice(-recentFrameCount), frame];
     if (this.pendingFrames.length >= this.stride) await this.flush();
   }

@@ -7,6 +7,10 @@ import type { RenditionFormat } from './renditionFormat';
 /** How many frames ffmpeg may decode ahead of their consumer. */
 const FRAME_QUEUE_SIZE = 48;
 
+/** Frames share a ring of buffers: allocating one per frame causes a full GC every few frames. */
+export const FRAME_BUFFER_COUNT = 32;
+
+/** pixels is overwritten by the frame whose index is FRAME_BUFFER_COUNT higher. */
 export interface Frame {
   index: number;
   width: number;
@@ -28,18 +32,18 @@ export const RAW_OUTPUT_ARGUMENTS = [
 async function* splitFrames(stream: Readable, format: RenditionFormat): AsyncGenerator<Frame> {
   const { width, height } = format;
   const frameByteCount = width * height * 1.5;
-  let pixels = Buffer.allocUnsafe(frameByteCount);
+  const buffers: Buffer[] = [];
   let filledByteCount = 0;
   let index = 0;
   for await (const chunk of stream as AsyncIterable<Buffer>) {
     let chunkOffset = 0;
     while (chunkOffset < chunk.length) {
+      const pixels = (buffers[index % FRAME_BUFFER_COUNT] ??= Buffer.alloc(frameByteCount));
       const copiedByteCount = chunk.copy(pixels, filledByteCount, chunkOffset);
       chunkOffset += copiedByteCount;
       filledByteCount += copiedByteCount;
       if (filledByteCount === frameByteCount) {
         yield { index: index++, width, height, pixels };
-        pixels = Buffer.allocUnsafe(frameByteCount);
         filledByteCount = 0;
       }
     }
