@@ -9,12 +9,12 @@ import type { CheckpointDifference } from './checkpointDifferences';
 
 export const CLIP_NAMES = { first: 'A', second: 'B' };
 
-const ROW_CLASSES = 'flex-row items-center gap-1 px-4 py-2.5';
+const ROW_CLASSES = 'flex-row items-center gap-1.5 px-4 py-2.5';
 const VALUE_CLASSES = 'min-w-12 text-right';
 
 function describeDifference({ closerClip, isBothInRange }: CheckpointDifference): string {
   if (closerClip) return `${CLIP_NAMES[closerClip]} is closer to the aim`;
-  return isBothInRange ? 'Both in range' : 'About the same';
+  return isBothInRange ? 'Both in range' : 'About as close to the aim';
 }
 
 function CheckpointRow({ difference }: { difference: CheckpointDifference }): ReactElement {

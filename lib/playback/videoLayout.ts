@@ -16,7 +16,7 @@ export type Rect = Point & Size;
 export const WHOLE_FRAME: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
 /** Keypoints stop at the ears, wrists and ankles; this share of their extent covers the rest. */
-const BODY_MARGIN = 0.14;
+const BODY_MARGIN = 0.19;
 
 /** A small athlete is enlarged toward this share of the viewport, by up to MAX_ZOOM. */
 const SMALL_ATHLETE_FILL = 0.8;
