@@ -2,10 +2,12 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { AnalysisOutcome, DetectedPeople } from '@clubform/domain/documents/analysis';
 import type { Sport } from '@clubform/domain/sports';
+import { maxBy, memoize } from 'es-toolkit';
 import { analyzeMovement } from './movements/analyzeMovement';
 import { OUTPUT_FILE_NAMES } from './outputFiles';
 import { createKeypointFile } from './pose/keypointFile';
 import { POSE_MODEL_NAME } from './pose/modelFiles';
+import type { PoseTrack } from './poseTrack';
 import { trackClip, type TrackClipOptions } from './trackClip';
 import { InvalidClipError } from './transcode/invalidClipError';
 import type { RenditionInfo } from './transcode/renditionFormat';
@@ -17,7 +19,7 @@ const NO_ATHLETE_FAILURE: AnalysisOutcome = {
   score: null,
 };
 
-export interface AnalyzeClipOptions extends TrackClipOptions {
+export interface AnalyzeClipOptions extends Omit<TrackClipOptions, 'findKeyEventFrame'> {
   movementLabel: string;
   sport: Sport;
 }
@@ -32,19 +34,34 @@ export interface ClipAnalysis {
   model: string;
 }
 
+function hasAthlete({ poses }: PoseTrack): boolean {
+  return poses.some((pose) => pose !== null);
+}
+
+/** The key event of the best repetition, or null without a score. */
+function findKeyEventFrame(outcome: AnalysisOutcome, track: PoseTrack): number | null {
+  if (outcome.error !== null) return null;
+  const best = maxBy(outcome.repetitions, ({ score }) => score ?? 0);
+  return best ? Math.min(Math.round(best.key_event_sec * track.fps), track.poses.length - 1) : null;
+}
+
 async function runPipeline(options: AnalyzeClipOptions): Promise<Omit<ClipAnalysis, 'model'>> {
   const { outputDirectory, movementLabel, sport } = options;
-  const { rendition, track, detectedPeople } = await trackClip(options);
+  // The thumbnail is chosen from the first pass's track, which is usually the final one too.
+  const getOutcome = memoize((track: PoseTrack): AnalysisOutcome =>
+    hasAthlete(track) ? analyzeMovement(track, { movementLabel, sport }) : NO_ATHLETE_FAILURE,
+  );
+  const { rendition, track, detectedPeople } = await trackClip({
+    ...options,
+    findKeyEventFrame: (firstTrack) => findKeyEventFrame(getOutcome(firstTrack), firstTrack),
+  });
   const keypointsPath = path.join(outputDirectory, OUTPUT_FILE_NAMES.keypoints);
   await writeFile(keypointsPath, JSON.stringify(createKeypointFile(track)));
   options.signal?.throwIfAborted();
 
-  const hasKeypoints = track.poses.some((pose) => pose !== null);
-  const outcome = hasKeypoints
-    ? analyzeMovement(track, { movementLabel, sport })
-    : NO_ATHLETE_FAILURE;
+  const outcome = getOutcome(track);
   options.onProgress?.(1);
-  return { outcome, rendition, hasKeypoints, detectedPeople };
+  return { outcome, rendition, hasKeypoints: hasAthlete(track), detectedPeople };
 }
 
 /**

@@ -1,4 +1,6 @@
+import path from 'node:path';
 import { JOINT } from '@clubform/domain/keypoints';
+import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { renderClip } from '../../../dev/athlete/renderClip';
 import { setUpClipFiles } from '../../../tests/support/clipFiles';
@@ -6,7 +8,7 @@ import { ensurePoseModels } from '../../scripts/ensurePoseModels';
 import type { PoseTrack } from './poseTrack';
 import { trackClip, type TrackClipOptions, type TrackedClip } from './trackClip';
 
-const { createPath, runFfmpeg } = setUpClipFiles();
+const { createPath, createClip, runFfmpeg } = setUpClipFiles();
 
 const SQUAT = { durationSec: 3, fps: 15, shortSidePx: 360 };
 
@@ -29,6 +31,18 @@ describe('trackClip', () => {
     const inputPath = await renderClip(SQUAT);
 
     expect((await track(inputPath)).track).toEqual((await track(inputPath)).track);
+  });
+
+  it('takes the thumbnail from the frame that findKeyEventFrame gives', async () => {
+    const inputPath = await createClip(
+      'color=black:s=64x64:r=10:d=1,drawbox=c=white:t=fill:enable=eq(n\\,9)',
+    );
+    const outputDirectory = createPath();
+
+    await track(inputPath, { outputDirectory, findKeyEventFrame: () => 9 });
+
+    const { channels } = await sharp(path.join(outputDirectory, 'thumbnail.jpg')).stats();
+    expect(channels[0].mean).toBeGreaterThan(240);
   });
 
   it('follows a small athlete while the camera pans', async () => {

@@ -30,6 +30,8 @@ export interface TrackClipOptions {
   signal?: AbortSignal;
   /** Called for every frame, with a fraction in 0–1 that never decreases. */
   onProgress?: (fraction: number) => void;
+  /** Gives the thumbnail's frame from the first pass's track; null leaves the default choice. */
+  findKeyEventFrame?: (track: PoseTrack) => number | null;
   /** Called, and awaited, once the playback and thumbnail files are complete. */
   onRendition?: (rendition: RenditionInfo) => void | Promise<void>;
 }
@@ -67,9 +69,15 @@ export async function trackClip(options: TrackClipOptions): Promise<TrackedClip>
   }
 
   const renditionPath = path.join(outputDirectory, OUTPUT_FILE_NAMES.playback);
-  const frames = transcodeClip({ inputPath, outputPath: renditionPath, clip, format, signal });
+  const sourceFrames = transcodeClip({
+    inputPath,
+    outputPath: renditionPath,
+    clip,
+    format,
+    signal,
+  });
   const scan = await scanClip(
-    reportProgress(frames, FIRST_PASS_PROGRESS),
+    reportProgress(sourceFrames, FIRST_PASS_PROGRESS),
     format,
     inference,
     Boolean(athletePoint),
@@ -77,28 +85,33 @@ export async function trackClip(options: TrackClipOptions): Promise<TrackedClip>
   const frameCount = scan.poses.length;
   if (frameCount === 0) throw new InvalidClipError('damaged', 'ffmpeg decoded no frame');
 
-  const rendition = { ...format, frameCount, durationSec: frameCount / fps };
-  const outputPath = path.join(outputDirectory, OUTPUT_FILE_NAMES.thumbnail);
-  const frameIndex = chooseThumbnailFrame(scan.poses);
-  await writeThumbnail({ renditionPath, outputPath, frameIndex, fps, signal });
-  await options.onRendition?.(rendition);
-
   const { shots } = scan;
-  const sightings = selectAthlete(shots, format, athletePoint);
-  const poses = isTrackOnAthlete(scan, sightings)
-    ? scan.poses
-    : await followAthlete({
-        frames: reportProgress(
-          decodeRendition(renditionPath, format, signal),
-          SECOND_PASS_PROGRESS,
-        ),
-        fps,
-        estimator: inference,
-        scan,
-        sightings,
-      });
   const sceneCutFrameIndexes = shots.slice(1).flatMap(([first]) => first?.frameIndex ?? []);
-  const track = filterTrack({ ...format, poses, sceneCutFrameIndexes });
+  const createTrack = (poses: PoseTrack['poses']): PoseTrack =>
+    filterTrack({ ...format, poses, sceneCutFrameIndexes });
+  let track = createTrack(scan.poses);
+
+  const rendition = { ...format, frameCount, durationSec: frameCount / fps };
+  let frameIndex = chooseThumbnailFrame(track.poses);
+  try {
+    frameIndex = options.findKeyEventFrame?.(track) ?? frameIndex;
+  } finally {
+    // The clip must play even if scoring throws.
+    const outputPath = path.join(outputDirectory, OUTPUT_FILE_NAMES.thumbnail);
+    await writeThumbnail({ renditionPath, outputPath, frameIndex, fps, signal });
+    await options.onRendition?.(rendition);
+  }
+
+  const sightings = selectAthlete(shots, format, athletePoint);
+  if (!isTrackOnAthlete(scan, sightings)) {
+    const frames = reportProgress(
+      decodeRendition(renditionPath, format, signal),
+      SECOND_PASS_PROGRESS,
+    );
+    track = createTrack(
+      await followAthlete({ frames, fps, estimator: inference, scan, sightings }),
+    );
+  }
   // Detections that gave no track are objects, unless the user picked one and may pick again.
   const hasPeople = athletePoint || track.poses.some((pose) => pose !== null);
   const detectedPeople = hasPeople ? listDetectedPeople(shots.flat(), sightings, format) : null;

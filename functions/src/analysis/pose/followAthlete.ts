@@ -29,7 +29,7 @@ export function isTrackOnAthlete({ poses, shots }: ClipScan, sightings: Sighting
   });
 }
 
-/** The frames between two detections at both of which the first pass was on the athlete. */
+/** The frames after one detection up to the next, where the first pass had the athlete at both. */
 function findVerifiedFrames({ poses, shots }: ClipScan, sightings: Sighting[]): Set<number> {
   function isVerified(detection: Detection): boolean {
     const pose = poses[detection.frameIndex];
@@ -39,7 +39,7 @@ function findVerifiedFrames({ poses, shots }: ClipScan, sightings: Sighting[]): 
   const spans = shots
     .flatMap((detections) => windowed(detections, 2))
     .filter((pair) => pair.every(isVerified))
-    .map(([start, end]) => (start && end ? range(start.frameIndex, end.frameIndex + 1) : []));
+    .map(([start, end]) => (start && end ? range(start.frameIndex + 1, end.frameIndex + 1) : []));
   return new Set(spans.filter((span) => span.every((frameIndex) => poses[frameIndex])).flat());
 }
 
