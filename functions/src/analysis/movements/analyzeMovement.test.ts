@@ -1,4 +1,5 @@
 import { JOINT } from '@clubform/domain/keypoints';
+import { compact } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { analyzeScored } from '@/tests/support/poses/analyzeScored';
 import { JUMPING_JACK, PLANK, PUSH_UP, SQUAT } from '@/tests/support/poses/conditioningMotions';
@@ -63,6 +64,18 @@ describe('measurement', () => {
     });
 
     expect(analyzeScored(track, 'Plank').improvements[0]?.title).toMatch(/^Fine-tune/);
+  });
+
+  it('skips the reach of a serve whose forearm is lost to blur', () => {
+    const track = generateTrack(TENNIS_SERVE);
+    for (const { keypoints } of compact(track.poses)) {
+      const elbow = keypoints[JOINT.rightElbow]!;
+      keypoints[JOINT.rightWrist] = { ...elbow, y: elbow.y - 10 };
+    }
+
+    expect(analyzeScored(track, 'Tennis serve').skipped_checkpoints).toContainEqual(
+      expect.objectContaining({ id: 'reach' }),
+    );
   });
 
   it('leaves idle time out of a repetition', () => {

@@ -4,7 +4,11 @@ import {
   type OverheadStrikeEvent,
 } from '../detection/detectOverheadStrikes';
 import { ARM_LIFT, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { WRIST_ABOVE_SHOULDER, WRIST_AHEAD_OF_SHOULDER } from '../measures/distances';
+import {
+  OVERHEAD_REACH,
+  WRIST_ABOVE_SHOULDER,
+  WRIST_AHEAD_OF_SHOULDER,
+} from '../measures/distances';
 import { measureMax, measureMaxNear, measureMinNear } from '../measures/measure';
 import { bindToOppositeSide } from '../measures/metric';
 import { CONTACT_IN_FRONT, HIGH_CONTACT, RAISED_FREE_ARM } from './sharedCheckpoints';
@@ -18,7 +22,7 @@ export const BADMINTON_SMASH: MovementDefinition<OverheadStrikeEvent> = {
   detectRepetitions: detectOverheadStrikes,
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [
-    { ...HIGH_CONTACT, measure: measureMaxNear(WRIST_ABOVE_SHOULDER, 'contact') },
+    { ...HIGH_CONTACT, measure: measureMaxNear(OVERHEAD_REACH, 'contact') },
     {
       id: 'arm_extension',
       name: 'Arm extension',

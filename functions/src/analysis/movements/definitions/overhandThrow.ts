@@ -8,7 +8,13 @@ import {
 import { detectThrows, type ThrowEvent } from '../detection/detectThrows';
 import { ARM_LIFT, ELBOW_BEND, KNEE_BEND, TRUNK_LEAN, TRUNK_TILT } from '../measures/angles';
 import { STRIDE_LENGTH, WRIST_ABOVE_SHOULDER } from '../measures/distances';
-import { measureAt, measureChange, measureMax, measureMin } from '../measures/measure';
+import {
+  measureAt,
+  measureChange,
+  measureMax,
+  measureMaxNear,
+  measureMin,
+} from '../measures/measure';
 import { bindToOppositeSide } from '../measures/metric';
 
 export const OVERHAND_THROW: MovementDefinition<ThrowEvent> = {
@@ -131,9 +137,9 @@ export const OVERHAND_THROW: MovementDefinition<ThrowEvent> = {
       whyItMatters: 'An elbow level with your shoulders gives your arm a strong, natural path.',
       bodyParts: ['throwing arm', 'elbows', 'shoulders'],
       views: ALL_VIEWS,
-      measure: measureAt(ARM_LIFT, 'release'),
+      measure: measureMaxNear(ARM_LIFT, 'release'),
       unit: 'degrees',
-      tolerance: 15,
+      tolerance: 20,
       weight: 3,
       source: 'Uplift pitching guide',
       valueTemplate: 'your arm {value} out from your body',

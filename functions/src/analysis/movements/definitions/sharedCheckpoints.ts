@@ -175,6 +175,7 @@ export const HIGH_CONTACT: SharedCheckpoint = {
     cue: 'Stretch up as if you were picking an apple from a high branch.',
     drill: 'Toss a ball and catch it at full reach, 2 × 10',
   },
+  unmeasuredTip: 'Film in bright light or in slow motion, so that your arm is not blurred.',
 };
 
 export const CONTACT_IN_FRONT: SharedCheckpoint = {

@@ -1,7 +1,11 @@
 import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
 import { detectServes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
 import { ARM_LIFT, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { WRIST_ABOVE_SHOULDER, WRIST_AHEAD_OF_SHOULDER } from '../measures/distances';
+import {
+  OVERHEAD_REACH,
+  WRIST_ABOVE_SHOULDER,
+  WRIST_AHEAD_OF_SHOULDER,
+} from '../measures/distances';
 import { measureMax, measureMaxNear, measureMinNear } from '../measures/measure';
 import { bindToOppositeSide } from '../measures/metric';
 import { CONTACT_IN_FRONT, HIGH_CONTACT } from './sharedCheckpoints';
@@ -69,7 +73,7 @@ export const TENNIS_SERVE: MovementDefinition<OverheadStrikeEvent> = {
         drill: 'Toss and catch without lowering your arm, 2 × 10',
       },
     },
-    { ...HIGH_CONTACT, measure: measureMaxNear(WRIST_ABOVE_SHOULDER, 'contact') },
+    { ...HIGH_CONTACT, measure: measureMaxNear(OVERHEAD_REACH, 'contact') },
     {
       id: 'arm_extension',
       name: 'Arm extension',

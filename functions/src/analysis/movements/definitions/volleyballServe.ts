@@ -1,7 +1,11 @@
 import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
 import { detectServes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
 import { ARM_LIFT, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { WRIST_ABOVE_SHOULDER, WRIST_AHEAD_OF_SHOULDER } from '../measures/distances';
+import {
+  OVERHEAD_REACH,
+  WRIST_ABOVE_SHOULDER,
+  WRIST_AHEAD_OF_SHOULDER,
+} from '../measures/distances';
 import { measureMax, measureMaxNear, measureMinNear } from '../measures/measure';
 import { bindToOppositeSide } from '../measures/metric';
 import { CONTACT_IN_FRONT, HIGH_CONTACT } from './sharedCheckpoints';
@@ -15,7 +19,7 @@ export const VOLLEYBALL_SERVE: MovementDefinition<OverheadStrikeEvent> = {
   detectRepetitions: detectServes,
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [
-    { ...HIGH_CONTACT, measure: measureMaxNear(WRIST_ABOVE_SHOULDER, 'contact') },
+    { ...HIGH_CONTACT, measure: measureMaxNear(OVERHEAD_REACH, 'contact') },
     {
       id: 'arm_extension',
       name: 'Arm extension',

@@ -7,7 +7,7 @@ import {
 import { measureJumpTiming } from '../measures/jumpTiming';
 import { detectSpikes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
 import { ARM_LIFT, ARM_SWING, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { WRIST_ABOVE_SHOULDER } from '../measures/distances';
+import { OVERHEAD_REACH } from '../measures/distances';
 import { measureMaxNear, measureMin, measureMinNear } from '../measures/measure';
 import { HIGH_CONTACT, SOFT_LANDING } from './sharedCheckpoints';
 
@@ -71,7 +71,7 @@ export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
       },
       unmeasuredTip: 'Start filming before you bend your knees, with your legs in view.',
     },
-    { ...HIGH_CONTACT, measure: measureMaxNear(WRIST_ABOVE_SHOULDER, 'contact') },
+    { ...HIGH_CONTACT, measure: measureMaxNear(OVERHEAD_REACH, 'contact') },
     {
       id: 'arm_extension',
       name: 'Arm extension',

@@ -54,19 +54,22 @@ function describeSwing(
   const load = sliceWithLeadIn(frames, launch, contact, 1);
   const launchHeight = getMax(load, getHandHeight);
 
-  const isSwing =
-    isUpright(launch) &&
+  const isTwoHandedGrip =
     getMax(load, ({ image }) => getGap(image, 'wrist')) <= MAX_PEAK_HAND_GAP &&
     getMedian(sliceFrames(frames, launch, contact), ({ world }) => getGap(world, 'wrist')) <=
       MAX_WORLD_HAND_GAP &&
+    getMedian(load, ({ image }) => getGap(image, 'wrist')) <= MAX_HAND_GAP;
+  const isFromShoulder =
     getMax(load, getHigherWristHeight) <= MAX_LAUNCH_HAND_HEIGHT &&
-    getMedian(load, ({ image }) => getGap(image, 'wrist')) <= MAX_HAND_GAP &&
     launchHeight >= MIN_LAUNCH_HAND_HEIGHT &&
     launchHeight - getHandHeight(contact) >= MIN_HAND_DROP &&
-    getHandHeight(contact) >= MIN_CONTACT_HAND_HEIGHT &&
+    getHandHeight(contact) >= MIN_CONTACT_HAND_HEIGHT;
+  const isInStance =
+    isUpright(launch) &&
     getGap(contact.world, 'ankle') >= MIN_ANKLE_GAP &&
     getMax(sliceFrames(frames, contact, turnEnd), (frame) => getHeightGap(frame, 'ankle')) <=
       MAX_ANKLE_HEIGHT_GAP;
+  const isSwing = isTwoHandedGrip && isFromShoulder && isInStance;
   if (!isSwing) return null;
 
   const end = getLastFrame(sliceWithLeadOut(frames, contact, turnEnd, 0.2));

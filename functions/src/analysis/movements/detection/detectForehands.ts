@@ -29,7 +29,7 @@ const MIN_ROTATION_DEGREES = 50;
 // Lengths are in torso lengths; wrist heights are above the shoulder.
 const MIN_BACKSWING_HAND_GAP = 1.1;
 /** The hitting hand crosses the body toward the other hand. */
-const MAX_FINISH_HAND_GAP = 1.2;
+const MAX_FINISH_HAND_GAP = 1.35;
 const MAX_CONTACT_HEIGHT = -0.1;
 const MIN_CONTACT_REACH = 0.65;
 const MIN_CONTACT_HAND_GAP = 0.45;
@@ -67,23 +67,29 @@ function describeForehand(
   const low = findMinFrame(backswing, getHandHeight);
   const end = findMaxFrame(sliceWithLeadOut(frames, contact, rotation.end, 0.2), getHandHeight);
 
-  const isForehand =
+  const extension = getMiddleFrame(sliceFrames(frames, contact, end));
+
+  const isGrounded =
     isUpright(contact) &&
-    getHorizontalReach(contact, side) >= MIN_CONTACT_REACH &&
-    getGap(contact.world, 'wrist') >= MIN_CONTACT_HAND_GAP &&
     getMax([...backswing, ...turn], (frame) => getHeightGap(frame, 'ankle')) <=
-      MAX_ANKLE_HEIGHT_GAP &&
+      MAX_ANKLE_HEIGHT_GAP;
+  const isOneHanded =
     getMax(backswing, ({ world }) => getGap(world, 'wrist')) >= MIN_BACKSWING_HAND_GAP &&
+    getGap(contact.world, 'wrist') >= MIN_CONTACT_HAND_GAP &&
+    getHorizontalReach(contact, side) >= MIN_CONTACT_REACH;
+  const isBelowHead =
     getMax(sliceFrames(frames, rotation.start, contact), getHandHeight) <=
       MAX_FORWARD_SWING_HEIGHT &&
+    getMax(backswing, getHigherWristHeight) <= MAX_BACKSWING_HEIGHT &&
+    getMax(turn, getHigherWristHeight) <= MAX_FINISH_HEIGHT;
+  const isSweep =
     getMax(turn, (frame) => getWristTravel(rotation.start, frame, side)) >= MIN_WRIST_TRAVEL &&
     getHandHeight(end) - getHandHeight(low) >= MIN_WRIST_RISE &&
-    getMax(backswing, getHigherWristHeight) <= MAX_BACKSWING_HEIGHT &&
-    getMax(turn, getHigherWristHeight) <= MAX_FINISH_HEIGHT &&
-    getMin(sliceFrames(frames, contact, end), ({ image }) => getGap(image, 'wrist')) <=
+    getMin(sliceFrames(frames, extension, end), ({ image }) => getGap(image, 'wrist')) <=
       MAX_FINISH_HAND_GAP;
+  const isForehand = isGrounded && isOneHanded && isBelowHead && isSweep;
   if (!isForehand) return null;
-  const extension = getMiddleFrame(sliceFrames(frames, contact, end));
+
   return {
     frames,
     side,

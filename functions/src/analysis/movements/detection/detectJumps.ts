@@ -44,17 +44,20 @@ function describeJump(frames: Frame[], flight: Peak): DetectedRepetition<JumpEve
     getMeanKneeFlexion(dip) - getMin(sliceFrames(frames, dip, apex), getMeanKneeFlexion);
   const travel =
     Math.abs(landing.image.center.hip.x - takeOff.image.center.hip.x) / apex.image.torsoLength;
-  const isJump =
+  const isFlight =
     isUpright(apex) &&
+    kneeExtension >= MIN_KNEE_EXTENSION_DEGREES &&
+    landing.timeSec - takeOff.timeSec >= MIN_FLIGHT_SEC;
+  const isOnTheSpot =
+    travel <= MAX_HORIZONTAL_TRAVEL &&
+    Math.abs(landing.yawDegrees - dip.yawDegrees) <= MAX_ROTATION_DEGREES;
+  const isTwoFooted =
     getRange(sliceFrames(frames, dip, absorption), ({ image }) => getGap(image, 'ankle')) <=
       MAX_ANKLE_GAP_CHANGE &&
-    kneeExtension >= MIN_KNEE_EXTENSION_DEGREES &&
-    travel <= MAX_HORIZONTAL_TRAVEL &&
-    Math.abs(landing.yawDegrees - dip.yawDegrees) <= MAX_ROTATION_DEGREES &&
-    landing.timeSec - takeOff.timeSec >= MIN_FLIGHT_SEC &&
     sliceFrames(frames, dip, absorption).every(
       (frame) => getHeightGap(frame, 'ankle') <= MAX_ANKLE_HEIGHT_GAP,
     );
+  const isJump = isFlight && isOnTheSpot && isTwoFooted;
   if (!isJump) return null;
 
   const isLandingSeen = absorption !== getLastFrame(frames);

@@ -34,6 +34,9 @@ const MAX_STANDING_FOOT_HEIGHT = 0.25;
 const MAX_WRIST_HEIGHT = 0.6;
 const MIN_FOOT_TRAVEL = 0.7;
 const MIN_FOLLOW_THROUGH_REACH = 0.3;
+const MAX_ROTATION_DEGREES = 100;
+/** The last step begins this share of the backswing before it. */
+const LAST_STEP_RATIO = 0.5;
 /** The follow-through takes up to this many times as long as the downswing. */
 const FOLLOW_THROUGH_RATIO = 3;
 
@@ -49,26 +52,31 @@ function describeKick(
   const getFootLead = (frame: Frame): number =>
     getReach(frame, side, 'ankle', forward) -
     getReach(frame, getOppositeSide(side), 'ankle', forward);
+  const lastStep = getFirstFrame(sliceWithLeadIn(frames, start, apex, LAST_STEP_RATIO));
   const swing = sliceWithLeadOut(frames, apex, contact, FOLLOW_THROUGH_RATIO);
 
-  const isKick =
+  const hasBackswing =
     isUpright(apex) &&
-    isUpright(contact) &&
     getHeight(apex, side, 'hip') - getHeight(apex, side, 'knee') >= MIN_KNEE_DROP &&
+    getFootLead(apex) < 0 &&
+    getMax(sliceFrames(frames, start, contact), getHigherWristHeight) <= MAX_WRIST_HEIGHT;
+  const isPlanted =
+    isUpright(contact) &&
+    Math.abs(contact.yawDegrees - lastStep.yawDegrees) <= MAX_ROTATION_DEGREES &&
     getGap(contact.world, 'ankle') <= MAX_CONTACT_ANKLE_GAP &&
     getMax(sliceWithLeadOut(frames, apex, contact, 1), (frame) =>
       getHeight(frame, getOppositeSide(side), 'ankle'),
-    ) <= MAX_STANDING_FOOT_HEIGHT &&
-    getMax(sliceFrames(frames, start, contact), getHigherWristHeight) <= MAX_WRIST_HEIGHT &&
-    getFootLead(apex) < 0 &&
+    ) <= MAX_STANDING_FOOT_HEIGHT;
+  const hasFollowThrough =
     getMax(swing, getFootLead) - getFootLead(apex) >= MIN_FOOT_TRAVEL &&
     getMax(swing, (frame) => getReach(frame, side, 'ankle', forward)) >= MIN_FOLLOW_THROUGH_REACH;
+  const isKick = hasBackswing && isPlanted && hasFollowThrough;
   if (!isKick) return null;
   return {
     frames,
     side,
     events: {
-      start: getFirstFrame(sliceWithLeadIn(frames, start, apex, 0.5)),
+      start: lastStep,
       contact,
       end: getLastFrame(swing),
     },

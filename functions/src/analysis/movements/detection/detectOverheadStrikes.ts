@@ -5,6 +5,7 @@ import {
   getFirstFrame,
   getLastFrame,
   getMax,
+  getMedian,
   getMiddleFrame,
   getMin,
   sliceFrames,
@@ -31,7 +32,10 @@ type Strike = DetectedRepetition<OverheadStrikeEvent>;
 // Lengths are in torso lengths; wrist heights are above the shoulder.
 const MIN_COCKED_HEIGHT = -0.2;
 const MIN_BENT_ARM_HEIGHT = 0.62;
+const MIN_STRAIGHT_ARM_HEIGHT = 0.45;
+const MIN_TOSS_HAND_GAP = 0.8;
 const MIN_HAND_GAP = 1.1;
+const MIN_MEDIAN_HAND_GAP = 0.65;
 const MIN_ARM_ASYMMETRY = 0.55;
 const MAX_ANKLE_HEIGHT_GAP = 1;
 const MIN_TOSS_HEIGHT = -0.15;
@@ -39,6 +43,7 @@ const MIN_JUMP_HEIGHT = 0.4;
 const MIN_COCKED_ELBOW_FLEXION_DEGREES = 55;
 const MAX_STRAIGHT_ELBOW_FLEXION_DEGREES = 40;
 const MIN_ROTATION_DEGREES = 20;
+const MIN_FULL_ROTATION_DEGREES = 45;
 /** The wind-up and the landing last up to this many times the arm's own rise and fall. */
 const APPROACH_RATIO = 2;
 const RECOVERY_RATIO = 3;
@@ -54,6 +59,30 @@ function getHipY({ image }: Frame): number {
   return image.center.hip.y;
 }
 
+/** A hand that is both low and close to the head is the finish of a sideways swing. */
+function isReaching(frames: Frame[], { apex, plateauStart, plateauEnd, side }: ArmRaise): boolean {
+  const height = getWristHeight(apex, side);
+  const elbowFlexion = getMin(sliceFrames(frames, plateauStart, plateauEnd), ({ world }) =>
+    getElbowFlexion(world, side),
+  );
+  return (
+    height >= MIN_BENT_ARM_HEIGHT ||
+    (height >= MIN_STRAIGHT_ARM_HEIGHT && elbowFlexion <= MAX_STRAIGHT_ELBOW_FLEXION_DEGREES)
+  );
+}
+
+/** Motion blur can hide the forearm, but a high toss and then a turn still identify the hit. */
+function isTossAndTurn(approach: Frame[], { apex, end, side }: ArmRaise): boolean {
+  const toss = findMaxFrame(approach, (frame) => getWristHeight(frame, getOppositeSide(side)));
+  const tossHeight = getWristHeight(toss, getOppositeSide(side));
+  return (
+    toss.index < apex.index &&
+    tossHeight >= MIN_BENT_ARM_HEIGHT &&
+    getGap(toss.image, 'wrist') >= MIN_TOSS_HAND_GAP &&
+    getRotationDegrees(toss, end, side) >= MIN_FULL_ROTATION_DEGREES
+  );
+}
+
 function describeStrike(frames: Frame[], raise: ArmRaise): Strike | null {
   const { side, end: followThrough } = raise;
   const getHandHeight = (frame: Frame): number => getWristHeight(frame, side);
@@ -67,24 +96,24 @@ function describeStrike(frames: Frame[], raise: ArmRaise): Strike | null {
     ({ world }) => getElbowFlexion(world, side),
   );
 
-  // A hand that is both low and close to the head is the finish of a sideways swing.
-  const isReaching =
-    getHandHeight(raise.apex) >= MIN_BENT_ARM_HEIGHT ||
-    getMin(sliceFrames(frames, raise.plateauStart, raise.plateauEnd), ({ world }) =>
-      getElbowFlexion(world, side),
-    ) <= MAX_STRAIGHT_ELBOW_FLEXION_DEGREES;
-  const isStrike =
-    isReaching &&
-    isUpright(contact) &&
-    getHeight(raise.apex, side, 'elbow') > getHeight(raise.apex, side, 'shoulder') &&
-    getHeightGap(contact, 'ankle') <= MAX_ANKLE_HEIGHT_GAP &&
+  const isBodyUpright =
+    isUpright(contact) && getHeightGap(contact, 'ankle') <= MAX_ANKLE_HEIGHT_GAP;
+  const isOverhead =
+    (isReaching(frames, raise) || isTossAndTurn(approach, raise)) &&
+    getHeight(raise.apex, side, 'elbow') > getHeight(raise.apex, side, 'shoulder');
+  const hasWindUp =
     getElbowFlexion(cocked.world, side) >= MIN_COCKED_ELBOW_FLEXION_DEGREES &&
     (getRotationDegrees(raise.start, followThrough, side) >= MIN_ROTATION_DEGREES ||
-      hasToss(approach, side)) &&
+      hasToss(approach, side));
+  const isOneArmed =
+    getMedian(sliceFrames(frames, raise.start, raise.apex), ({ world }) =>
+      getGap(world, 'wrist'),
+    ) >= MIN_MEDIAN_HAND_GAP &&
     getMax(approach, ({ image }) => getGap(image, 'wrist')) >= MIN_HAND_GAP &&
     getMax(sliceFrames(frames, raise.start, followThrough), (frame) =>
       Math.abs(getHandHeight(frame) - getWristHeight(frame, getOppositeSide(side))),
     ) >= MIN_ARM_ASYMMETRY;
+  const isStrike = isBodyUpright && isOverhead && hasWindUp && isOneArmed;
   if (!isStrike) return null;
 
   const load = findMinFrame(sliceWithLeadIn(frames, raise.start, contact, 1), getHipY);

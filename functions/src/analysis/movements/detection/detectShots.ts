@@ -77,22 +77,26 @@ function describeShot(
   const leadIn = sliceWithLeadIn(frames, start, release, 1);
   const dip = findMaxFrame(leadIn, getMeanKneeFlexion);
 
-  const isShot =
+  const isSquareAndUpright =
     isUpright(release) &&
-    getReach(dip, side, 'wrist', getFacingDirection([dip])) >= MIN_DIP_HAND_REACH &&
-    getHeightGap(dip, 'ankle') <= MAX_ANKLE_HEIGHT_GAP &&
-    end.timeSec - start.timeSec >= MIN_DURATION_SEC &&
     getTrunkTilt(release.image) <= MAX_TRUNK_TILT_DEGREES &&
+    getHeightGap(dip, 'ankle') <= MAX_ANKLE_HEIGHT_GAP &&
+    getRange([...leadIn, ...finish], ({ yawDegrees }) => yawDegrees) <= MAX_ROTATION_DEGREES;
+  const isBallGathered =
+    getReach(dip, side, 'wrist', getFacingDirection([dip])) >= MIN_DIP_HAND_REACH &&
     getHigherWristHeight(start) <= MIN_SET_HEIGHT &&
     getMax(sliceFrames(frames, dip, set), ({ image }) => getGap(image, 'wrist')) <=
-      MAX_GATHER_HAND_GAP &&
-    getElbowFlexion(set.world, side) >= MIN_SET_ELBOW_FLEXION_DEGREES &&
+      MAX_GATHER_HAND_GAP;
+  const isTwoHandedLift =
     getMedian(lift, ({ image }) => getGap(image, 'wrist')) <= MAX_HAND_GAP &&
     getWristHeight(release, getOppositeSide(side)) >= MIN_GUIDE_HAND_HEIGHT &&
+    end.timeSec - start.timeSec >= MIN_DURATION_SEC;
+  const isArmExtended =
+    getElbowFlexion(set.world, side) >= MIN_SET_ELBOW_FLEXION_DEGREES &&
     getElbowFlexion(set.world, side) -
       getMin(finish, ({ world }) => getElbowFlexion(world, side)) >=
-      MIN_ELBOW_EXTENSION_DEGREES &&
-    getRange([...leadIn, ...finish], ({ yawDegrees }) => yawDegrees) <= MAX_ROTATION_DEGREES;
+      MIN_ELBOW_EXTENSION_DEGREES;
+  const isShot = isSquareAndUpright && isBallGathered && isTwoHandedLift && isArmExtended;
   if (!isShot) return null;
   return {
     frames,

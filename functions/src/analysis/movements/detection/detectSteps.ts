@@ -25,6 +25,7 @@ const FOOT_RETRACTION = 0.08;
 const MIN_SWING_KNEE_FLEXION_DEGREES = 68;
 const MIN_STEP_COUNT = 4;
 const MAX_STEP_DURATION_RATIO = 2;
+const MAX_RUN_UP_STEP_COUNT = 7;
 const MIN_RUNNING_SHARE = 0.4;
 
 function describeStep(
@@ -82,6 +83,9 @@ export function detectSteps(frames: Frame[]): Step[] {
 
 /** Tracking errors in a long run can resemble a single repetition of a standing movement. */
 export function isMostlyRunning(frames: Frame[]): boolean {
-  const runningFrameCount = sumBy(detectSteps(frames), getStepFrameCount);
-  return runningFrameCount >= MIN_RUNNING_SHARE * frames.length;
+  const steps = detectSteps(frames);
+  return (
+    steps.length > MAX_RUN_UP_STEP_COUNT &&
+    sumBy(steps, getStepFrameCount) >= MIN_RUNNING_SHARE * frames.length
+  );
 }

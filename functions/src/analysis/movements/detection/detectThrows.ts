@@ -19,7 +19,9 @@ export type ThrowEvent = 'footPlant' | 'release';
 const MIN_ROTATION_DEGREES = 60;
 /** The trunk starts to turn when the front foot lands, and turns at least this far by release. */
 const MIN_ROTATION_TO_RELEASE_DEGREES = 40;
+const MAX_COCKING_ROTATION_DEGREES = 30;
 // Lengths are in torso lengths; wrist heights are above the shoulder.
+const MIN_COCKED_HEIGHT = -0.35;
 const MIN_RELEASE_HEIGHT = 0.1;
 const MIN_RELEASE_HAND_GAP = 0.9;
 const MIN_WRIST_DROP = 0.5;
@@ -43,18 +45,25 @@ function describeThrow(
   const start = getFirstFrame(windUp);
   const end = getLastFrame(sliceWithLeadOut(frames, footPlant, turnEnd, 0.3));
 
-  const isThrow =
+  const hasStride =
     isUpright(footPlant) &&
     [footPlant, release].every((frame) => getHeightGap(frame, 'ankle') <= MAX_ANKLE_HEIGHT_GAP) &&
+    getMax(windUp, ({ world }) => getGap(world, 'ankle')) >= MIN_STRIDE;
+  const cocking = windUp.filter(
+    (frame) => getRotationDegrees(footPlant, frame, side) <= MAX_COCKING_ROTATION_DEGREES,
+  );
+  const hasWindUp =
+    getMax(cocking, getHandHeight) >= MIN_COCKED_HEIGHT &&
     getMax(sliceFrames(frames, start, footPlant), ({ world }) => getGap(world, 'wrist')) >=
       MIN_WIND_UP_HAND_GAP &&
+    getMax(windUp, (frame) => getWristHeight(frame, getOppositeSide(side))) <= MAX_GLOVE_HEIGHT;
+  const isOverhandRelease =
     getHandHeight(release) >= MIN_RELEASE_HEIGHT &&
     getGap(release.world, 'wrist') >= MIN_RELEASE_HAND_GAP &&
     getWristHeight(release, getOppositeSide(side)) < 0 &&
     getHandHeight(release) - getMin(sliceFrames(frames, release, end), getHandHeight) >=
-      MIN_WRIST_DROP &&
-    getMax(windUp, (frame) => getWristHeight(frame, getOppositeSide(side))) <= MAX_GLOVE_HEIGHT &&
-    getMax(windUp, ({ world }) => getGap(world, 'ankle')) >= MIN_STRIDE;
+      MIN_WRIST_DROP;
+  const isThrow = hasStride && hasWindUp && isOverhandRelease;
   return isThrow ? { frames, side, events: { start, footPlant, release, end } } : null;
 }
 

@@ -50,18 +50,20 @@ function isGroundedCrouch(frames: Frame[], { start, center, end }: Peak): boolea
   const hasOverheadFinish =
     getHigherWristHeight(end) > OVERHEAD_WRIST_HEIGHT &&
     getMedian(crouch, getHigherWristHeight) < OVERHEAD_WRIST_HEIGHT;
-  return (
+  const isCrouch =
     (isUpright(start) || isUpright(end)) &&
     !isProne(center) &&
     getTrunkTilt(center.image) < MAX_TRUNK_TILT_DEGREES &&
     Math.max(getHipHeight(start), getHipHeight(end)) - getHipHeight(center) >= MIN_HIP_DROP &&
+    getDurationSec(crouch) >= MIN_DURATION_SEC;
+  const isGrounded =
     getMax(surroundings, (frame) => getFootRise(center, frame)) < MAX_FOOT_RISE &&
+    getMax(crouch, (frame) => getHeightGap(frame, 'ankle')) < MAX_ANKLE_HEIGHT_GAP;
+  const isFreeOfSwings =
     getMax(exit, (frame) => getHeightGap(frame, 'wrist')) < MAX_WRIST_HEIGHT_GAP &&
     getRange(crouch, ({ yawDegrees }) => yawDegrees) < MAX_ROTATION_DEGREES &&
-    getDurationSec(crouch) >= MIN_DURATION_SEC &&
-    getMax(crouch, (frame) => getHeightGap(frame, 'ankle')) < MAX_ANKLE_HEIGHT_GAP &&
-    !hasOverheadFinish
-  );
+    !hasOverheadFinish;
+  return isCrouch && isGrounded && isFreeOfSwings;
 }
 
 /** Descents and returns on the spot, without the jump, turn or overhead reach of a sports skill. */
