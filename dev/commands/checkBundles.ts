@@ -44,12 +44,13 @@ async function checkBundle(platform: string): Promise<void> {
 }
 
 runCommand(async (scope) => {
-  const platformOptions = PLATFORMS.map((platform) => `--platform=${platform}`);
+  const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   await runTool(scope, 'expo', [
     'export',
     ...platformOptions,
     '--source-maps',
-    `--output-dir=${OUTPUT_DIRECTORY}`,
+    '--output-dir',
+    OUTPUT_DIRECTORY,
   ]);
   for (const platform of PLATFORMS) await checkBundle(platform);
 });
