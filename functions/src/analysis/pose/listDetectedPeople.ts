@@ -5,6 +5,9 @@ import type { Box } from './geometry';
 import type { Detection, Sighting } from './linkDetections';
 import { getProminence } from './selectAthlete';
 
+/** Weaker detections are often objects or parts of the athlete, and are not offered to the user. */
+const MIN_LISTED_SCORE = 0.6;
+
 function normalizeBox(box: Box, { width, height }: RenditionFormat): Box {
   const x = clamp(box.x / width, 0, 1);
   const y = clamp(box.y / height, 0, 1);
@@ -23,8 +26,12 @@ export function listDetectedPeople(
   format: RenditionFormat,
 ): DetectedPeople | null {
   const athletes = new Set(sightings.map(({ person }) => person));
+  const listed = detections.map(({ frameIndex, people }) => ({
+    frameIndex,
+    people: people.filter((person) => athletes.has(person) || person.score >= MIN_LISTED_SCORE),
+  }));
   const best = maxBy(
-    detections.filter(({ people }) => people.some((person) => athletes.has(person))),
+    listed.filter(({ people }) => people.some((person) => athletes.has(person))),
     // The square root favours several people over one who is close to the camera.
     ({ people }) => sumBy(people, (person) => Math.sqrt(getProminence(person, format.width))),
   );
