@@ -4,13 +4,9 @@ import {
   type OverheadStrikeEvent,
 } from '../detection/detectOverheadStrikes';
 import { ARM_LIFT, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import {
-  OVERHEAD_REACH,
-  WRIST_ABOVE_SHOULDER,
-  WRIST_AHEAD_OF_SHOULDER,
-} from '../measures/distances';
+import { WRIST_ABOVE_SHOULDER, WRIST_AHEAD_OF_SHOULDER } from '../measures/distances';
 import { measureMax, measureMaxNear, measureMinNear } from '../measures/measure';
-import { bindToOppositeSide } from '../measures/metric';
+import { bindToOppositeSide, requireWholeArm } from '../measures/metric';
 import { CONTACT_IN_FRONT, HIGH_CONTACT, RAISED_FREE_ARM } from './sharedCheckpoints';
 
 export const BADMINTON_SMASH: MovementDefinition<OverheadStrikeEvent> = {
@@ -22,14 +18,14 @@ export const BADMINTON_SMASH: MovementDefinition<OverheadStrikeEvent> = {
   detectRepetitions: detectOverheadStrikes,
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [
-    { ...HIGH_CONTACT, measure: measureMaxNear(OVERHEAD_REACH, 'contact') },
+    { ...HIGH_CONTACT, measure: measureMaxNear(requireWholeArm(WRIST_ABOVE_SHOULDER), 'contact') },
     {
       id: 'arm_extension',
       name: 'Arm extension',
       whyItMatters: 'A long arm at contact gives you more height and a faster swing.',
       bodyParts: ['hitting arm', 'elbows'],
       views: ALL_VIEWS,
-      measure: measureMinNear(ELBOW_BEND, 'contact'),
+      measure: measureMinNear(requireWholeArm(ELBOW_BEND), 'contact'),
       unit: 'degrees',
       tolerance: 15,
       weight: 2,

@@ -1,13 +1,9 @@
 import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
 import { detectServes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
 import { ARM_LIFT, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import {
-  OVERHEAD_REACH,
-  WRIST_ABOVE_SHOULDER,
-  WRIST_AHEAD_OF_SHOULDER,
-} from '../measures/distances';
+import { WRIST_ABOVE_SHOULDER, WRIST_AHEAD_OF_SHOULDER } from '../measures/distances';
 import { measureMax, measureMaxNear, measureMinNear } from '../measures/measure';
-import { bindToOppositeSide } from '../measures/metric';
+import { bindToOppositeSide, requireWholeArm } from '../measures/metric';
 import { CONTACT_IN_FRONT, HIGH_CONTACT } from './sharedCheckpoints';
 
 export const TENNIS_SERVE: MovementDefinition<OverheadStrikeEvent> = {
@@ -25,7 +21,7 @@ export const TENNIS_SERVE: MovementDefinition<OverheadStrikeEvent> = {
       whyItMatters: 'Your legs start the serve: bending them lets you drive up to the ball.',
       bodyParts: ['legs', 'knees'],
       views: ALL_VIEWS,
-      measure: measureMaxNear(KNEE_BEND, 'load'),
+      measure: measureMax(KNEE_BEND, 'start', 'contact'),
       unit: 'degrees',
       tolerance: 10,
       weight: 2,
@@ -73,14 +69,14 @@ export const TENNIS_SERVE: MovementDefinition<OverheadStrikeEvent> = {
         drill: 'Toss and catch without lowering your arm, 2 × 10',
       },
     },
-    { ...HIGH_CONTACT, measure: measureMaxNear(OVERHEAD_REACH, 'contact') },
+    { ...HIGH_CONTACT, measure: measureMaxNear(requireWholeArm(WRIST_ABOVE_SHOULDER), 'contact') },
     {
       id: 'arm_extension',
       name: 'Arm extension',
       whyItMatters: 'A long arm at contact gives you more height and a faster swing.',
       bodyParts: ['hitting arm', 'elbows'],
       views: ALL_VIEWS,
-      measure: measureMinNear(ELBOW_BEND, 'contact'),
+      measure: measureMinNear(requireWholeArm(ELBOW_BEND), 'contact'),
       unit: 'degrees',
       tolerance: 15,
       weight: 2,

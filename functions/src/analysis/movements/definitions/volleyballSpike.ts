@@ -7,8 +7,9 @@ import {
 import { measureJumpTiming } from '../measures/jumpTiming';
 import { detectSpikes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
 import { ARM_LIFT, ARM_SWING, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { OVERHEAD_REACH } from '../measures/distances';
-import { measureMaxNear, measureMin, measureMinNear } from '../measures/measure';
+import { WRIST_ABOVE_SHOULDER } from '../measures/distances';
+import { measureMax, measureMaxNear, measureMin, measureMinNear } from '../measures/measure';
+import { requireWholeArm } from '../measures/metric';
 import { HIGH_CONTACT, SOFT_LANDING } from './sharedCheckpoints';
 
 export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
@@ -57,7 +58,7 @@ export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
       views: SAGITTAL_VIEWS,
       measure: measureMin(ARM_SWING, 'start', 'load'),
       unit: 'degrees',
-      tolerance: 15,
+      tolerance: 20,
       weight: 1,
       source: COACHING_CONVENTION,
       valueTemplate: 'your arm {value} from straight down',
@@ -71,14 +72,14 @@ export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
       },
       unmeasuredTip: 'Start filming before you bend your knees, with your legs in view.',
     },
-    { ...HIGH_CONTACT, measure: measureMaxNear(OVERHEAD_REACH, 'contact') },
+    { ...HIGH_CONTACT, measure: measureMaxNear(requireWholeArm(WRIST_ABOVE_SHOULDER), 'contact') },
     {
       id: 'arm_extension',
       name: 'Arm extension',
       whyItMatters: 'A long arm at contact gives you more height and a faster swing.',
       bodyParts: ['hitting arm', 'elbows'],
       views: ALL_VIEWS,
-      measure: measureMinNear(ELBOW_BEND, 'contact'),
+      measure: measureMinNear(requireWholeArm(ELBOW_BEND), 'contact'),
       unit: 'degrees',
       tolerance: 15,
       weight: 2,
@@ -114,6 +115,6 @@ export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
         drill: 'Jump and catch a set at your highest point, 2 × 8',
       },
     },
-    { ...SOFT_LANDING, measure: measureMaxNear(KNEE_BEND, 'landing') },
+    { ...SOFT_LANDING, measure: measureMax(KNEE_BEND, 'contact', 'landing') },
   ],
 };

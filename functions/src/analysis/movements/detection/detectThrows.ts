@@ -12,13 +12,16 @@ import {
 import { getGap, getHeightGap, getWristHeight, isUpright } from '../body/posture';
 import { getOppositeSide } from '../body/skeleton';
 import type { DetectedRepetition } from '../definition';
-import { findSwings, getRotationDegrees, type Rotation } from './findSwings';
+import { findSwings, type Rotation } from './findSwings';
 
 export type ThrowEvent = 'footPlant' | 'release';
 
 const MIN_ROTATION_DEGREES = 60;
 /** The trunk starts to turn when the front foot lands, and turns at least this far by release. */
 const MIN_ROTATION_TO_RELEASE_DEGREES = 40;
+const MIN_AMBIGUOUS_TURN_DEGREES = 100;
+/** The arm trails the trunk by up to this share of the turn's duration. */
+const ARM_LAG_RATIO = 0.3;
 const MAX_COCKING_ROTATION_DEGREES = 30;
 // Lengths are in torso lengths; wrist heights are above the shoulder.
 const MIN_COCKED_HEIGHT = -0.35;
@@ -36,22 +39,22 @@ function describeThrow(
   { start: footPlant, end: turnEnd, dominantSide: side }: Rotation,
 ): DetectedRepetition<ThrowEvent> | null {
   const getHandHeight = (frame: Frame): number => getWristHeight(frame, side);
-  const delivery = sliceFrames(frames, footPlant, turnEnd).filter(
-    (frame) => getRotationDegrees(footPlant, frame, side) >= MIN_ROTATION_TO_RELEASE_DEGREES,
+  const getTurnDegrees = (frame: Frame): number =>
+    Math.abs(frame.yawDegrees - footPlant.yawDegrees);
+  const delivery = sliceWithLeadOut(frames, footPlant, turnEnd, ARM_LAG_RATIO).filter(
+    (frame) => getTurnDegrees(frame) >= MIN_ROTATION_TO_RELEASE_DEGREES,
   );
   if (delivery.length === 0) return null;
   const release = findMaxFrame(delivery, getHandHeight);
   const windUp = sliceWithLeadIn(frames, footPlant, release, 2);
   const start = getFirstFrame(windUp);
-  const end = getLastFrame(sliceWithLeadOut(frames, footPlant, turnEnd, 0.3));
+  const end = getLastFrame(sliceWithLeadOut(frames, footPlant, turnEnd, 2 * ARM_LAG_RATIO));
 
   const hasStride =
     isUpright(footPlant) &&
     [footPlant, release].every((frame) => getHeightGap(frame, 'ankle') <= MAX_ANKLE_HEIGHT_GAP) &&
     getMax(windUp, ({ world }) => getGap(world, 'ankle')) >= MIN_STRIDE;
-  const cocking = windUp.filter(
-    (frame) => getRotationDegrees(footPlant, frame, side) <= MAX_COCKING_ROTATION_DEGREES,
-  );
+  const cocking = windUp.filter((frame) => getTurnDegrees(frame) <= MAX_COCKING_ROTATION_DEGREES);
   const hasWindUp =
     getMax(cocking, getHandHeight) >= MIN_COCKED_HEIGHT &&
     getMax(sliceFrames(frames, start, footPlant), ({ world }) => getGap(world, 'wrist')) >=
@@ -67,7 +70,22 @@ function describeThrow(
   return isThrow ? { frames, side, events: { start, footPlant, release, end } } : null;
 }
 
+/** From behind, the trunk can turn by half a circle between two frames, in an unknown direction. */
+function describeEitherArm(
+  frames: Frame[],
+  rotation: Rotation,
+): DetectedRepetition<ThrowEvent> | null {
+  const yaws = sliceFrames(frames, rotation.start, rotation.end).map(
+    ({ yawDegrees }) => yawDegrees,
+  );
+  const isAmbiguous = yaws.some(
+    (yaw, index) => Math.abs(yaw - (yaws[index - 1] ?? yaw)) >= MIN_AMBIGUOUS_TURN_DEGREES,
+  );
+  const reversed = { ...rotation, dominantSide: getOppositeSide(rotation.dominantSide) };
+  return describeThrow(frames, rotation) ?? (isAmbiguous ? describeThrow(frames, reversed) : null);
+}
+
 /** A throw strides and turns the trunk while one hand passes above the shoulder and drops. */
 export function detectThrows(frames: Frame[]): DetectedRepetition<ThrowEvent>[] {
-  return findSwings(frames, MIN_ROTATION_DEGREES, describeThrow);
+  return findSwings(frames, MIN_ROTATION_DEGREES, describeEitherArm);
 }

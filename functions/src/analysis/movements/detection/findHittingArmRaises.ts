@@ -46,6 +46,7 @@ function isFreeArm(raise: ArmRaise, raises: ArmRaise[]): boolean {
       other.side !== raise.side &&
       other.apex.index > raise.apex.index &&
       other.start.index <= raise.end.index &&
+      getRotationDegrees(raise.start, other.end, other.side) >= -MAX_COUNTER_ROTATION_DEGREES &&
       getApexHeight(other) >= MIN_RELATIVE_HEIGHT * getApexHeight(raise),
   );
 }

@@ -63,7 +63,14 @@ export const TRUNK_TILT = defineMetric(['hip', 'shoulder'], ({ image }) => getTr
 export const SHIN_LEAN = defineSegmentAngle('ankle', 'knee', 'up');
 export const SHIN_REACH = defineSegmentAngle('knee', 'ankle', 'down');
 export const THIGH_SWING = defineSegmentAngle('hip', 'knee', 'down');
-export const ARM_SWING = defineSegmentAngle('shoulder', 'elbow', 'down');
+
+const UPPER_ARM_ANGLE = defineSegmentAngle('shoulder', 'elbow', 'down');
+
+/** Relative to the facing direction in each frame, since an approach can curve. */
+export const ARM_SWING = defineMetric(['shoulder', 'elbow'], (frame, perspective) =>
+  UPPER_ARM_ANGLE.compute(frame, { ...perspective, forward: getFacingDirection([frame]) }),
+);
+
 export const SHOULDER_TILT = definePairTilt('shoulder');
 
 /** Unsigned, from vertical in the image. */

@@ -2,7 +2,6 @@
 import { JOINT } from '@clubform/domain/keypoints';
 import { getGap, getHeight, getWristHeight } from '../body/posture';
 import { JOINT_INDEXES, type JointName } from '../body/skeleton';
-import { getDistance } from '../body/vector';
 import type { Metric } from '../definition';
 import { defineMetric, definePairMetric, getForwardOffset, selectSkeleton } from './metric';
 
@@ -112,17 +111,4 @@ export const HIP_TO_ANKLE_OFFSET = defineMetric(
 export const HIP_SHIFT_TO_SIDE = definePairMetric('hip', ({ image }, { side }) => {
   const { hip, ankle } = image.center;
   return (100 * Math.sign(image[side].ankle.x - ankle.x) * (hip.x - ankle.x)) / image.torsoLength;
-});
-
-/** In torso lengths; a whole arm measures about 1. */
-const MIN_TRACKED_ARM_LENGTH = 0.7;
-
-/** WRIST_ABOVE_SHOULDER, unless motion blur has collapsed the tracked forearm. */
-export const OVERHEAD_REACH = defineMetric(['shoulder', 'wrist'], (frame, perspective) => {
-  const { shoulder, elbow, wrist } = frame.image[perspective.side];
-  const armLength =
-    (getDistance(shoulder, elbow) + getDistance(elbow, wrist)) / frame.image.torsoLength;
-  return armLength < MIN_TRACKED_ARM_LENGTH
-    ? NaN
-    : WRIST_ABOVE_SHOULDER.compute(frame, perspective);
 });

@@ -6,7 +6,7 @@ import {
   type Side,
   type Skeleton,
 } from '../body/skeleton';
-import { getDotProduct, subtract, type Vector } from '../body/vector';
+import { getDistance, getDotProduct, subtract, type Vector } from '../body/vector';
 import type { Metric, Perspective } from '../definition';
 
 export function defineMetric(joints: JointName[], compute: Metric['compute']): Metric {
@@ -33,6 +33,23 @@ export function bindToOppositeSide(metric: Metric): Metric {
 
 export function bindToSide(metric: Metric, side: Side): Metric {
   return remapSide(metric, () => side);
+}
+
+/** In torso lengths; a whole arm measures about 1. */
+const MIN_TRACKED_ARM_LENGTH = 0.7;
+
+/** Leaves metric undefined in frames where motion blur has collapsed the tracked forearm. */
+export function requireWholeArm(metric: Metric): Metric {
+  return {
+    ...metric,
+    compute: (frame, perspective) => {
+      const { shoulder, elbow, wrist } = frame.image[perspective.side];
+      const armLength = getDistance(shoulder, elbow) + getDistance(elbow, wrist);
+      return armLength < MIN_TRACKED_ARM_LENGTH * frame.image.torsoLength
+        ? NaN
+        : metric.compute(frame, perspective);
+    },
+  };
 }
 
 /** The image is more precise than the 3D estimate, but shows true angles only from the side. */
