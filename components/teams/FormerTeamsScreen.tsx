@@ -56,7 +56,7 @@ function FormerTeamList(): ReactElement {
         <ConfirmSheet
           isOpen
           title="Delete what you shared?"
-          message={`Your posts, clips, comments, conversations and practice log in ${selectedTeam.name} will be deleted for good.`}
+          message={`Your posts, clips, comments and practice log in ${selectedTeam.name} will be deleted for good. Messages stay.`}
           confirmLabel="Delete my content"
           onConfirm={() => deleteContent(selectedTeam.id)}
           onClose={() => setSelectedTeam(null)}

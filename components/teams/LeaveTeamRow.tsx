@@ -31,7 +31,7 @@ function LeaveTeamForm({ onClose }: { onClose(): void }): ReactElement {
           label="Delete what I shared"
           description={
             shouldDeleteContent
-              ? 'Your posts, clips, comments, conversations and practice log here are deleted for good.'
+              ? 'Your posts, clips, comments and practice log here are deleted for good. Messages stay.'
               : 'Your posts, clips and comments stay with the team. You can delete them later in Account.'
           }
           isOn={shouldDeleteContent}

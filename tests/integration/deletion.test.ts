@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { subHours } from 'date-fns';
+import { getThreadId } from '@clubform/domain/documents/directMessage';
 import { describe, expect, it, vi } from 'vitest';
 import { MAX_AUTH_AGE_MS } from '../../functions/src/accounts/deleteAccount';
 import { runDeletion, sweepDeletions } from '../../functions/src/accounts/deletion/runDeletion';
@@ -11,6 +12,7 @@ import {
   storeMemberContent,
   storeThread,
 } from '../support/deletionFixture';
+import { deleteThreadCascade } from '../../functions/src/messages/deleteThreadCascade';
 import { createTeamFixture } from '../support/teamFixture';
 import { createTestBackend } from '../support/testBackend';
 
@@ -231,17 +233,34 @@ describe("a former member's content", () => {
     expect((await db.collection('posts').get()).size).toBe(1);
   });
 
-  it('is deleted on leaving when the member chooses so', async () => {
+  it('is deleted, except for conversations, on leaving when the member chooses so', async () => {
     const backend = await createDeletionBackend();
-    const { context, teamId, player } = backend;
+    const { context, teamId, coach, player } = backend;
     const { dataWithoutPlayer } = await storeTeamContent(backend);
 
     await backend.callOperation(player, 'leaveTeam', { teamId, shouldDeleteContent: true });
     await backend.runTasks();
+    await deleteThreadCascade(
+      context,
+      getThreadId({ team_id: teamId, coach_id: coach, player_id: player }),
+    );
 
     const remainingData = await scanStoredData(context);
     expect(listPathsMentioning(remainingData, player)).toEqual([`users/${player}`]);
     expect(remainingData.objectKeys).toEqual(dataWithoutPlayer.objectKeys);
+  });
+
+  it('leaves a conversation and its images to the other participant', async () => {
+    const backend = await createDeletionBackend();
+    const { context, db, callOperation, teamId, coach, secondCoach, player } = backend;
+    await storeThread(context, teamId, coach, player);
+    await callOperation(secondCoach, 'removeMember', { teamId, userId: coach });
+
+    await callOperation(coach, 'deleteFormerTeamContent', { teamId });
+    await backend.runTasks();
+
+    expect((await db.collectionGroup('dm_messages').get()).size).toBe(2);
+    expect((await db.collection('media').get()).size).toBe(2);
   });
 
   it('is deleted later from that team only', async () => {

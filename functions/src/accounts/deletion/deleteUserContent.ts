@@ -50,12 +50,18 @@ export async function deleteUserContent(
   }
   await deleteAuthoredFeedback(context, createQuery('comments', 'author_id'), deletionReference);
   await deleteAuthoredFeedback(context, createQuery('reactions', 'user_id'), deletionReference);
-  for (const participantField of ['coach_id', 'player_id']) {
+  // A conversation belongs to both people, and the other may yet report it, so leaving keeps it.
+  const isAccountDeletion = scope.team_id === null;
+  for (const participantField of isAccountDeletion ? ['coach_id', 'player_id'] : []) {
     await processDocuments(createQuery('dm_threads', participantField), (id) =>
       deleteThreadCascade(context, id),
     );
   }
-  await processDocuments(createQuery('media', 'owner_id'), (key) => deleteMedia(context, key));
+  const ownMedia = createQuery('media', 'owner_id');
+  await processDocuments(
+    isAccountDeletion ? ownMedia : ownMedia.where('thread_id', '==', null),
+    (key) => deleteMedia(context, key),
+  );
   await deleteDocuments(createQuery('notifications', 'actor_id'));
   for (const collectionId of PRIVATE_COLLECTIONS) {
     await deleteDocuments(createQuery(collectionId, 'user_id'));
