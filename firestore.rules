@@ -317,6 +317,8 @@ service cloud.firestore {
       function isValidDevice(device) {
         return hasExactFields(['user_id', 'push_token', 'platform'])
           && isUser(device.user_id)
+          && request.auth.token.auth_time
+            >= getData('users', device.user_id).get('min_auth_time_sec', 0)
           && isText(device.push_token, 1000)
           && device.platform in ['ios', 'android'];
       }

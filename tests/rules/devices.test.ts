@@ -55,3 +55,10 @@ it('denies looking up a token', () =>
   assertFails(
     getDocs(query(collection(getDb('teammate'), 'devices'), where('push_token', '==', 'token'))),
   ));
+
+it('denies a device from a session that was revoked', async () => {
+  const { player } = await createTeamFixture(adminDb);
+  await adminDb.doc(`users/${player}`).update({ min_auth_time_sec: Date.now() / 1000 });
+
+  await assertFails(createDevice(getClientDb(player), { user_id: player }));
+});

@@ -14,6 +14,11 @@ import { consumeSignInCode } from './signInCodes';
 async function revokeEarlierAccess({ auth, db }: BackendContext, userId: string): Promise<void> {
   await auth.updateUser(userId, { password: `Aa1!${randomBytes(32).toString('base64url')}` });
   await auth.revokeRefreshTokens(userId);
+  // An ID token outlives its revocation by up to an hour; the rules refuse it a new device.
+  const userReference = db.doc(`users/${userId}`);
+  if ((await userReference.get()).exists) {
+    await userReference.update({ min_auth_time_sec: Math.floor(Date.now() / 1000) });
+  }
   await deleteDocuments(db.collection('devices').where('user_id', '==', userId));
   // Last, so that the next sign-in repeats an interrupted revocation.
   await auth.updateUser(userId, { emailVerified: true });
