@@ -5,7 +5,7 @@ import { useUploadRunner } from '@/hooks/uploads/useUploadRunner';
 
 /** Work that continues on every screen. user is null while there is no signed-in profile. */
 export function BackgroundTasks({ user }: { user: User | null }): null {
-  useUploadRunner();
+  useUploadRunner(user);
   useOutboxSync();
   usePushSync(user);
   return null;

@@ -1,6 +1,6 @@
 import type { User } from '@clubform/domain/documents/user';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { subscribeToUserId } from '@/services/session/authState';
 import { getUserQuery } from '@/services/session/sessionQueries';
 import { clearDrafts } from '@/stores/draftStore';
@@ -25,15 +25,22 @@ export function useAccount(): Account {
     return subscribeToUserId(auth, (id) => useSessionStore.setState({ userId: id }));
   }, [auth, isHydrated]);
 
+  const knownTeamIds = useRef<string[]>([]);
   useEffect(() => {
-    if (userId === null) {
-      useSessionStore.setState({ selectedTeamId: null, pendingPath: null });
-      clearDrafts();
+    if (userId !== null && !user) return;
+    const teamIds = user?.team_ids ?? [];
+    const hasLostTeam = knownTeamIds.current.some((teamId) => !teamIds.includes(teamId));
+    knownTeamIds.current = teamIds;
+
+    liveQueries.retainCache(user?.id ?? null, teamIds).catch(console.error);
+    if (!user || hasLostTeam) {
+      // Neither cache is keyed by team.
       queryClient.removeQueries();
       imageCache.clear().catch(console.error);
-      liveQueries.retainCache(null, []).catch(console.error);
-    } else if (user) {
-      liveQueries.retainCache(user.id, user.team_ids).catch(console.error);
+    }
+    if (!user) {
+      useSessionStore.setState({ selectedTeamId: null, pendingPath: null });
+      clearDrafts();
     }
   }, [userId, user, liveQueries, imageCache, queryClient]);
 

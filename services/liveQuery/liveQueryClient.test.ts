@@ -131,3 +131,20 @@ it('evicts the oldest entries beyond MAX_CACHE_ENTRY_COUNT', async () => {
   expect(await cache.read(getAddress(0), schema)).toBeNull();
   expect(await cache.read(getAddress(MAX_CACHE_ENTRY_COUNT), schema)).toEqual(['post']);
 });
+
+it('evicts no entry that has a reader', async () => {
+  const storage = createMemoryStorage();
+  const { client, observers } = await openQuery(storage);
+  observers[0].onData(() => ['cached post']);
+
+  for (let index = 1; index <= 2 * MAX_CACHE_ENTRY_COUNT; index++) {
+    const close = client
+      .getEntry('maya', createQuery('team-a', `query-${index}`))
+      .subscribe(() => {});
+    observers[index].onData(() => ['message']);
+    close();
+    await vi.advanceTimersByTimeAsync(1);
+  }
+
+  expect((await openQuery(storage)).entry.getState().data).toEqual(['cached post']);
+});

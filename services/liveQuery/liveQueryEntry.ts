@@ -1,11 +1,9 @@
 import { AppError } from '@clubform/domain/errors';
 import { isEqual } from 'es-toolkit';
 import { toAppError } from '../firebaseErrors';
+import { getRetryDelayMs } from '../retryDelay';
 import type { LiveQuery, QueryObserver, QueryState, QuerySubscription } from './liveQuery';
 import type { CacheAddress, QueryCache } from './queryCache';
-
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 export type ConnectQuery = <Data>(
   query: LiveQuery<Data>,
@@ -19,6 +17,7 @@ export class LiveQueryEntry<Data> {
   private readonly requestedIds = new Set<string>();
   private subscription?: QuerySubscription;
   private retryTimer?: ReturnType<typeof setTimeout>;
+  private unpin?: () => void;
   private failureCount = 0;
   private refreshCallbacks: (() => void)[] = [];
 
@@ -34,6 +33,8 @@ export class LiveQueryEntry<Data> {
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     if (this.listeners.size === 1) {
+      // The session and the timeline are seldom rewritten, yet an offline start needs them.
+      this.unpin = this.cache.pin(this.address);
       this.restoreFromCache().catch(console.error);
       this.connect();
     }
@@ -79,6 +80,7 @@ export class LiveQueryEntry<Data> {
 
   private reset(): void {
     this.disconnect();
+    this.unpin?.();
     this.requestedIds.clear();
     this.failureCount = 0;
     this.setState({ status: 'loading' });
@@ -121,9 +123,8 @@ export class LiveQueryEntry<Data> {
       console.warn(`Listener ${this.query.key} closed: ${error.message}`);
       this.handleFailure(error);
     }
-    const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;
-    this.retryTimer = setTimeout(() => this.connect(), delayMs);
+    this.retryTimer = setTimeout(() => this.connect(), getRetryDelayMs(this.failureCount));
   }
 
   private setState(state: QueryState<Data>): void {

@@ -16,6 +16,8 @@ export interface QueryCache {
   read<Data>(address: CacheAddress, schema: z.ZodType<Data>): Promise<Data | null>;
   write(address: CacheAddress, data: unknown): Promise<void>;
   remove(address: CacheAddress): Promise<void>;
+  /** Protects an entry from eviction until the returned function is called. */
+  pin(address: CacheAddress): () => void;
   /** Removes every entry except those of userId's account and teamIds. */
   retain(userId: string | null, teamIds: string[]): Promise<void>;
 }
@@ -33,6 +35,8 @@ function getStorageKey({ userId, teamId, key }: CacheAddress): string {
 }
 
 export function createQueryCache(storage: Storage): QueryCache {
+  const pinnedKeys = new Set<string>();
+
   async function readEntry(key: string): Promise<z.infer<typeof entrySchema> | undefined> {
     return entrySchema.safeParse(JSON.parse((await storage.getItem(key)) ?? 'null')).data;
   }
@@ -47,7 +51,7 @@ export function createQueryCache(storage: Storage): QueryCache {
 
   /** Evicts the older half at once, so that the entries are seldom read for it. */
   async function evictOldEntries(): Promise<void> {
-    const keys = await listKeys();
+    const keys = (await listKeys()).filter((key) => !pinnedKeys.has(key));
     if (keys.length <= MAX_CACHE_ENTRY_COUNT) return;
     const entries = await Promise.all(
       keys.map(async (key) => ({ key, savedAtMs: (await readEntry(key))?.savedAtMs ?? 0 })),
@@ -69,6 +73,10 @@ export function createQueryCache(storage: Storage): QueryCache {
       await evictOldEntries();
     },
     remove: (address) => storage.removeItem(getStorageKey(address)),
+    pin(address): () => void {
+      pinnedKeys.add(getStorageKey(address));
+      return () => pinnedKeys.delete(getStorageKey(address));
+    },
     async retain(userId, teamIds): Promise<void> {
       const prefixes = userId ? [null, ...teamIds].map((id) => getScopePrefix(userId, id)) : [];
       const keys = await listKeys();
