@@ -1,5 +1,14 @@
 import { AppError, getErrorCode } from '@clubform/domain/errors';
-import { doc, getDocFromServer, runTransaction, type DocumentData } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  runTransaction,
+  where,
+  type DocumentData,
+} from 'firebase/firestore';
 import pRetry from 'p-retry';
 import { uploadImage } from '../media/uploadImage';
 import { runOnline } from '../runOnline';
@@ -53,6 +62,16 @@ export function createFirestoreOutboxSender(
     });
   }
 
+  /** The rules refuse a post whose video was deleted while it waited, so it is sent without one. */
+  async function detachDeletedVideo(item: OutboxItem): Promise<OutboxItem> {
+    if (item.kind !== 'post' || item.video_id === null) return item;
+    const filters = [where('team_id', '==', item.team_id), where('id', '==', item.video_id)];
+    const videos = await runOnline(() =>
+      getDocsFromServer(query(collection(db, 'videos'), ...filters)),
+    );
+    return videos.empty ? { ...item, video_id: null } : item;
+  }
+
   async function hasOwnDocument(item: OutboxItem): Promise<boolean> {
     try {
       const snapshot = await runOnline(() => getDocFromServer(doc(db, getDocumentPath(item))));
@@ -69,7 +88,7 @@ export function createFirestoreOutboxSender(
       try {
         const imageKey = item.kind === 'message' ? await prepareMessage(item, options) : null;
         if (options.signal.aborted) throw new AppError('cancelled', `item ${item.id} was aborted`);
-        await createDocument(item, buildDocument(item, userId, imageKey));
+        await createDocument(item, buildDocument(await detachDeletedVideo(item), userId, imageKey));
       } catch (error) {
         // The rules also deny a repeated write whose first acknowledgement was lost.
         if (options.signal.aborted || isTransientError(error) || !(await hasOwnDocument(item)))

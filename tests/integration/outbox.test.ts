@@ -58,7 +58,8 @@ async function setUp() {
     onTestFinished(outbox.close);
     return {
       outbox,
-      enqueue: (kind, body) => outbox.enqueue(teamId, { kind, body, ...kinds[kind].fields }),
+      enqueue: (kind, body, fields) =>
+        outbox.enqueue(teamId, { kind, body, ...kinds[kind].fields, ...fields }),
       /** Goes online, and returns the entries once none is pending. */
       async flush() {
         outbox.setOnline(true);
@@ -161,3 +162,11 @@ it.each(['permission-denied', 'aborted'])(
     expect(await listBodies('message')).toEqual(['Contended']);
   },
 );
+
+it('sends a post without its video when the video was deleted meanwhile', async () => {
+  const { startApp } = await setUp();
+  const app = await startApp();
+  await app.enqueue('post', 'Still sent', { video_id: 'deleted-video' });
+
+  expect(await app.flush()).toMatchObject([{ status: 'sent' }]);
+});
