@@ -50,7 +50,7 @@ export type PlaybackStore = StoreApi<PlaybackState>;
  */
 export function createPlaybackStore(fps: number, frameCount: number): PlaybackStore {
   return createStore<PlaybackState>((set, get) => {
-    function seek(frameIndex: number, changes: Partial<PlaybackState> = {}): void {
+    function moveToFrame(frameIndex: number, changes: Partial<PlaybackState> = {}): void {
       const { range, seekCount } = get();
       set({
         frameIndex: clamp(frameIndex, range.first, range.last),
@@ -74,26 +74,30 @@ export function createPlaybackStore(fps: number, frameCount: number): PlaybackSt
 
       play(): void {
         const { frameIndex, range } = get();
-        if (frameIndex >= range.last) seek(range.first, { isPlaying: true });
+        if (frameIndex >= range.last) moveToFrame(range.first, { isPlaying: true });
         else set({ isPlaying: true, highlight: null });
       },
       pause(): void {
         // The player stops slightly after its last report, so it seeks back to the drawn frame.
-        if (get().isPlaying) seek(get().frameIndex, { isPlaying: false });
+        if (get().isPlaying) moveToFrame(get().frameIndex, { isPlaying: false });
       },
       togglePlaying: () => (get().isPlaying ? get().pause() : get().play()),
-      seekToFrame: (frameIndex) => seek(frameIndex),
-      pauseAtTime: (timeSec) => seek(getNearestFrameIndex(timeSec, fps), { isPlaying: false }),
-      stepFrames: (stepCount) => seek(get().frameIndex + stepCount, { isPlaying: false }),
+      seekToFrame: (frameIndex) => moveToFrame(frameIndex),
+      pauseAtTime: (timeSec) =>
+        moveToFrame(getNearestFrameIndex(timeSec, fps), { isPlaying: false }),
+      stepFrames: (stepCount) => moveToFrame(get().frameIndex + stepCount, { isPlaying: false }),
       showFinding: (highlight) =>
-        seek(getNearestFrameIndex(highlight.finding.t_sec, fps), { isPlaying: false, highlight }),
+        moveToFrame(getNearestFrameIndex(highlight.finding.t_sec, fps), {
+          isPlaying: false,
+          highlight,
+        }),
       cycleSpeed: () =>
         set({ speed: PLAYBACK_SPEEDS[PLAYBACK_SPEEDS.indexOf(get().speed) + 1] ?? 1 }),
       reportTime(timeSec): void {
         const { isPlaying, isScrubbing, range } = get();
         if (!isPlaying || isScrubbing) return;
         const frameIndex = getDisplayedFrameIndex(timeSec, fps);
-        if (frameIndex > range.last) seek(range.last, { isPlaying: false });
+        if (frameIndex > range.last) moveToFrame(range.last, { isPlaying: false });
         else if (frameIndex !== get().frameIndex) set({ frameIndex });
       },
     };

@@ -1,6 +1,5 @@
 import { formatRelativeDay, formatTimeOfDay } from '@clubform/domain/dates';
 import type { Post } from '@clubform/domain/documents/post';
-import Ban from 'lucide-react-native/icons/ban';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useTeamSession } from '@/hooks/session/useSession';
@@ -8,11 +7,9 @@ import { CommentComposer } from '@/components/feedback/CommentComposer';
 import { CommentList } from '@/components/feedback/CommentList';
 import { ReactionBar } from '@/components/feedback/ReactionBar';
 import { OtherTeamState } from '@/components/members/OtherTeamState';
-import type { ContentMenuState } from '@/components/moderation/ContentMenu';
+import { BlockedContentState } from '@/components/moderation/BlockedContentState';
 import { PushPrompt } from '@/components/notifications/PushPrompt';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { PostHeader } from './PostHeader';
@@ -20,26 +17,17 @@ import { PostVideo } from './PostVideo';
 
 interface PostDetailProps {
   post: Post;
-  onOpenSheet(sheet: ContentMenuState['sheet']): void;
+  onOpenMenu(): void;
 }
 
-export function PostDetail({ post, onOpenSheet }: PostDetailProps): ReactElement {
+export function PostDetail({ post, onOpenMenu }: PostDetailProps): ReactElement {
   const { user, team } = useTeamSession();
   const scrollRef = useRef<ScrollView>(null);
   const target = { type: 'post', id: post.id } as const;
 
   if (post.team_id !== team.id) return <OtherTeamState teamId={post.team_id} />;
   if (user.blocked_user_ids.includes(post.author_id)) {
-    return (
-      <EmptyState icon={Ban} title="This post is from someone you blocked">
-        <Button
-          label="Unblock"
-          variant="secondary"
-          size="pill"
-          onPress={() => onOpenSheet('block')}
-        />
-      </EmptyState>
-    );
+    return <BlockedContentState userId={post.author_id} noun="post" />;
   }
   return (
     <>
@@ -51,7 +39,7 @@ export function PostDetail({ post, onOpenSheet }: PostDetailProps): ReactElement
         contentContainerClassName="gap-3 px-5 pb-6 pt-1"
       >
         <Card role="article" className="gap-2.5 pb-2.5 pt-3">
-          <PostHeader post={post} onOpenMenu={() => onOpenSheet('actions')} />
+          <PostHeader post={post} onOpenMenu={onOpenMenu} />
           <Text selectable>{post.body}</Text>
           {post.video_id !== null && <PostVideo videoId={post.video_id} />}
           <Text variant="caption" tone="muted" className="-mb-1">

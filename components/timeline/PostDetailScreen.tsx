@@ -26,7 +26,9 @@ export function PostDetailScreen(): ReactElement {
       {query.status === 'ready' ? (
         <PostDetail
           post={query.data}
-          onOpenSheet={(sheet) => setMenu({ sheet, id: postId, authorId: query.data.author_id })}
+          onOpenMenu={() =>
+            setMenu({ sheet: 'actions', id: postId, authorId: query.data.author_id })
+          }
         />
       ) : (
         fallback

@@ -38,6 +38,17 @@ describe('status', () => {
     expect(screen.getByText('Not found')).toBeOnTheScreen();
   });
 
+  it("hides a blocked member's video", async () => {
+    await renderScreen(<VideoDetailScreen />, {
+      as: 'teammate',
+      user: { blocked_user_ids: [VIDEO.owner_id] },
+      params: { videoId: VIDEO.id },
+      queries: [[getVideoQuery(TEAM_ID, VIDEO.id), VIDEO]],
+    });
+
+    expect(screen.getByText('This video is from someone you blocked')).toBeOnTheScreen();
+  });
+
   it('shows "You\'re offline" when the video cannot load', async () => {
     await renderScreen(<VideoDetailScreen />, { params: { videoId: VIDEO.id }, isOnline: false });
 

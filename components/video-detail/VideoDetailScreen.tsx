@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OtherTeamState } from '@/components/members/OtherTeamState';
+import { BlockedContentState } from '@/components/moderation/BlockedContentState';
 import { navigateBack, StackHeader } from '@/components/ui/Header';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +15,7 @@ import { VideoDetailSkeleton } from './VideoDetailSkeleton';
 /** /videos/[videoId]; the optional search parameter t is the time in seconds to show. */
 export function VideoDetailScreen(): ReactElement {
   const { videoId } = useLocalSearchParams();
-  const { team } = useTeamSession();
+  const { team, user } = useTeamSession();
   const query = useLinkedVideo(videoId);
   // The mutation lives here because the row, and with it VideoDetail, is gone before it resolves.
   const deletion = useOperation('deleteVideo');
@@ -24,6 +25,14 @@ export function VideoDetailScreen(): ReactElement {
     navigateBack();
   }
 
+  if (query.status === 'ready' && user.blocked_user_ids.includes(query.data.owner_id)) {
+    return (
+      <Screen>
+        <StackHeader title="Video" />
+        <BlockedContentState userId={query.data.owner_id} noun="video" />
+      </Screen>
+    );
+  }
   if (query.status === 'ready' && query.data.team_id === team.id) {
     return (
       <VideoDetail

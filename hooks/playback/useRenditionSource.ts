@@ -19,14 +19,14 @@ export function useRenditionSource(renditionKey: string): RenditionSource {
   const [failure, setFailure] = useState<{ issuedAtMs: number; error: Error } | null>(null);
   const issuedAtMs = query.dataUpdatedAt;
 
-  function renew(): void {
+  function renewUrl(): void {
     renewedAtMs.current = Date.now();
     void query.refetch();
   }
 
   function onPlayerError(message: string): void {
     setFailure({ issuedAtMs, error: new AppError('unavailable', `playback failed: ${message}`) });
-    if (Date.now() - renewedAtMs.current > MIN_RENEWAL_INTERVAL_MS) renew();
+    if (Date.now() - renewedAtMs.current > MIN_RENEWAL_INTERVAL_MS) renewUrl();
   }
 
   const playerError = failure?.issuedAtMs === issuedAtMs ? failure.error : null;
