@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/classNames';
 
 export const CHART_HEIGHT = 112;
-// gifted-charts draws this much above the top of the value range.
+// Room above the value range, so that a point at the maximum is not clipped.
 const CHART_TOP_MARGIN = 10;
 
 /** The frame draws axes and labels, so that both charts share them. */
@@ -16,6 +16,7 @@ export const BARE_CHART_PROPS = {
   hideYAxisText: true,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
+  yAxisExtraHeight: CHART_TOP_MARGIN,
   xAxisThickness: 0,
   xAxisLabelsHeight: 0,
   endSpacing: 0,

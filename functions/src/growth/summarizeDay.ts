@@ -5,7 +5,7 @@ import {
   type PracticeDay,
 } from '@clubform/domain/documents/practiceSummary';
 import { videoSchema, type Video } from '@clubform/domain/documents/video';
-import { isEqual, omit, sortBy, sumBy } from 'es-toolkit';
+import { omit, sortBy, sumBy } from 'es-toolkit';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { findDocument, listDocuments } from '../core/documents';
 
@@ -39,15 +39,14 @@ export async function summarizeDay(db: Firestore, address: DayAddress): Promise<
   }
 
   await db.runTransaction(async (transaction) => {
-    const [summary, logs, videos] = await Promise.all([
-      findDocument(reference, practiceSummarySchema, transaction),
-      listDocuments(selectDay('practice_logs', 'user_id'), practiceLogSchema, transaction),
-      listDocuments(selectDay('videos', 'owner_id'), videoSchema, transaction),
+    const summary = await findDocument(reference, practiceSummarySchema, transaction);
+    // The summary's lock orders concurrent runs. Locking the videos would stall their analysis.
+    const [logs, videos] = await Promise.all([
+      listDocuments(selectDay('practice_logs', 'user_id'), practiceLogSchema),
+      listDocuments(selectDay('videos', 'owner_id'), videoSchema),
     ]);
     const storedDays = summary?.days ?? {};
     const day = buildPracticeDay(logs, videos);
-    if (isEqual(storedDays[date], day)) return;
-
     const days = day ? { ...storedDays, [date]: day } : omit(storedDays, [date]);
     if (Object.keys(days).length === 0) transaction.delete(reference);
     else transaction.set(reference, { team_id: teamId, user_id: userId, year, days });
