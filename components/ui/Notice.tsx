@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/platform/useAnnouncement';
 import { useIsOnline } from '@/hooks/platform/useIsOnline';
 import { cn } from '@/lib/classNames';
 import { TONE_BACKGROUNDS } from './Badge';
@@ -19,6 +20,7 @@ interface NoticeProps {
 
 /** An inline tip, warning or error. */
 export function Notice({ icon, message, tone = 'muted', className }: NoticeProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

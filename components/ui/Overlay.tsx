@@ -3,6 +3,7 @@ import { Fragment, use, useEffect, useId, type ReactElement, type ReactNode } fr
 import { BackHandler, Platform, View } from 'react-native';
 import { create } from 'zustand';
 import { TeamSessionContext, UserContext } from '@/hooks/session/useSession';
+import { useSessionStore } from '@/stores/sessionStore';
 
 export const useOpenOverlayCount = create<number>(() => 0);
 
@@ -36,6 +37,15 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
     return () => subscription.remove();
   }, [onClose]);
 
+  // A tapped push navigates beneath the portal, which would cover its destination.
+  useEffect(
+    () =>
+      useSessionStore.subscribe((state, previous) => {
+        if (state.pendingPath !== null && previous.pendingPath === null) onClose();
+      }),
+    [onClose],
+  );
+
   // Portal content unmounts one render after its owner, so it keeps the owner's session.
   return (
     <Portal name={portalName}>
@@ -45,6 +55,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
             <View
               role="dialog"
               aria-modal
+              accessibilityViewIsModal
               aria-label={label}
               onAccessibilityEscape={onClose}
               className="absolute inset-0"

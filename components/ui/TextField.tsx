@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/platform/useAnnouncement';
 import { cn } from '@/lib/classNames';
 import { CharacterCounter } from './CharacterCounter';
 import { Icon } from './Icon';
@@ -79,6 +80,7 @@ export function FieldMessage({
   error,
   hint,
 }: Pick<TextFieldProps, 'error' | 'hint'>): ReactElement | null {
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'danger' : 'muted'}>

@@ -20,6 +20,7 @@ jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   requestCameraPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -66,6 +67,15 @@ describe('UploadScreen', () => {
       });
     },
   );
+
+  it('recovers a clip that was recorded while the system ended the app', async () => {
+    const assets = [{ type: 'video', uri: CLIP_URI, duration: null }];
+    ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets });
+
+    await renderUpload();
+
+    expect(await screen.findByText('5 MB')).toBeOnTheScreen();
+  });
 
   it('accepts a clip whose duration the picker omits', async () => {
     await renderUpload({ duration: null });

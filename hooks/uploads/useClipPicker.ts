@@ -1,7 +1,8 @@
 import { AppError, getErrorMessage } from '@clubform/domain/errors';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import { pickMedia, type MediaSource } from '@/services/media/pickMedia';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { useEffect, useState } from 'react';
+import { findInterruptedVideo, pickMedia, type MediaSource } from '@/services/media/pickMedia';
 import { describeExceededLimit, type PickedClip } from '@/services/uploads/pickedClip';
 import { useServices } from '../useServices';
 
@@ -28,9 +29,11 @@ export function useClipPicker(): ClipPicker {
     const result = await pickMedia('video', source);
     if (result.status === 'cancelled') return { status: 'empty' };
     if (result.status === 'denied') return { status: 'denied', source };
+    return checkAsset(result.asset);
+  }
 
+  async function checkAsset({ uri, duration }: ImagePickerAsset): Promise<ClipSelection> {
     // The picker's fileSize can be absent. So can its duration, which the backend then checks.
-    const { uri, duration } = result.asset;
     const sizeBytes = await fileSystem.getSizeBytes(uri);
     if (sizeBytes === 0) throw new AppError('video_unreadable', `file ${uri} is empty`);
     const durationSec =
@@ -46,6 +49,15 @@ export function useClipPicker(): ClipPicker {
     onSuccess: (nextSelection) => setSelection(nextSelection),
     onError: (error) => setSelection({ status: 'rejected', message: getErrorMessage(error) }),
   });
+
+  const { mutate: recoverClip } = useMutation({
+    async mutationFn() {
+      const asset = await findInterruptedVideo();
+      if (asset) setSelection(await checkAsset(asset));
+    },
+    onError: (error) => setSelection({ status: 'rejected', message: getErrorMessage(error) }),
+  });
+  useEffect(() => recoverClip(), [recoverClip]);
 
   return {
     selection,

@@ -1,4 +1,5 @@
 import { AppError } from '@clubform/domain/errors';
+import { hasErrorCode } from '@clubform/domain/hasErrorCode';
 import { MAX_VIDEO_DURATION_SEC } from '@clubform/domain/limits';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -36,9 +37,7 @@ function requestPermission(source: MediaSource): Promise<ImagePicker.PermissionR
 
 /** Android 9 and earlier ask for storage permission too, while the camera launches. */
 function isPermissionError(error: unknown): boolean {
-  return (
-    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
-  );
+  return hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS');
 }
 
 /** Asks for permission when needed, and opens the system's picker or camera. */
@@ -54,4 +53,11 @@ export async function pickMedia(mediaType: MediaType, source: MediaSource): Prom
     const code = mediaType === 'image' ? 'image_invalid' : 'video_unreadable';
     throw new AppError(code, `the ${source} returned no ${mediaType}`, { cause: error });
   }
+}
+
+/** Android may destroy the app's activity while the camera is open, and then keeps the result. */
+export async function findInterruptedVideo(): Promise<ImagePicker.ImagePickerAsset | undefined> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const assets = result && 'assets' in result ? result.assets : null;
+  return assets?.find((asset) => asset.type === 'video');
 }
