@@ -11,6 +11,7 @@ import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { useSavePracticeLog } from '@/hooks/growth/useSavePracticeLog';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 
 const QUICK_MINUTES = ['30', '45', '60', '90', '120'];
 
@@ -22,7 +23,7 @@ interface PracticeLogFormProps {
 
 export function PracticeLogForm({ log, onSaved }: PracticeLogFormProps): ReactElement {
   const saving = useSavePracticeLog(log?.id);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(practiceEntrySchema),
     defaultValues: {
       practiced_on: log?.practiced_on ?? formatCalendarDate(new Date()),
@@ -30,6 +31,7 @@ export function PracticeLogForm({ log, onSaved }: PracticeLogFormProps): ReactEl
       note: log?.note ?? '',
     },
   });
+  useUnsavedChanges(formState.isDirty);
   const date = useController({ control, name: 'practiced_on' });
   const minutes = useController({ control, name: 'minutes' });
   const save = handleSubmit((entry) => saving.mutate(entry, { onSuccess: onSaved }));

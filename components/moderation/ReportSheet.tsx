@@ -12,6 +12,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { ReasonPicker } from './ReasonPicker';
 
 interface ReportSheetProps<Content> {
@@ -46,10 +47,11 @@ function ReportConfirmation({
 
 function ReportForm({ content, onClose }: ReportSheetProps<ContentReference>): ReactElement {
   const report = useOperation('reportContent');
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(moderationOperations.reportContent.input),
     defaultValues: { content, note: '' },
   });
+  useUnsavedChanges(formState.dirtyFields.note === true && !report.isSuccess);
   const { field, fieldState } = useController({ control, name: 'reason' });
 
   if (report.isSuccess) return <ReportConfirmation {...report.data} onClose={onClose} />;

@@ -11,6 +11,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { useServices } from '@/hooks/useServices';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { saveProfile } from '@/services/account/profileWrites';
 import { AvatarEditor } from './AvatarEditor';
 
@@ -19,10 +20,11 @@ const formSchema = z.object({ displayName: displayNameSchema, position: position
 function EditProfileForm({ onSaved }: { onSaved(): void }): ReactElement {
   const { db } = useServices();
   const { user, team, member, isCoach } = useTeamSession();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: user.display_name, position: member.position ?? '' },
   });
+  useUnsavedChanges(formState.isDirty);
   const save = useMutation({
     mutationFn: (values: z.infer<typeof formSchema>) => saveProfile(db, member, values),
     onSuccess: () => onSaved(),

@@ -8,14 +8,16 @@ import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useOperation } from '@/hooks/queries/useOperation';
 import { useTeamSession } from '@/hooks/session/useSession';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 
 export function RenameTeamForm({ onSaved }: { onSaved(): void }): ReactElement {
   const { team } = useTeamSession();
   const rename = useOperation('renameTeam', { onSuccess: () => onSaved() });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ name: teamNameSchema })),
     defaultValues: { name: team.name },
   });
+  useUnsavedChanges(formState.isDirty);
   const submitForm = handleSubmit(({ name }) => rename.mutate({ teamId: team.id, name }));
 
   return (

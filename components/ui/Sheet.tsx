@@ -1,11 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPRING } from '@/constants/motion';
+import { UnsavedChangesContext } from '@/hooks/useUnsavedChanges';
+import { DiscardChangesPrompt } from './DiscardChangesPrompt';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { useBottomPadding } from './Screen';
@@ -24,7 +26,12 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+interface SheetPanelProps extends Omit<SheetProps, 'isOpen'> {
+  /** Stays under the title while the content scrolls. */
+  prompt: ReactNode;
+}
+
+function SheetPanel({ title, prompt, onClose, children }: SheetPanelProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding() + 8;
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -44,6 +51,7 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): R
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL_FROM_BOTTOM}>
       <Pressable
+        testID="sheet-backdrop"
         accessible={false}
         tabIndex={-1}
         onPress={onClose}
@@ -62,6 +70,7 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): R
               </View>
             </View>
           </GestureDetector>
+          {prompt}
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
             <View className="gap-4 px-5" style={{ paddingBottom }}>
               {children}
@@ -73,16 +82,36 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): R
   );
 }
 
-/** A bottom sheet for short forms, menus and confirmations. */
-export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement | null {
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const [status, setStatus] = useState<'clean' | 'dirty' | 'confirming'>('clean');
+  const reportDirtyState = useCallback(
+    (isDirty: boolean) => setStatus(isDirty ? 'dirty' : 'clean'),
+    [],
+  );
 
-  if (!isOpen) return null;
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  function requestClose(): void {
+    if (status === 'clean') return onClose();
+    Keyboard.dismiss();
+    setStatus('confirming');
+  }
+
+  const prompt = status === 'confirming' && (
+    <DiscardChangesPrompt onKeepEditing={() => setStatus('dirty')} onDiscard={onClose} />
+  );
   return (
-    <Overlay label={panelProps.title} onClose={panelProps.onClose}>
-      <SheetPanel {...panelProps} />
+    <Overlay label={title} onClose={requestClose}>
+      <SheetPanel title={title} prompt={prompt} onClose={requestClose}>
+        <UnsavedChangesContext value={reportDirtyState}>{children}</UnsavedChangesContext>
+      </SheetPanel>
     </Overlay>
   );
+}
+
+/** A bottom sheet for short forms, menus and confirmations. A form calls useUnsavedChanges. */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...props} /> : null;
 }
