@@ -10,12 +10,17 @@ export function parseCalendarDate(calendarDate: string): Date {
   return parseISO(calendarDate);
 }
 
+/** "Jan 8" */
+export function formatMonthDay(date: Date | number): string {
+  return format(date, 'MMM d');
+}
+
 /** "Today", "Yesterday", "Jan 8" or "Jan 8, 2025". */
 export function formatRelativeDay(date: Date, now: Date = new Date()): string {
   const dayCount = differenceInCalendarDays(now, date);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  return format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
+  return isSameYear(date, now) ? formatMonthDay(date) : format(date, 'MMM d, yyyy');
 }
 
 export function formatPracticeDate(calendarDate: string, now: Date = new Date()): string {

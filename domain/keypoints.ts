@@ -28,7 +28,6 @@ export const MIN_KEYPOINT_CONFIDENCE = 0.3;
 
 /** [x, y, confidence], with x and y normalized to 0–1 by the frame's width and height. */
 export const normalizedKeypointSchema = z.tuple([z.number(), z.number(), z.number()]);
-export type NormalizedKeypoint = z.infer<typeof normalizedKeypointSchema>;
 
 export const normalizedPoseSchema = z.array(normalizedKeypointSchema).length(JOINT_COUNT);
 export type NormalizedPose = z.infer<typeof normalizedPoseSchema>;

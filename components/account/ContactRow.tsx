@@ -1,19 +1,13 @@
-import * as Clipboard from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
+import { copyText } from '@/components/ui/copyText';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/useServices';
-import { showErrorToast, showToast } from '@/stores/toastStore';
 
 /** openURL rejects on a phone without a mail app. */
-async function openMailApp(address: string): Promise<void> {
-  try {
-    await openURL(`mailto:${address}`);
-  } catch {
-    await Clipboard.setStringAsync(address);
-    showToast('Email address copied.');
-  }
+function openMailApp(address: string): void {
+  openURL(`mailto:${address}`).catch(() => copyText(address, 'Email address copied.'));
 }
 
 export function ContactRow(): ReactElement {
@@ -23,7 +17,7 @@ export function ContactRow(): ReactElement {
       icon={LifeBuoy}
       label="Contact us"
       description={contactEmail}
-      onPress={() => openMailApp(contactEmail).catch(showErrorToast)}
+      onPress={() => openMailApp(contactEmail)}
     />
   );
 }

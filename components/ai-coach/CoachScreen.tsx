@@ -1,5 +1,6 @@
 import { idSchema } from '@clubform/domain/fields';
 import type { CoachStatus } from '@clubform/domain/operations/coachOperations';
+import { formatCount } from '@clubform/domain/plural';
 import { useLocalSearchParams } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
@@ -17,7 +18,7 @@ import { CoachConversation } from './CoachConversation';
 
 function describeQuota({ remainingQuestionCount: count }: CoachStatus): string {
   if (count === 0) return 'No questions left today';
-  return `${count} ${count === 1 ? 'question' : 'questions'} left today`;
+  return `${formatCount(count, 'question')} left today`;
 }
 
 function CoachContent({

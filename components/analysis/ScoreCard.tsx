@@ -1,5 +1,6 @@
 import type { CameraView, ScoredAnalysis } from '@clubform/domain/documents/analysis';
 import type { Video } from '@clubform/domain/documents/video';
+import { formatCount } from '@clubform/domain/plural';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Equal from 'lucide-react-native/icons/equal';
@@ -22,7 +23,9 @@ const CAMERA_VIEW_DESCRIPTIONS: Record<CameraView, string> = {
 
 function describeClip({ repetitions, camera_view }: ScoredAnalysis): string {
   const view = CAMERA_VIEW_DESCRIPTIONS[camera_view];
-  return repetitions.length > 1 ? `${repetitions.length} reps · filmed ${view}` : `Filmed ${view}`;
+  return repetitions.length > 1
+    ? `${formatCount(repetitions.length, 'rep')} · filmed ${view}`
+    : `Filmed ${view}`;
 }
 
 function ScoreChangeBadge({ change }: { change: number }): ReactElement {

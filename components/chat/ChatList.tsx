@@ -2,7 +2,7 @@ import { formatRelativeDay } from '@clubform/domain/dates';
 import { isSameDay } from 'date-fns';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, View, type ViewStyle } from 'react-native';
-import { Spinner } from '@/components/ui/Spinner';
+import { LoadingFooter } from '@/components/ui/LoadingFooter';
 import { Text } from '@/components/ui/Text';
 
 // In an inverted list, flex-end keeps a short conversation at the top.
@@ -81,15 +81,7 @@ export function ChatList<Message extends { id: string; created_at: number }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={footer}
-      ListFooterComponent={
-        hasMore ? (
-          <View className="py-4">
-            <Spinner tone="muted" />
-          </View>
-        ) : (
-          header
-        )
-      }
+      ListFooterComponent={hasMore ? <LoadingFooter /> : header}
     />
   );
 }

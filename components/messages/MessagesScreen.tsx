@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { LoadingFooter } from '@/components/ui/LoadingFooter';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -63,6 +64,7 @@ function ThreadList(): ReactElement {
       keyExtractor={(summary) => summary.id}
       renderItem={({ item }) => <ThreadRow summary={item} />}
       onEndReached={query.loadMore}
+      ListFooterComponent={query.status === 'ready' && query.hasMore ? <LoadingFooter /> : null}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<PushPrompt category="messages" className="mx-5 mb-2" />}
     />

@@ -1,7 +1,7 @@
 import { getThreadId, getThreadKey } from '@clubform/domain/documents/directMessage';
 import type { Member } from '@clubform/domain/documents/team';
+import { searchMembers } from '@clubform/domain/memberSearch';
 import { FlashList } from '@shopify/flash-list';
-import { deburr } from 'es-toolkit';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
@@ -23,10 +23,6 @@ import { useTeamSession } from '@/hooks/session/useSession';
 
 const MIN_SEARCHABLE_COUNT = 7;
 
-function normalizeName(name: string): string {
-  return deburr(name).trim().toLowerCase();
-}
-
 function RecipientRow({ recipient }: { recipient: Member }): ReactElement | null {
   const key = getThreadKey(useTeamSession().member, recipient);
   if (!key) return null;
@@ -44,9 +40,7 @@ function RecipientRow({ recipient }: { recipient: Member }): ReactElement | null
 function RecipientList({ recipients }: { recipients: Member[] }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
-  const matches = recipients.filter((member) =>
-    normalizeName(member.display_name).includes(normalizeName(searchText)),
-  );
+  const matches = searchMembers(recipients, searchText);
   return (
     <>
       {(recipients.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (

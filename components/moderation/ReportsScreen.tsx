@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LoadingFooter } from '@/components/ui/LoadingFooter';
 import { useReports } from '@/hooks/moderation/useReports';
 import { useTeamSession } from '@/hooks/session/useSession';
 import type { ReportFilter } from '@/services/moderation/reportQueries';
@@ -56,6 +57,7 @@ function ReportList({
       data={query.data}
       keyExtractor={(report) => report.id}
       onEndReached={query.loadMore}
+      ListFooterComponent={query.hasMore ? <LoadingFooter /> : null}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: bottom + 12 }}
       renderItem={({ item: report }) => (
         <ReportCard report={report} onResolve={(resolution) => onResolve({ report, resolution })} />

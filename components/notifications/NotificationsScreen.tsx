@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { LoadingFooter } from '@/components/ui/LoadingFooter';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -72,6 +73,7 @@ function NotificationList(): ReactElement {
         <NotificationRow notification={item} onPress={() => openNotification(item)} />
       )}
       onEndReached={query.loadMore}
+      ListFooterComponent={query.hasMore ? <LoadingFooter /> : null}
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
       contentContainerStyle={{ paddingBottom: bottom }}
       ListHeaderComponent={<PushPrompt category="comments" className="mx-5 mb-2" />}

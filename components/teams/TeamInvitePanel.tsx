@@ -1,5 +1,5 @@
+import { formatMonthDay } from '@clubform/domain/dates';
 import { isInviteExpired } from '@clubform/domain/inviteCode';
-import { format } from 'date-fns';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { RotateCodeSheet } from './RotateCodeSheet';
 function describeCode(expiresAtMs: number | null): string {
   if (expiresAtMs === null) return 'Invite code';
   if (isInviteExpired(expiresAtMs)) return 'Invite code expired';
-  return `Invite code · until ${format(expiresAtMs, 'MMM d')}`;
+  return `Invite code · until ${formatMonthDay(expiresAtMs)}`;
 }
 
 /** The active team's current code, for coaches. */

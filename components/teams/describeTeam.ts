@@ -1,7 +1,8 @@
 import type { Team } from '@clubform/domain/documents/team';
+import { formatCount } from '@clubform/domain/plural';
 import { SPORTS } from '@clubform/domain/sports';
 
 /** "Basketball · 14 members" */
 export function describeTeam({ sport, member_count }: Team): string {
-  return `${SPORTS[sport].name} · ${member_count} ${member_count === 1 ? 'member' : 'members'}`;
+  return `${SPORTS[sport].name} · ${formatCount(member_count, 'member')}`;
 }

@@ -1,3 +1,4 @@
+import { formatCount } from '@clubform/domain/plural';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactElement } from 'react';
@@ -45,7 +46,7 @@ export const PostCard = memo(function PostCard({ post, onOpenMenu }: PostCardPro
         <View className="-mt-1 flex-row items-start justify-between">
           <ReactionBar target={{ type: 'post', id }} counts={post} />
           <SpringPressable
-            aria-label={commentCount === 1 ? '1 comment' : `${commentCount} comments`}
+            aria-label={formatCount(commentCount, 'comment')}
             onPress={openPost}
             className="-mr-2 min-h-11 min-w-11 flex-row items-center justify-end gap-1 pr-2"
           >

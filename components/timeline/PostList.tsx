@@ -4,12 +4,12 @@ import { useScrollToTop } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, type ReactElement } from 'react';
 import { RefreshControl, View } from 'react-native';
+import { LoadingFooter } from '@/components/ui/LoadingFooter';
 import { usePalette } from '@/hooks/theme/useTheme';
 import { TOP_OFFSET_THRESHOLD, useNewPosts } from '@/hooks/timeline/useNewPosts';
 import type { Timeline, TimelinePost } from '@/hooks/timeline/useTimeline';
 import type { ContentMenuState } from '@/components/moderation/ContentMenu';
 import { Button } from '@/components/ui/Button';
-import { Spinner } from '@/components/ui/Spinner';
 import { runOnline } from '@/services/runOnline';
 import { showErrorToast } from '@/stores/toastStore';
 import { PostCard } from './PostCard';
@@ -49,7 +49,7 @@ export function PostList({ query, posts, onOpenMenu }: PostListProps): ReactElem
         onScroll={onScroll}
         onEndReached={query.loadMore}
         onEndReachedThreshold={1.5}
-        ListFooterComponent={<View className="items-center pb-4">{hasMore && <Spinner />}</View>}
+        ListFooterComponent={hasMore ? <LoadingFooter /> : <View className="h-4" />}
         refreshControl={
           <RefreshControl
             refreshing={refresh.isPending}

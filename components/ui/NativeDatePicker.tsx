@@ -1,6 +1,5 @@
-import { formatCalendarDate, parseCalendarDate } from '@clubform/domain/dates';
+import { formatCalendarDate, formatMonthDay, parseCalendarDate } from '@clubform/domain/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -24,7 +23,7 @@ export function NativeDatePicker({
   };
 
   if (Platform.OS === 'android') {
-    const dateText = format(options.value, 'MMM d');
+    const dateText = formatMonthDay(options.value);
     return (
       <Chip
         icon={Calendar}

@@ -2,8 +2,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { showErrorToast, showToast } from '@/stores/toastStore';
 
 /** Copies text to the clipboard and confirms it with a toast. */
-export function copyText(text: string): void {
+export function copyText(text: string, confirmation = 'Copied.'): void {
   setStringAsync(text)
-    .then(() => showToast('Copied.'))
+    .then(() => showToast(confirmation))
     .catch(showErrorToast);
 }

@@ -1,5 +1,5 @@
 import type { Member } from '@clubform/domain/documents/team';
-import { deburr } from 'es-toolkit';
+import { searchMembers } from '@clubform/domain/memberSearch';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/members/Avatar';
@@ -17,19 +17,13 @@ import { getAllPlayersQuery } from '@/services/videos/playerQueries';
 /** A sheet's content is not virtualized, so the search narrows a long list. */
 const MAX_ROW_COUNT = 30;
 
-function normalizeName(name: string): string {
-  return deburr(name).toLowerCase().trim();
-}
-
 function PlayerSearch({ onSelect }: { onSelect(player: Member): void }): ReactElement {
   const query = useLiveQuery(getAllPlayersQuery(useTeamSession().team.id));
   const [searchText, setSearchText] = useState('');
   if (query.status !== 'ready')
     return <QueryFallback query={query} skeleton={<RowListSkeleton />} />;
 
-  const matches = query.data.filter((player) =>
-    normalizeName(player.display_name).includes(normalizeName(searchText)),
-  );
+  const matches = searchMembers(query.data, searchText);
   return (
     <>
       <TextField

@@ -2,10 +2,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { PushPrompt } from '@/components/notifications/PushPrompt';
+import { LoadingFooter } from '@/components/ui/LoadingFooter';
 import { Sheet } from '@/components/ui/Sheet';
-import { Spinner } from '@/components/ui/Spinner';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { usePalette } from '@/hooks/theme/useTheme';
 import type { GridItem, VideoGridData } from '@/hooks/videos/useVideoGrid';
@@ -54,13 +54,7 @@ export function VideoGrid({ query, items }: VideoGridData): ReactElement {
             <PushPrompt category="analysis" className="mx-1.5 mb-4" />
           ) : null
         }
-        ListFooterComponent={
-          hasMore ? (
-            <View className="items-center pb-6 pt-2">
-              <Spinner tone="muted" />
-            </View>
-          ) : null
-        }
+        ListFooterComponent={hasMore ? <LoadingFooter /> : null}
         refreshControl={
           <RefreshControl
             refreshing={refresh.isPending}

@@ -1,3 +1,4 @@
+import { formatCount } from '@clubform/domain/plural';
 import { router } from 'expo-router';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
@@ -17,7 +18,7 @@ import { EmptyVideoGrid, VideoGridSkeleton } from './VideoGridStates';
 /** "20+" while more pages exist, because an exact count would read the whole index. */
 function formatClipCount({ query, items }: VideoGridData): string {
   const hasMore = query.status === 'ready' && query.hasMore;
-  return items.length === 1 && !hasMore ? '1 clip' : `${items.length}${hasMore ? '+' : ''} clips`;
+  return hasMore ? `${items.length}+ clips` : formatCount(items.length, 'clip');
 }
 
 function GridContent({ grid, filter }: { grid: VideoGridData; filter: VideoFilter }): ReactElement {

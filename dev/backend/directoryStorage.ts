@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
+import { hasErrorCode } from '@clubform/domain/hasErrorCode';
 import type { ObjectStorage, StoredObject } from '../../functions/src/media/objectStorage';
 import { createSignedUrl } from '../../functions/src/media/urlSignature';
 
@@ -39,7 +40,7 @@ async function describeObject(directory: string, key: string): Promise<StoredObj
   try {
     return [{ key, sizeBytes: (await stat(getObjectPath(directory, key))).size }];
   } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return [];
+    if (hasErrorCode(error, 'ENOENT')) return [];
     throw error;
   }
 }

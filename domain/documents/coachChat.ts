@@ -33,7 +33,6 @@ export const coachSessionSchema = z.object({
   team_id: idSchema,
   created_at: timestampSchema,
 });
-export type CoachSession = z.infer<typeof coachSessionSchema>;
 
 /** coach_messages/{messageId} */
 export const coachMessageSchema = z.object({

@@ -9,7 +9,6 @@ export const videoStatusSchema = z.enum([
   'analyzed',
   'failed',
 ]);
-export type VideoStatus = z.infer<typeof videoStatusSchema>;
 
 /** The transcoded copy that teammates play. */
 export const renditionSchema = z.object({

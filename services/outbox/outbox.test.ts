@@ -1,12 +1,8 @@
 import { AppError } from '@clubform/domain/errors';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createMemoryStorage } from '../../tests/support/memoryStorage';
-import {
-  MAX_RETRY_DELAY_MS,
-  MIN_RETRY_DELAY_MS,
-  openOutbox,
-  SENT_ENTRY_LIFETIME_MS,
-} from './outbox';
+import { MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from '../retryDelay';
+import { openOutbox, SENT_ENTRY_LIFETIME_MS } from './outbox';
 import { createOutboxStorage } from './outboxStorage';
 
 beforeEach(() => void vi.useFakeTimers());

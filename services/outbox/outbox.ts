@@ -1,10 +1,9 @@
 import { getErrorCode } from '@clubform/domain/errors';
+import { getRetryDelayMs } from '../retryDelay';
 import type { OutboxContent, OutboxEntry, OutboxItem } from './outboxItem';
 import { isTransientError, type OutboxSender } from './outboxSender';
 import type { OutboxStorage } from './outboxStorage';
 
-export const MIN_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 30_000;
 export const SENT_ENTRY_LIFETIME_MS = 3000;
 
 interface OutboxDependencies {
@@ -38,7 +37,7 @@ export async function openOutbox(dependencies: OutboxDependencies): Promise<Outb
   let isClosed = false;
   let activeSend: { id: string; controller: AbortController } | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let failureCount = 0;
 
   function setEntries(nextEntries: OutboxEntry[]): void {
     entries = nextEntries;
@@ -59,7 +58,7 @@ export async function openOutbox(dependencies: OutboxDependencies): Promise<Outb
   }
 
   async function recordSuccess(item: OutboxItem): Promise<void> {
-    retryDelayMs = MIN_RETRY_DELAY_MS;
+    failureCount = 0;
     updateEntry(item.id, { status: 'sent', progress: null });
     setTimeout(() => removeEntry(item).catch(logStorageError), SENT_ENTRY_LIFETIME_MS);
     await storage.deleteItem(item);
@@ -68,8 +67,8 @@ export async function openOutbox(dependencies: OutboxDependencies): Promise<Outb
   async function recordFailure(item: OutboxItem, error: unknown): Promise<void> {
     if (isTransientError(error)) {
       updateEntry(item.id, { progress: null });
-      retryTimer = setTimeout(sendWithoutDelay, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      failureCount += 1;
+      retryTimer = setTimeout(sendWithoutDelay, getRetryDelayMs(failureCount));
       return;
     }
     const errorCode = getErrorCode(error);
@@ -147,7 +146,7 @@ export async function openOutbox(dependencies: OutboxDependencies): Promise<Outb
 
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
-      retryDelayMs = MIN_RETRY_DELAY_MS;
+      failureCount = 0;
       sendWithoutDelay();
     },
 

@@ -1,12 +1,10 @@
 import { getErrorCode } from '@clubform/domain/errors';
 import { delay, noop } from 'es-toolkit';
 import { isTransientError } from '../outbox/outboxSender';
+import { getRetryDelayMs } from '../retryDelay';
 import { deleteSentData, sendVideo, type UploadServices } from './sendVideo';
 import { openUploadList, type UploadListOptions } from './uploadList';
 import type { NewVideoUpload, VideoUpload } from './videoUpload';
-
-export const MIN_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 30_000;
 
 interface UploadManagerOptions extends UploadListOptions {
   services: UploadServices;
@@ -34,7 +32,7 @@ export async function openUploadManager(options: UploadManagerOptions): Promise<
   const list = await openUploadList(options);
   let isOnline = false;
   let active: { id: string; controller: AbortController } | null = null;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let failureCount = 0;
 
   async function removeUpload({ id, fileName }: VideoUpload): Promise<void> {
     await list.remove(id);
@@ -56,17 +54,16 @@ export async function openUploadManager(options: UploadManagerOptions): Promise<
     } catch (error) {
       if (signal.aborted) return;
       if (isTransientError(error)) {
-        const delayMs = retryDelayMs;
-        retryDelayMs = Math.min(2 * delayMs, MAX_RETRY_DELAY_MS);
+        failureCount += 1;
         // delay rejects only when signal ends the backoff early.
-        return delay(delayMs, { signal }).catch(noop);
+        return delay(getRetryDelayMs(failureCount), { signal }).catch(noop);
       }
       if (getErrorCode(error) === 'unknown') console.warn(`upload ${upload.id} failed`, error);
       if (upload.status === 'pending') {
         return list.update(upload.id, { status: 'failed', errorCode: getErrorCode(error) });
       }
     }
-    retryDelayMs = MIN_RETRY_DELAY_MS;
+    failureCount = 0;
     // An upload that was cancelled during its confirmation still needs its deletion.
     if (list.find(upload.id)?.status === upload.status) await removeUpload(upload);
   }
@@ -89,7 +86,7 @@ export async function openUploadManager(options: UploadManagerOptions): Promise<
 
   function setOnline(nextIsOnline: boolean): void {
     isOnline = nextIsOnline;
-    retryDelayMs = MIN_RETRY_DELAY_MS;
+    failureCount = 0;
     // A request on the previous connection would only time out.
     active?.controller.abort();
     sendNextUpload();

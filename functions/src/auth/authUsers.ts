@@ -1,4 +1,5 @@
 import { AppError } from '@clubform/domain/errors';
+import { hasErrorCode } from '@clubform/domain/hasErrorCode';
 import type { Auth, UserRecord } from 'firebase-admin/auth';
 import type { Caller } from '../core/operationHandler';
 
@@ -25,8 +26,6 @@ export async function deleteAuthUser(auth: Auth, userId: string): Promise<void> 
   try {
     await auth.deleteUser(userId);
   } catch (error) {
-    const isMissing =
-      error instanceof Error && 'code' in error && error.code === 'auth/user-not-found';
-    if (!isMissing) throw error;
+    if (!hasErrorCode(error, 'auth/user-not-found')) throw error;
   }
 }

@@ -4,11 +4,11 @@ import {
   getPeerId,
   type DmThread,
 } from '@clubform/domain/documents/directMessage';
+import { hasErrorCode } from '@clubform/domain/hasErrorCode';
 import { truncateText } from '@clubform/domain/truncateText';
 import { pickBy } from 'es-toolkit';
 import { FieldValue, GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { listDocuments } from '../core/documents';
-import { hasGrpcStatus } from '../core/grpcStatus';
 import { getMessageCollection, getThreadReference, queryUnreadMessages } from './threadQueries';
 
 const MAX_PREVIEW_LENGTH = 120;
@@ -68,7 +68,7 @@ export async function updateThreadSummary(db: Firestore, threadId: string): Prom
       );
       return;
     } catch (error) {
-      if (!hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION)) throw error;
+      if (!hasErrorCode(error, GrpcStatus.FAILED_PRECONDITION)) throw error;
     }
   }
 }

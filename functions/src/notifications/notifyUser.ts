@@ -5,13 +5,13 @@ import {
   type PushPayload,
 } from '@clubform/domain/documents/notification';
 import { userSchema } from '@clubform/domain/documents/user';
+import { hasErrorCode } from '@clubform/domain/hasErrorCode';
 import { truncateText } from '@clubform/domain/truncateText';
 import { addDays } from 'date-fns';
 import { FieldValue, GrpcStatus, type DocumentReference } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
 import type { BackendContext } from '../core/backendContext';
 import { findDocument } from '../core/documents';
-import { hasGrpcStatus } from '../core/grpcStatus';
 import { findTeamMember } from '../core/membership';
 
 // Keeps a push of 4-byte characters far below the 4 KB limit of APNs and FCM.
@@ -42,7 +42,7 @@ async function createIfAbsent(reference: DocumentReference, data: object): Promi
     await reference.create(data);
     return true;
   } catch (error) {
-    if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return false;
+    if (hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) return false;
     throw error;
   }
 }

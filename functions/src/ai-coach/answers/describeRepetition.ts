@@ -1,5 +1,6 @@
 import { formatMeasuredValue } from '@clubform/domain/measurements';
 import type { Repetition } from '@clubform/domain/documents/analysis';
+import { formatCount } from '@clubform/domain/plural';
 import { sumBy } from 'es-toolkit';
 import { findFault, getDistanceFromTarget } from '../retrieval/clipCheckpoints';
 import { findNamedCheckpoint } from './checkpointAnswers';
@@ -21,7 +22,7 @@ export function describeCount({ analysis: { movement_id, repetitions } }: Scored
     const durationSec = sumBy(repetitions, ({ start_sec, end_sec }) => end_sec - start_sec);
     return `I measured one hold of about **${Math.round(durationSec)} seconds**.`;
   }
-  return `I found **${repetitions.length} ${repetitions.length === 1 ? 'rep' : 'reps'}** in this clip.`;
+  return `I found **${formatCount(repetitions.length, 'rep')}** in this clip.`;
 }
 
 /** Reports one repetition's own values, for the checkpoint that the question names or for all. */

@@ -1,6 +1,5 @@
 import { formatMeasuredValue } from '@clubform/domain/measurements';
-import { parseCalendarDate } from '@clubform/domain/dates';
-import { format } from 'date-fns';
+import { formatMonthDay, parseCalendarDate } from '@clubform/domain/dates';
 import { maxBy, minBy } from 'es-toolkit';
 import type { EarlierClip } from '../coachModel';
 import { compilePhrases } from '../language/phrasePattern';
@@ -21,7 +20,7 @@ const MIN_CHANGE_POINTS = 3;
 
 function describeScoreChange(score: number, previous: EarlierClip): string {
   const change = score - previous.score;
-  const comparison = `${previous.score} on ${format(parseCalendarDate(previous.practicedOn), 'MMM d')}`;
+  const comparison = `${previous.score} on ${formatMonthDay(parseCalendarDate(previous.practicedOn))}`;
   if (Math.abs(change) < MIN_CHANGE_POINTS) {
     return `You scored **${score}**, about the same as ${comparison}.`;
   }
