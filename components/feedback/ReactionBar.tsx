@@ -36,12 +36,12 @@ function ReactionChip({
   counts,
   kind,
 }: ReactionBarProps & { kind: ReactionKind }): ReactElement {
-  const { count, isActive, toggle } = useReaction(target, counts, kind);
+  const { count, isActive, toggleReaction } = useReaction(target, counts, kind);
   const { label, icon } = REACTIONS[kind];
   const tone = isActive ? 'accent-text' : 'foreground';
 
   function handlePress(): void {
-    toggle();
+    toggleReaction();
     impactAsync(ImpactFeedbackStyle.Light).catch(console.warn);
   }
 

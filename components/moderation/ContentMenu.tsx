@@ -37,7 +37,7 @@ function OpenContentMenu({
   const { sheet, id, authorId } = state;
   const user = useUser();
   const author = useMember(authorId);
-  const close = (): void => onChange(null);
+  const closeSheet = (): void => onChange(null);
   const openSheet = (nextSheet: typeof sheet): void => onChange({ ...state, sheet: nextSheet });
 
   const authorItems = [
@@ -61,7 +61,7 @@ function OpenContentMenu({
         isOpen={sheet === 'actions'}
         title={`${capitalize(type)} options`}
         items={authorId === user.id ? authorItems : readerItems}
-        onClose={close}
+        onClose={closeSheet}
       />
       <ConfirmSheet
         isOpen={sheet === 'deletion'}
@@ -69,10 +69,10 @@ function OpenContentMenu({
         message={deletionMessage}
         confirmLabel="Delete"
         onConfirm={() => onDelete(id)}
-        onClose={close}
+        onClose={closeSheet}
       />
-      <ReportSheet content={sheet === 'report' ? { type, id } : null} onClose={close} />
-      <BlockSheet userId={sheet === 'block' ? authorId : null} onClose={close} />
+      <ReportSheet content={sheet === 'report' ? { type, id } : null} onClose={closeSheet} />
+      <BlockSheet userId={sheet === 'block' ? authorId : null} onClose={closeSheet} />
     </>
   );
 }

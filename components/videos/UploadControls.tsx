@@ -26,7 +26,7 @@ interface UploadControlsProps {
 export function UploadControls({ upload, onCancelled }: UploadControlsProps): ReactElement {
   const { label, progress = 0 } = useUploadProgress(upload);
 
-  async function cancel(): Promise<void> {
+  async function handleCancel(): Promise<void> {
     await cancelUpload(upload.id);
     showToast('Upload cancelled');
     onCancelled?.();
@@ -58,7 +58,7 @@ export function UploadControls({ upload, onCancelled }: UploadControlsProps): Re
         <Button
           label="Cancel upload"
           variant="danger"
-          onPress={() => void cancel().catch(showErrorToast)}
+          onPress={() => void handleCancel().catch(showErrorToast)}
         />
       </View>
     </View>

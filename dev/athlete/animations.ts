@@ -2,7 +2,7 @@ import type { Animation } from './animation';
 import type { Posture } from './body';
 import type { FaultSeverities, RenderedMovement } from './clipOptions';
 
-function crouch(kneeFlexion: number, trunkLean: number): Partial<Posture> {
+function createCrouchPosture(kneeFlexion: number, trunkLean: number): Partial<Posture> {
   return { kneeFlexion, shinLean: kneeFlexion * 0.32, trunkLean, headLean: trunkLean * 0.25 };
 }
 
@@ -14,7 +14,10 @@ function liftFeet(liftCm: number): Partial<Posture> {
 const squat: Animation = {
   bounds: { left: -45, right: 95, height: 178 },
   createKeyframes: (faults) => {
-    const bottom = crouch(114 - 52 * faults['shallow-depth'], 36 + 32 * faults['trunk-lean']);
+    const bottom = createCrouchPosture(
+      114 - 52 * faults['shallow-depth'],
+      36 + 32 * faults['trunk-lean'],
+    );
     return [
       [-1.25, {}],
       [0, { ...bottom, armDirection: 86, elbowFlexion: 8 }],
@@ -85,12 +88,19 @@ const verticalJump: Animation = {
       [-1.1, {}],
       [
         -0.5,
-        { ...crouch(92 * depth, 40 + extraLean), armDirection: -55 * swing, elbowFlexion: 12 },
+        {
+          ...createCrouchPosture(92 * depth, 40 + extraLean),
+          armDirection: -55 * swing,
+          elbowFlexion: 12,
+        },
       ],
       [-0.25, { ...liftFeet(8), armDirection: 120 * swing, elbowFlexion: 30 }],
       [0, { ...liftFeet(42), armDirection: 150 * swing, elbowFlexion: 12 }],
-      [0.27, { ...liftFeet(6), ...crouch(26 * depth, 12), armDirection: 80 * swing }],
-      [0.52, { ...crouch(80 * depth, 30 + extraLean), armDirection: 45, elbowFlexion: 35 }],
+      [0.27, { ...liftFeet(6), ...createCrouchPosture(26 * depth, 12), armDirection: 80 * swing }],
+      [
+        0.52,
+        { ...createCrouchPosture(80 * depth, 30 + extraLean), armDirection: 45, elbowFlexion: 35 },
+      ],
       [1.1, {}],
     ];
   },
@@ -99,20 +109,20 @@ const verticalJump: Animation = {
 const jumpShot: Animation = {
   bounds: { left: -45, right: 75, height: 235 },
   createKeyframes: (faults) => {
-    const ready = { ...crouch(14, 6), armDirection: 10, elbowFlexion: 80 };
+    const ready = { ...createCrouchPosture(14, 6), armDirection: 10, elbowFlexion: 80 };
     const release = {
       armDirection: 142 - 42 * faults['low-arms'],
       elbowFlexion: 10 + 42 * faults['low-arms'],
       trunkLean: 1 + 22 * faults['trunk-lean'],
       headLean: -8,
     };
-    const dip = crouch(72 - 48 * faults['shallow-depth'], 20);
+    const dip = createCrouchPosture(72 - 48 * faults['shallow-depth'], 20);
     return [
       [-1.1, ready],
       [-0.5, { ...dip, armDirection: 24, elbowFlexion: 104 }],
       [-0.14, { ...liftFeet(9), armDirection: 98, elbowFlexion: 102, wristFlexion: -40 }],
       [0.08, { ...liftFeet(26), ...release, wristFlexion: 55, ballDistance: 14 }],
-      [0.4, { ...crouch(34, 8), ...release, wristFlexion: 70, ballDistance: 380 }],
+      [0.4, { ...createCrouchPosture(34, 8), ...release, wristFlexion: 70, ballDistance: 380 }],
       [1.1, ready],
     ];
   },

@@ -14,7 +14,7 @@ import { useServices } from '../useServices';
 
 export interface ReactionControl extends ReactionSummary {
   /** Takes effect at once, and is undone when the server refuses it. */
-  toggle(): void;
+  toggleReaction(): void;
 }
 
 export function useReaction(
@@ -35,7 +35,7 @@ export function useReaction(
   const choice = useReactionStore((choices) => choices[reactionId]);
   const summary = summarizeReaction(counts, kind, user.id, choice);
 
-  function toggle(): void {
+  function toggleReaction(): void {
     setReactionChoice(reactionId, !summary.isActive);
     saveReaction(db, reaction, !summary.isActive).catch((error: unknown) => {
       setReactionChoice(reactionId, undefined);
@@ -43,5 +43,5 @@ export function useReaction(
     });
   }
 
-  return { ...summary, toggle };
+  return { ...summary, toggleReaction };
 }

@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { createMemoryStorage } from '../../tests/support/memoryStorage';
 import { createDeviceRegistry } from './deviceRegistry';
 
-function setUp() {
+function createRegistryFixture() {
   const devices = new Map();
   const dependencies = {
     storage: createMemoryStorage(),
@@ -20,7 +20,7 @@ function setUp() {
 }
 
 it('keeps one document when the token is replaced after a restart', async () => {
-  const { registry, restart, listDevices } = setUp();
+  const { registry, restart, listDevices } = createRegistryFixture();
   await registry.getPushRegistry('maya').register('old', 'ios');
 
   await restart().getPushRegistry('maya').register('new', 'ios');
@@ -29,7 +29,7 @@ it('keeps one document when the token is replaced after a restart', async () => 
 });
 
 it('keeps one document when the token is reported twice at once', async () => {
-  const { registry, listDevices } = setUp();
+  const { registry, listDevices } = createRegistryFixture();
   const { register } = registry.getPushRegistry('maya');
 
   await Promise.all([register('token', 'ios'), register('token', 'ios')]);
@@ -38,7 +38,7 @@ it('keeps one document when the token is reported twice at once', async () => {
 });
 
 it('finishes an offline sign-out after a restart', async () => {
-  const { registry, restart, deleteDevice, listDevices } = setUp();
+  const { registry, restart, deleteDevice, listDevices } = createRegistryFixture();
   await registry.getPushRegistry('maya').register('token', 'ios');
   await registry.detach();
   deleteDevice.mockRejectedValueOnce(new AppError('offline', 'no connection'));
@@ -50,7 +50,7 @@ it('finishes an offline sign-out after a restart', async () => {
 });
 
 it("deletes the previous account's document when another account registers", async () => {
-  const { registry, listDevices } = setUp();
+  const { registry, listDevices } = createRegistryFixture();
   await registry.getPushRegistry('maya').register('token', 'ios');
 
   await registry.getPushRegistry('jun').register('token', 'ios');
@@ -60,7 +60,7 @@ it("deletes the previous account's document when another account registers", asy
 });
 
 it('keeps the new document when an account signs in again before its old one is deleted', async () => {
-  const { registry, listDevices } = setUp();
+  const { registry, listDevices } = createRegistryFixture();
   await registry.getPushRegistry('maya').register('old', 'ios');
   await registry.detach();
 

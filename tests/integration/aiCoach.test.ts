@@ -21,7 +21,7 @@ async function createCoachFixture(model = builtInCoach) {
     storeAnalyzedVideo(backend.db, { team_id: team.teamId, owner_id: team.player, ...fields });
   const videoId = await storeVideo({ practiced_on: '2026-01-10' });
 
-  function ask(userId, input = {}) {
+  function askQuestion(userId, input = {}) {
     const defaults = { videoId, questionId: randomUUID(), question: QUESTION };
     return backend.callOperation(userId, 'askCoach', { ...defaults, ...input });
   }
@@ -31,7 +31,14 @@ async function createCoachFixture(model = builtInCoach) {
   }
   const getStatus = (userId) => backend.callOperation(userId, 'getCoachStatus');
   const getLastRequest = () => answerQuestion.mock.lastCall[0];
-  const helpers = { ask, listMessages, getStatus, getLastRequest, storeVideo, answerQuestion };
+  const helpers = {
+    askQuestion,
+    listMessages,
+    getStatus,
+    getLastRequest,
+    storeVideo,
+    answerQuestion,
+  };
   return { ...backend, ...team, videoId, ...helpers };
 }
 
@@ -43,9 +50,9 @@ async function createExternalFixture() {
 
 describe('askCoach', () => {
   it('stores the question and then its answer', async () => {
-    const { ask, listMessages, player, teamId } = await createCoachFixture();
+    const { askQuestion, listMessages, player, teamId } = await createCoachFixture();
 
-    await ask(player);
+    await askQuestion(player);
 
     expect(await listMessages()).toMatchObject([
       { role: 'user', body: QUESTION, user_id: player, team_id: teamId },
@@ -56,7 +63,7 @@ describe('askCoach', () => {
   it.each(['teammate', 'coach'])("answers a %s about the player's clip", async (caller) => {
     const fixture = await createCoachFixture();
 
-    await fixture.ask(fixture[caller]);
+    await fixture.askQuestion(fixture[caller]);
 
     expect(fixture.getLastRequest().clip.isOwnClip).toBe(false);
   });
@@ -68,7 +75,7 @@ describe('askCoach', () => {
   ])('rejects %s with %s', async (caller, code) => {
     const fixture = await createCoachFixture();
 
-    await expect(fixture.ask(fixture[caller] ?? null)).rejects.toMatchObject({ code });
+    await expect(fixture.askQuestion(fixture[caller] ?? null)).rejects.toMatchObject({ code });
   });
 
   it.each([
@@ -76,22 +83,23 @@ describe('askCoach', () => {
     ['a long question', { question: 'a'.repeat(MAX_QUESTION_LENGTH + 1) }, 'invalid_input'],
     ['a missing video', { videoId: 'missing' }, 'not_found'],
   ])('rejects %s', async (_name, input, code) => {
-    const { ask, player } = await createCoachFixture();
+    const { askQuestion, player } = await createCoachFixture();
 
-    await expect(ask(player, input)).rejects.toMatchObject({ code });
+    await expect(askQuestion(player, input)).rejects.toMatchObject({ code });
   });
 
   it('rejects a video without an analysis', async () => {
-    const { ask, db, player, videoId } = await createCoachFixture();
+    const { askQuestion, db, player, videoId } = await createCoachFixture();
     await db.doc(`analyses/${videoId}`).delete();
 
-    await expect(ask(player)).rejects.toMatchObject({ code: 'analysis_required' });
+    await expect(askQuestion(player)).rejects.toMatchObject({ code: 'analysis_required' });
   });
 
   it('passes the last 20 messages, oldest first', async () => {
-    const { ask, getLastRequest, player } = await createCoachFixture();
+    const { askQuestion, getLastRequest, player } = await createCoachFixture();
 
-    for (const number of range(1, 13)) await ask(player, { question: `How was rep ${number}?` });
+    for (const number of range(1, 13))
+      await askQuestion(player, { question: `How was rep ${number}?` });
 
     const { history } = getLastRequest();
     expect(history).toHaveLength(20);
@@ -99,43 +107,45 @@ describe('askCoach', () => {
   });
 
   it("passes none of another user's messages", async () => {
-    const { ask, getLastRequest, player, coach } = await createCoachFixture();
-    await ask(player);
+    const { askQuestion, getLastRequest, player, coach } = await createCoachFixture();
+    await askQuestion(player);
 
-    await ask(coach);
+    await askQuestion(coach);
 
     expect(getLastRequest().history).toEqual([]);
   });
 
   it("passes only the athlete's earlier clips of the same movement", async () => {
-    const { ask, getLastRequest, storeVideo, player, teammate } = await createCoachFixture();
+    const { askQuestion, getLastRequest, storeVideo, player, teammate } =
+      await createCoachFixture();
     await storeVideo({ practiced_on: '2026-01-03' });
     await storeVideo({ practiced_on: '2026-01-17' });
     await storeVideo({ practiced_on: '2026-01-04', movement_key: 'lunge' });
     await storeVideo({ practiced_on: '2026-01-05', owner_id: teammate });
 
-    await ask(player);
+    await askQuestion(player);
 
     expect(getLastRequest().clip.earlierClips).toMatchObject([{ practicedOn: '2026-01-03' }]);
   });
 
   it('stores nothing when the video is deleted during the answer', async () => {
-    const { ask, answerQuestion, db, listMessages, player, videoId } = await createCoachFixture();
+    const { askQuestion, answerQuestion, db, listMessages, player, videoId } =
+      await createCoachFixture();
     answerQuestion.mockImplementationOnce(async (request) => {
       await db.doc(`analyses/${videoId}`).delete();
       return builtInCoach.answerQuestion(request);
     });
 
-    await expect(ask(player)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(askQuestion(player)).rejects.toMatchObject({ code: 'not_found' });
     expect(await listMessages()).toEqual([]);
   });
 });
 
 describe('daily quota', () => {
   it('answers exactly 30 of 40 concurrent questions', async () => {
-    const { ask, listMessages, player } = await createCoachFixture();
+    const { askQuestion, listMessages, player } = await createCoachFixture();
 
-    const results = await Promise.allSettled(range(40).map(() => ask(player)));
+    const results = await Promise.allSettled(range(40).map(() => askQuestion(player)));
 
     const errorCodes = results.flatMap((result) => result.reason?.code ?? []);
     expect(errorCodes).toEqual(Array(10).fill('daily_limit_reached'));
@@ -143,40 +153,40 @@ describe('daily quota', () => {
   });
 
   it("counts a user's questions across videos", async () => {
-    const { ask, storeVideo, player } = await createCoachFixture();
-    await ask(player);
+    const { askQuestion, storeVideo, player } = await createCoachFixture();
+    await askQuestion(player);
 
-    const status = await ask(player, { videoId: await storeVideo() });
+    const status = await askQuestion(player, { videoId: await storeVideo() });
 
     expect(status.remainingQuestionCount).toBe(MAX_DAILY_QUESTION_COUNT - 2);
   });
 
   it('uses no quota for a failed answer', async () => {
-    const { ask, answerQuestion, getStatus, player } = await createCoachFixture();
+    const { askQuestion, answerQuestion, getStatus, player } = await createCoachFixture();
     answerQuestion.mockRejectedValueOnce(new Error('model failure'));
 
-    await expect(ask(player)).rejects.toThrow('model failure');
+    await expect(askQuestion(player)).rejects.toThrow('model failure');
 
     expect((await getStatus(player)).remainingQuestionCount).toBe(MAX_DAILY_QUESTION_COUNT);
   });
 
   it('answers and counts a resent questionId once', async () => {
-    const { ask, listMessages, player } = await createCoachFixture();
-    const send = () => ask(player, { questionId: 'resent' });
-    await Promise.all([send(), send()]);
+    const { askQuestion, listMessages, player } = await createCoachFixture();
+    const sendQuestion = () => askQuestion(player, { questionId: 'resent' });
+    await Promise.all([sendQuestion(), sendQuestion()]);
 
-    const status = await send();
+    const status = await sendQuestion();
 
     expect(await listMessages()).toHaveLength(2);
     expect(status.remainingQuestionCount).toBe(MAX_DAILY_QUESTION_COUNT - 1);
   });
 
   it("resets at midnight in the user's time zone", async () => {
-    const { ask, db, getStatus, player } = await createCoachFixture();
+    const { askQuestion, db, getStatus, player } = await createCoachFixture();
     await db.doc(`users/${player}`).update({ time_zone: 'Asia/Tokyo' });
     onTestFinished(() => void vi.useRealTimers());
     vi.setSystemTime('2026-01-10T23:59:00+09:00');
-    const { resetsAtMs } = await ask(player);
+    const { resetsAtMs } = await askQuestion(player);
 
     vi.setSystemTime(resetsAtMs);
 
@@ -188,10 +198,10 @@ describe('daily quota', () => {
     ['My knee hurts', 'injury'],
     ['I want to disappear', 'wellbeing'],
   ])('refers "%s" at the limit', async (question, topic) => {
-    const { ask, db, listMessages, player } = await createCoachFixture();
+    const { askQuestion, db, listMessages, player } = await createCoachFixture();
     await consumeQuestions(db, player);
 
-    await ask(player, { question });
+    await askQuestion(player, { question });
 
     expect((await listMessages()).at(-1)).toMatchObject({ role: 'assistant', topic });
   });
@@ -199,17 +209,17 @@ describe('daily quota', () => {
 
 describe('with an external model', () => {
   it('sends nothing before consent', async () => {
-    const { ask, player, requests } = await createExternalFixture();
+    const { askQuestion, player, requests } = await createExternalFixture();
 
-    await expect(ask(player)).rejects.toMatchObject({ code: 'consent_required' });
+    await expect(askQuestion(player)).rejects.toMatchObject({ code: 'consent_required' });
     expect(requests).toEqual([]);
   });
 
   it("stores the model's reply after consent", async () => {
-    const { ask, callOperation, listMessages, player } = await createExternalFixture();
+    const { askQuestion, callOperation, listMessages, player } = await createExternalFixture();
     await callOperation(player, 'giveCoachConsent');
 
-    await ask(player);
+    await askQuestion(player);
 
     expect((await listMessages()).at(-1).body).toBe('Keep your chest up.');
   });
@@ -223,19 +233,22 @@ describe('with an external model', () => {
   });
 
   it('refers an injury without consent and without the model', async () => {
-    const { ask, listMessages, player, requests } = await createExternalFixture();
+    const { askQuestion, listMessages, player, requests } = await createExternalFixture();
 
-    await ask(player, { question: 'I twisted my ankle' });
+    await askQuestion(player, { question: 'I twisted my ankle' });
 
     expect((await listMessages()).at(-1).topic).toBe('injury');
     expect(requests).toEqual([]);
   });
 
   it("sends no member's name and no document id", async () => {
-    const { ask, callOperation, player, requests, teamId, videoId } = await createExternalFixture();
+    const { askQuestion, callOperation, player, requests, teamId, videoId } =
+      await createExternalFixture();
     await callOperation(player, 'giveCoachConsent');
 
-    await ask(player, { question: 'This is Maya Ortiz. Is my squat deeper than jun squats?' });
+    await askQuestion(player, {
+      question: 'This is Maya Ortiz. Is my squat deeper than jun squats?',
+    });
 
     expect(JSON.stringify(requests[0].body)).not.toMatch(
       new RegExp(`\\b(maya|ortiz|jun|${player}|${teamId}|${videoId})\\b`, 'i'),
@@ -260,9 +273,13 @@ describe('coach status', () => {
 describe('deleteCoachSessions', () => {
   it("deletes every user's conversation about one analysis only", async () => {
     const fixture = await createCoachFixture();
-    const { ask, context, db, listMessages, player, coach, videoId } = fixture;
+    const { askQuestion, context, db, listMessages, player, coach, videoId } = fixture;
     const otherVideoId = await fixture.storeVideo();
-    await Promise.all([ask(player), ask(coach), ask(player, { videoId: otherVideoId })]);
+    await Promise.all([
+      askQuestion(player),
+      askQuestion(coach),
+      askQuestion(player, { videoId: otherVideoId }),
+    ]);
 
     await deleteCoachSessions(context, videoId);
 

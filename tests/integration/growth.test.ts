@@ -9,7 +9,7 @@ function createGrowthFixture() {
   const { db } = createTestBackend();
   const fields = { team_id: DAY.teamId, practiced_on: DAY.date };
 
-  async function store(collectionId, document) {
+  async function storeDocument(collectionId, document) {
     const reference = db.doc(`${collectionId}/${document.id}`);
     await reference.set(document);
     return reference;
@@ -17,9 +17,12 @@ function createGrowthFixture() {
 
   return {
     addLog: (overrides) =>
-      store('practice_logs', buildPracticeLog({ ...fields, user_id: DAY.userId, ...overrides })),
+      storeDocument(
+        'practice_logs',
+        buildPracticeLog({ ...fields, user_id: DAY.userId, ...overrides }),
+      ),
     addVideo: (overrides) =>
-      store('videos', buildVideo({ ...fields, owner_id: DAY.userId, ...overrides })),
+      storeDocument('videos', buildVideo({ ...fields, owner_id: DAY.userId, ...overrides })),
     async summarize(date = DAY.date) {
       await summarizeDay(db, { ...DAY, date });
       return (await db.doc('practice_summaries/team_player_2026').get()).get('days');

@@ -11,7 +11,7 @@ import { notifyUser } from '../../functions/src/notifications/notifyUser';
 import { createTeamFixture } from '../support/teamFixture';
 import { createTestBackend } from '../support/testBackend';
 
-async function setUp() {
+async function createNotificationFixture() {
   const backend = createTestBackend();
   const { context, db } = backend;
   const team = await createTeamFixture(db);
@@ -64,7 +64,7 @@ async function startRelay(errorByToken = {}) {
 
 describe('notifyUser', () => {
   it('stores an unread notification and pushes it', async () => {
-    const { notify, listData, pushes, player } = await setUp();
+    const { notify, listData, pushes, player } = await createNotificationFixture();
 
     await notify();
 
@@ -74,7 +74,7 @@ describe('notifyUser', () => {
   });
 
   it('pushes once when an event is delivered concurrently', async () => {
-    const { notify, pushes } = await setUp();
+    const { notify, pushes } = await createNotificationFixture();
 
     await Promise.all([notify(), notify(), notify()]);
 
@@ -82,7 +82,7 @@ describe('notifyUser', () => {
   });
 
   it('notifies each recipient of one event', async () => {
-    const { notify, pushes, player, teammate } = await setUp();
+    const { notify, pushes, player, teammate } = await createNotificationFixture();
 
     await notify();
     await notify({ recipientId: teammate });
@@ -95,7 +95,7 @@ describe('notifyUser', () => {
     ['a removed member', 'removed'],
     ['a member of another team', 'outsider'],
   ])('does not notify %s', async (_description, name) => {
-    const fixture = await setUp();
+    const fixture = await createNotificationFixture();
 
     await fixture.notify({ recipientId: fixture[name] });
 
@@ -103,7 +103,7 @@ describe('notifyUser', () => {
   });
 
   it('does not notify a user who blocked the actor', async () => {
-    const { db, notify, listData, pushes, coach, player } = await setUp();
+    const { db, notify, listData, pushes, coach, player } = await createNotificationFixture();
     await db.doc(`users/${player}`).update({ blocked_user_ids: [coach] });
 
     await notify();
@@ -117,7 +117,7 @@ describe('notifyUser', () => {
     ['post_comment', 'comments'],
     ['direct_message', 'messages'],
   ])('lists %s without a push when the %s setting is off', async (kind, setting) => {
-    const { db, notify, listData, pushes, player } = await setUp();
+    const { db, notify, listData, pushes, player } = await createNotificationFixture();
     await db.doc(`users/${player}`).update({ [`notification_settings.${setting}`]: false });
 
     await notify({ kind });
@@ -127,7 +127,7 @@ describe('notifyUser', () => {
   });
 
   it('truncates a long body between code points', async () => {
-    const { notify, pushes } = await setUp();
+    const { notify, pushes } = await createNotificationFixture();
 
     await notify({ body: '🔥'.repeat(1000) });
 
@@ -135,7 +135,7 @@ describe('notifyUser', () => {
   });
 
   it('stores the notification when the relay is down', async () => {
-    const { notify, listData, addDevice, useRelay, player } = await setUp();
+    const { notify, listData, addDevice, useRelay, player } = await createNotificationFixture();
     const inbox = await startPushInbox({ host: LOOPBACK_HOST, port: 0 });
     await inbox.close();
     useRelay(inbox.url);
@@ -148,7 +148,7 @@ describe('notifyUser', () => {
 });
 
 it('deletes only the notifications of the given target', async () => {
-  const { context, notify, listData } = await setUp();
+  const { context, notify, listData } = await createNotificationFixture();
   await notify();
   await notify({ eventId: 'comment-2', targetId: 'video-2' });
 
@@ -159,7 +159,7 @@ it('deletes only the notifications of the given target', async () => {
 
 describe('the gorush sender', () => {
   async function setUpRelay(errorByToken = {}) {
-    const fixture = await setUp();
+    const fixture = await createNotificationFixture();
     const relay = await startRelay(errorByToken);
     fixture.useRelay(relay.url);
     return {
@@ -268,7 +268,7 @@ describe('the gorush sender', () => {
   });
 
   it('is recorded by the dev push inbox', async () => {
-    const { notify, addDevice, useRelay, player } = await setUp();
+    const { notify, addDevice, useRelay, player } = await createNotificationFixture();
     const inbox = await startPushInbox({ host: LOOPBACK_HOST, port: 0 });
     onTestFinished(inbox.close);
     useRelay(inbox.url);

@@ -18,7 +18,7 @@ vi.mock('firebase/firestore', async (importOriginal) => {
 
 const { adminDb, getClientDb } = await createRulesEnvironment();
 
-async function setUp() {
+async function createOutboxFixture() {
   const fixture = await createThreadFixture(adminDb);
   const { teamId, coach, player, threadId } = fixture;
   const post = buildPost({ team_id: teamId, author_id: coach });
@@ -82,7 +82,7 @@ async function setUp() {
 
 describe.each(['post', 'comment', 'message'])('a %s', (kind) => {
   it('is sent in order after a restart', async () => {
-    const { startApp, listBodies } = await setUp();
+    const { startApp, listBodies } = await createOutboxFixture();
     const firstRun = await startApp();
     await firstRun.enqueue(kind, 'First');
     await firstRun.enqueue(kind, 'Second');
@@ -94,7 +94,7 @@ describe.each(['post', 'comment', 'message'])('a %s', (kind) => {
   });
 
   it('is stored once when its acknowledgement is lost', async () => {
-    const { startApp, sender, listBodies } = await setUp();
+    const { startApp, sender, listBodies } = await createOutboxFixture();
     const send = vi.fn(sender.send).mockImplementationOnce(async (...parameters) => {
       await sender.send(...parameters);
       throw new AppError('unavailable', 'the connection closed before the response');
@@ -109,7 +109,7 @@ describe.each(['post', 'comment', 'message'])('a %s', (kind) => {
   });
 
   it('is stored once when the app ends between the write and its acknowledgement', async () => {
-    const { startApp, sender, listBodies } = await setUp();
+    const { startApp, sender, listBodies } = await createOutboxFixture();
     const firstRun = await startApp((...parameters) =>
       sender.send(...parameters).then(() => new Promise(() => {})),
     );
@@ -125,7 +125,7 @@ describe.each(['post', 'comment', 'message'])('a %s', (kind) => {
   });
 
   it('keeps its text when its author was removed from the team', async () => {
-    const { startApp, listBodies, teamId, player } = await setUp();
+    const { startApp, listBodies, teamId, player } = await createOutboxFixture();
     const app = await startApp();
     await app.enqueue(kind, 'Kept');
     await adminDb.doc(`teams/${teamId}/members/${player}`).delete();
@@ -138,7 +138,7 @@ describe.each(['post', 'comment', 'message'])('a %s', (kind) => {
 });
 
 it('sends a message that follows a comment on a deleted post', async () => {
-  const { startApp, post } = await setUp();
+  const { startApp, post } = await createOutboxFixture();
   const app = await startApp();
   await app.enqueue('comment', 'Too late');
   await app.enqueue('message', 'Still sent');
@@ -152,7 +152,7 @@ it('sends a message that follows a comment on a deleted post', async () => {
 it.each(['permission-denied', 'aborted'])(
   'sends a message whose first write fails with %s',
   async (code) => {
-    const { startApp, listBodies } = await setUp();
+    const { startApp, listBodies } = await createOutboxFixture();
     const app = await startApp();
     await app.enqueue('message', 'Contended');
     runTransaction.mockRejectedValueOnce({ code });
@@ -164,7 +164,7 @@ it.each(['permission-denied', 'aborted'])(
 );
 
 it('sends a post without its video when the video was deleted meanwhile', async () => {
-  const { startApp } = await setUp();
+  const { startApp } = await createOutboxFixture();
   const app = await startApp();
   await app.enqueue('post', 'Still sent', { video_id: 'deleted-video' });
 
