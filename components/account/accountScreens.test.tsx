@@ -1,6 +1,7 @@
 import { AppError } from '@clubform/domain/errors';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { reauthenticateWithCredential, signOut, updatePassword } from 'firebase/auth';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen } from '@/tests/support/renderScreen';
 import { AccountScreen } from './AccountScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
@@ -19,8 +20,6 @@ jest.mock('firebase/auth', () => ({
   updatePassword: jest.fn(async () => {}),
 }));
 
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const fillField = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 

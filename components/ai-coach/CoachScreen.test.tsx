@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { getCoachMessagesQuery } from '@/services/ai-coach/coachQueries';
 import { getVideoQuery } from '@/services/videos/videoQueries';
 import { useCoachQuestionStore } from '@/stores/coachQuestionStore';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { CoachScreen } from './CoachScreen';
 
@@ -67,10 +68,6 @@ const getSendButton = () => screen.getByRole('button', { name: 'Send question' }
 function sendQuestion(text = 'How is my back?') {
   fireEvent.changeText(getComposer(), text);
   fireEvent.press(getSendButton());
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => useCoachQuestionStore.setState(useCoachQuestionStore.getInitialState()));

@@ -8,6 +8,7 @@ import {
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { useAccountStore } from '@/stores/accountStore';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen } from '@/tests/support/renderScreen';
 import { CredentialsForm } from './CredentialsForm';
 import { RESEND_DELAY_SEC } from './ResendCodeButton';
@@ -21,7 +22,6 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const EMAIL = 'maya@school.example';
 const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
-const pressButton = (name) => user.press(screen.getByRole('button', { name }));
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 beforeEach(() => jest.useFakeTimers());

@@ -5,6 +5,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { impactAsync } from 'expo-haptics';
 import { getCommentsQuery } from '@/services/feedback/comments';
 import { saveReaction } from '@/services/feedback/reactions';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { createComment, setUpOutbox } from '@/tests/support/timelineFixtures';
 import { CommentComposer } from './CommentComposer';
@@ -19,10 +20,6 @@ jest.mock('expo-haptics', () => ({
 
 const TARGET = { type: 'video', id: 'video-1' };
 const send = setUpOutbox();
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('ReactionBar', () => {
   async function pressFire(saveResult) {

@@ -2,6 +2,7 @@ import { AppError } from '@clubform/domain/errors';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setMemberBlocked } from '@/services/moderation/blockedUsers';
 import { getReportsQuery } from '@/services/moderation/reportQueries';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
 import { ReportSheet } from './ReportSheet';
@@ -10,10 +11,6 @@ import { ReportsScreen } from './ReportsScreen';
 jest.mock('@/services/moderation/blockedUsers');
 
 const CONTENT = { type: 'message', id: 'message-1', threadId: 'thread-1' };
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('ReportSheet', () => {
   function renderSheet(reportContent) {

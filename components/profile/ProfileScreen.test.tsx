@@ -5,12 +5,11 @@ import { Share } from 'react-native';
 import { getInviteQuery } from '@/services/teams/teamQueries';
 import { useOutboxStore } from '@/stores/outboxStore';
 import { useThemeStore } from '@/stores/themeStore';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { ProfileScreen } from './ProfileScreen';
 
 jest.mock('firebase/auth', () => ({ onIdTokenChanged: () => () => {}, signOut: jest.fn() }));
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderProfile({ expiresAtMs = null, ...options } = {}) {
   const invite = { team_id: TEAM_ID, invite_code: 'K7MQ4XPA', code_expires_at: expiresAtMs };

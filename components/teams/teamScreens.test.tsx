@@ -2,14 +2,13 @@ import { AppError } from '@clubform/domain/errors';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getMemberListQuery } from '@/services/teams/teamQueries';
 import { useSessionStore } from '@/stores/sessionStore';
+import { pressButton } from '@/tests/support/pressButton';
 import { MEMBERS, renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { JoinScreen } from './JoinScreen';
 import { MembersScreen } from './MembersScreen';
 import { TeamSettingsScreen } from './TeamSettingsScreen';
 
 jest.mock('firebase/auth', () => ({ onIdTokenChanged: () => () => {} }));
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('JoinScreen', () => {
   const team = { id: 'team-2', name: 'Eastfield Tennis', sport: 'tennis' };

@@ -7,6 +7,7 @@ import { updatePost } from '@/services/timeline/postWrites';
 import { getVideoLookupQuery, getVideoQuery } from '@/services/videos/videoQueries';
 import { enqueueOutboxItem } from '@/stores/outboxStore';
 import { useToastStore } from '@/stores/toastStore';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { createAttachedVideo, createPost, setUpOutbox } from '@/tests/support/timelineFixtures';
 import { EditPostScreen } from './EditPostScreen';
@@ -21,10 +22,6 @@ const POST_QUERY = getPostQuery(TEAM_ID, 'post-1');
 const VIDEO_LOOKUP = getVideoLookupQuery(TEAM_ID);
 const BODY_LABEL = 'How did practice go?';
 const send = setUpOutbox();
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 function typeBody(text) {
   return act(async () => fireEvent.changeText(screen.getByLabelText(BODY_LABEL), text));

@@ -10,6 +10,7 @@ import { PhotoPermissionSheet } from '@/components/media/PhotoPermissionSheet';
 import { Button } from '@/components/ui/Button';
 import { useImagePicker } from '@/hooks/media/useImagePicker';
 import { addUpload } from '@/stores/uploadStore';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { UploadScreen } from './UploadScreen';
 
@@ -40,10 +41,6 @@ async function renderUpload({ sizeBytes = 5_000_000, ...picker } = {}) {
   await renderScreen(<UploadScreen />, {
     services: { fileSystem: { getSizeBytes: async () => sizeBytes } },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('UploadScreen', () => {

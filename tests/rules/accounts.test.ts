@@ -13,15 +13,12 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 import { createTextCases } from '../support/textCases';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb, getClientDb } = await createTeamRulesEnvironment();
 const OTHER_CALLERS = ['teammate', 'coach', 'outsider', 'removed', 'signedOut'];
 
-const getDb = (caller) => getClientDb(team[caller] ?? null);
 const getPlayerReference = (caller) => doc(getDb(caller), 'users', team.player);
 const updateOwnUser = (fields) => updateDoc(getPlayerReference('player'), fields);
 

@@ -17,19 +17,13 @@ import {
 import { describe, expect, it } from 'vitest';
 import { buildComment } from '../../dev/seed/documentBuilders';
 import { storeFeedbackTargets } from '../support/feedbackTargets';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 import { createTextCases } from '../support/textCases';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const targets = await storeFeedbackTargets(adminDb, team);
 const MEMBERS = ['player', 'teammate', 'coach'];
 const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
-
-function getDb(caller) {
-  return getClientDb(team[caller] ?? null);
-}
 
 function createComment(caller, fields = {}) {
   const id = randomUUID();

@@ -12,14 +12,11 @@ import {
   where,
 } from 'firebase/firestore';
 import { describe, it } from 'vitest';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 
 const OTHERS = ['teammate', 'coach', 'outsider', 'removed', 'signedOut'];
-const getDb = (name) => getClientDb(team[name] ?? null);
 
 function buildNotification(userId = team.player) {
   return { user_id: userId, team_id: team.teamId, title: 'Dana Kim', is_read: false };

@@ -17,18 +17,12 @@ import {
 } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
 import { buildPost, buildVideo } from '../../dev/seed/documentBuilders';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 import { createTextCases } from '../support/textCases';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const MEMBERS = ['player', 'teammate', 'coach'];
 const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
-
-function getDb(caller) {
-  return getClientDb(team[caller] ?? null);
-}
 
 function createPost(caller, fields = {}, id = randomUUID()) {
   const post = buildPost({ id, team_id: team.teamId, author_id: team[caller] ?? team.player });

@@ -18,18 +18,12 @@ import {
 import { describe, expect, it } from 'vitest';
 import { createPracticeLog } from '@/services/growth/practiceLogWrites';
 import { buildPracticeLog } from '../../dev/seed/documentBuilders';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const OWNERSHIP = { team_id: team.teamId, user_id: team.player };
 const NON_READERS = ['teammate', 'outsider', 'removed', 'signedOut'];
 const NON_OWNERS = ['coach', ...NON_READERS];
-
-function getDb(caller) {
-  return getClientDb(team[caller] ?? null);
-}
 
 async function storeDocument(collectionId, overrides = {}) {
   const log = buildPracticeLog({ ...OWNERSHIP, ...overrides });

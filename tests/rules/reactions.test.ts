@@ -3,18 +3,12 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, deleteDoc, doc, getDocs, query, setDoc, where } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 import { storeFeedbackTargets } from '../support/feedbackTargets';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const targets = await storeFeedbackTargets(adminDb, team);
 const MEMBERS = ['player', 'teammate', 'coach'];
 const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
-
-function getDb(caller) {
-  return getClientDb(team[caller] ?? null);
-}
 
 function buildReaction(caller, fields = {}) {
   const user_id = team[caller] ?? team.player;

@@ -13,11 +13,9 @@ import {
   where,
 } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const NON_COACHES = ['player', 'teammate', 'outsider', 'removed', 'signedOut'];
 
 const report = { team_id: team.teamId, reporter_id: team.teammate, status: 'open' };
@@ -25,10 +23,6 @@ for (const name of ['player', 'coach']) {
   await adminDb
     .doc(`reports/about-${name}`)
     .set({ ...report, reported_user_id: team[name], created_at: Timestamp.now() });
-}
-
-function getDb(caller) {
-  return getClientDb(team[caller] ?? null);
 }
 
 function listReports(caller, excludedUserId = team[caller] ?? team.player) {

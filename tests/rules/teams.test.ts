@@ -11,12 +11,10 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { describe, it } from 'vitest';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 import { createTextCases } from '../support/textCases';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const MEMBERS = ['player', 'teammate', 'coach'];
 const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
 const CALLERS = [...MEMBERS, ...NON_MEMBERS];
@@ -28,7 +26,6 @@ await adminDb
   .doc(invitePath)
   .set({ team_id: team.teamId, invite_code: 'K7MQ4XPA', code_expires_at: null });
 
-const getDb = (caller) => getClientDb(team[caller] ?? null);
 const getReference = (caller, path) => doc(getDb(caller), path);
 
 describe('teams', () => {

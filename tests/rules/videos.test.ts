@@ -11,11 +11,9 @@ import {
   where,
 } from 'firebase/firestore';
 import { describe, it } from 'vitest';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const MEMBERS = ['player', 'teammate', 'coach'];
 const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
 const TEAM_COLLECTIONS = ['videos', 'analyses'];
@@ -25,10 +23,6 @@ const fields = { team_id: team.teamId, owner_id: team.player, status: 'failed', 
 for (const name of [...TEAM_COLLECTIONS, ...PRIVATE_COLLECTIONS]) {
   await adminDb.doc(`${name}/clip`).set(fields);
   await adminDb.doc(`${name}/left-behind`).set({ ...fields, owner_id: team.removed });
-}
-
-function getDb(caller) {
-  return getClientDb(team[caller] ?? null);
 }
 
 function listDocuments(caller, name, field = 'team_id', value = team.teamId) {

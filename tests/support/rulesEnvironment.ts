@@ -6,6 +6,7 @@ import { setLogLevel } from 'firebase/firestore';
 import { memoize } from 'es-toolkit';
 import { afterAll } from 'vitest';
 import { createProjectId } from './emulators';
+import { createTeamFixture } from './teamFixture';
 
 /**
  * Loads firestore.rules into a new project. adminDb bypasses the rules;
@@ -33,4 +34,14 @@ export async function createRulesEnvironment() {
     ).firestore(),
   );
   return { adminDb: getFirestore(adminApp), getClientDb };
+}
+
+/**
+ * Adds a team fixture. getDb(caller) takes the name of one of its users, such as 'coach', or
+ * 'signedOut'.
+ */
+export async function createTeamRulesEnvironment() {
+  const { adminDb, getClientDb } = await createRulesEnvironment();
+  const team = await createTeamFixture(adminDb);
+  return { adminDb, getClientDb, team, getDb: (caller) => getClientDb(team[caller] ?? null) };
 }
