@@ -3,112 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { deleteMessage } from '../../functions/src/messages/deleteMessage';
 import { deleteThreadCascade } from '../../functions/src/messages/deleteThreadCascade';
 import { handleMessageCreated } from '../../functions/src/messages/handleMessageCreated';
-import { createMessageImage } from '../support/messageImage';
-import { createTeamFixture } from '../support/teamFixture';
-import { createTestBackend } from '../support/testBackend';
-import { createThreadFixture } from '../support/threadFixture';
-
-async function setUp(overrides = {}) {
-  const backend = createTestBackend(overrides);
-  const fixture = await createThreadFixture(backend.db);
-  const listData = async (path) =>
-    (await backend.db.collection(path).get()).docs.map((document) => document.data());
-  return {
-    ...backend,
-    ...fixture,
-    listData,
-    getThread: async () => (await backend.db.doc(`dm_threads/${fixture.threadId}`).get()).data(),
-    getReadAt: async ({ id }) =>
-      (await backend.db.doc(`dm_threads/${fixture.threadId}/dm_messages/${id}`).get()).get(
-        'read_at',
-      ),
-    markRead: (userId, message) =>
-      backend.callOperation(userId, 'markThreadRead', {
-        threadId: fixture.threadId,
-        messageId: message.id,
-      }),
-    async sendMessage(senderId, fields = {}) {
-      const message = await fixture.addMessage(senderId, fields);
-      await handleMessageCreated(backend.context, message);
-      return message;
-    },
-  };
-}
-
-describe('openThread', () => {
-  async function setUpTeam() {
-    const { db, callOperation } = createTestBackend();
-    const team = await createTeamFixture(db);
-    const openThread = (caller, recipient) =>
-      callOperation(team[caller] ?? null, 'openThread', {
-        teamId: team.teamId,
-        recipientId: team[recipient],
-      });
-    return { db, team, openThread };
-  }
-
-  it.each([
-    ['coach', 'player'],
-    ['player', 'coach'],
-  ])('lets %s open a thread with %s', async (caller, recipient) => {
-    const { db, team, openThread } = await setUpTeam();
-
-    const { threadId } = await openThread(caller, recipient);
-
-    expect((await db.doc(`dm_threads/${threadId}`).get()).data()).toMatchObject({
-      team_id: team.teamId,
-      coach_id: team.coach,
-      player_id: team.player,
-    });
-  });
-
-  it.each([
-    ['player', 'teammate', 'thread_not_allowed'],
-    ['coach', 'secondCoach', 'thread_not_allowed'],
-    ['coach', 'coach', 'thread_not_allowed'],
-    ['coach', 'removed', 'thread_not_allowed'],
-    ['player', 'outsider', 'thread_not_allowed'],
-    ['outsider', 'player', 'not_found'],
-    ['removed', 'coach', 'not_found'],
-    ['signedOut', 'coach', 'unauthenticated'],
-  ])('refuses %s opening a thread with %s: %s', async (caller, recipient, code) => {
-    const { openThread } = await setUpTeam();
-
-    await expect(openThread(caller, recipient)).rejects.toMatchObject({ code });
-  });
-
-  it.each([
-    ['coach', 'player'],
-    ['player', 'coach'],
-  ])('refuses %s and %s after a block', async (caller, recipient) => {
-    const { db, team, openThread } = await setUpTeam();
-    await db.doc(`users/${team.player}`).update({ blocked_user_ids: [team.coach] });
-
-    await expect(openThread(caller, recipient)).rejects.toMatchObject({ code: 'member_blocked' });
-  });
-
-  it('creates one thread when both open it at once', async () => {
-    const { db, openThread } = await setUpTeam();
-
-    await Promise.all([openThread('coach', 'player'), openThread('player', 'coach')]);
-
-    expect((await db.collection('dm_threads').get()).size).toBe(1);
-  });
-
-  it('leaves an existing thread unchanged', async () => {
-    const { callOperation, sendMessage, getThread, coach, player, teamId } = await setUp();
-    await sendMessage(coach);
-    const expectedThread = await getThread();
-
-    await callOperation(player, 'openThread', { teamId, recipientId: coach });
-
-    expect(await getThread()).toEqual(expectedThread);
-  });
-});
+import { createMessageBackend } from '../support/messageBackend';
 
 describe('handleMessageCreated', () => {
   it("stores the preview and the recipient's unread count", async () => {
-    const { sendMessage, getThread, coach, player } = await setUp();
+    const { sendMessage, getThread, coach, player } = await createMessageBackend();
 
     await sendMessage(coach, { body: 'Good work\ntoday.' });
 
@@ -120,7 +19,7 @@ describe('handleMessageCreated', () => {
   });
 
   it('stays exact when triggers repeat out of order', async () => {
-    const { context, addMessage, getThread, coach, player } = await setUp();
+    const { context, addMessage, getThread, coach, player } = await createMessageBackend();
     const first = await addMessage(coach, { body: 'First' });
     const second = await addMessage(coach, { body: 'Second' });
 
@@ -134,7 +33,7 @@ describe('handleMessageCreated', () => {
   });
 
   it('stays exact when triggers run concurrently with new messages', async () => {
-    const { sendMessage, getThread, coach, player } = await setUp();
+    const { sendMessage, getThread, coach, player } = await createMessageBackend();
 
     await Promise.all(
       [coach, player, coach, player, coach].map((senderId) => sendMessage(senderId)),
@@ -144,7 +43,7 @@ describe('handleMessageCreated', () => {
   });
 
   it('pushes to the recipient without the message text', async () => {
-    const { sendMessage, pushes, coach, player, threadId } = await setUp();
+    const { sendMessage, pushes, coach, player, threadId } = await createMessageBackend();
 
     await sendMessage(coach, { body: 'A private remark' });
 
@@ -157,7 +56,7 @@ describe('handleMessageCreated', () => {
   });
 
   it('pushes no message twice when its trigger repeats', async () => {
-    const { context, sendMessage, pushes, coach } = await setUp();
+    const { context, sendMessage, pushes, coach } = await createMessageBackend();
     const messages = [await sendMessage(coach), await sendMessage(coach)];
 
     for (const message of messages) await handleMessageCreated(context, message);
@@ -166,7 +65,7 @@ describe('handleMessageCreated', () => {
   });
 
   it('does not push a message that was already read', async () => {
-    const { context, addMessage, markRead, pushes, coach, player } = await setUp();
+    const { context, addMessage, markRead, pushes, coach, player } = await createMessageBackend();
     const message = await addMessage(coach);
     await markRead(player, message);
 
@@ -176,7 +75,7 @@ describe('handleMessageCreated', () => {
   });
 
   it('keeps one notification per conversation', async () => {
-    const { sendMessage, listData, coach } = await setUp();
+    const { sendMessage, listData, coach } = await createMessageBackend();
 
     await sendMessage(coach);
     await sendMessage(coach, { body: null, image_key: randomUUID() });
@@ -187,7 +86,7 @@ describe('handleMessageCreated', () => {
   });
 
   it('does not recreate a deleted thread', async () => {
-    const { context, addMessage, getThread, coach, threadId } = await setUp();
+    const { context, addMessage, getThread, coach, threadId } = await createMessageBackend();
     const message = await addMessage(coach);
     await deleteThreadCascade(context, threadId);
 
@@ -199,7 +98,7 @@ describe('handleMessageCreated', () => {
 
 describe('markThreadRead', () => {
   it('writes receipts up to the seen message only', async () => {
-    const { addMessage, markRead, getReadAt, coach, player } = await setUp();
+    const { addMessage, markRead, getReadAt, coach, player } = await createMessageBackend();
     const messages = [await addMessage(coach), await addMessage(coach), await addMessage(coach)];
 
     await markRead(player, messages[1]);
@@ -209,7 +108,7 @@ describe('markThreadRead', () => {
   });
 
   it("writes no receipt on the caller's own message", async () => {
-    const { addMessage, markRead, getReadAt, coach } = await setUp();
+    const { addMessage, markRead, getReadAt, coach } = await createMessageBackend();
     const message = await addMessage(coach);
 
     await markRead(coach, message);
@@ -218,7 +117,7 @@ describe('markThreadRead', () => {
   });
 
   it('clears the unread count', async () => {
-    const { sendMessage, markRead, getThread, coach, player } = await setUp();
+    const { sendMessage, markRead, getThread, coach, player } = await createMessageBackend();
 
     await markRead(player, await sendMessage(coach));
 
@@ -227,7 +126,7 @@ describe('markThreadRead', () => {
   });
 
   it("marks the conversation's notification as read", async () => {
-    const { sendMessage, markRead, listData, coach, player } = await setUp();
+    const { sendMessage, markRead, listData, coach, player } = await createMessageBackend();
 
     await markRead(player, await sendMessage(coach));
 
@@ -241,14 +140,14 @@ describe('markThreadRead', () => {
     ['removed', 'not_found'],
     ['signedOut', 'unauthenticated'],
   ])('refuses %s: %s', async (name, code) => {
-    const fixture = await setUp();
+    const fixture = await createMessageBackend();
     const message = await fixture.addMessage(fixture.coach);
 
     await expect(fixture.markRead(fixture[name] ?? null, message)).rejects.toMatchObject({ code });
   });
 
   it('refuses a participant who was removed from the team', async () => {
-    const { db, addMessage, markRead, coach, player, teamId } = await setUp();
+    const { db, addMessage, markRead, coach, player, teamId } = await createMessageBackend();
     const message = await addMessage(coach);
     await db.doc(`teams/${teamId}/members/${player}`).delete();
 
@@ -256,60 +155,8 @@ describe('markThreadRead', () => {
   });
 });
 
-describe('images', () => {
-  async function setUpImage() {
-    const fixture = await setUp();
-    const key = await createMessageImage(fixture, fixture.coach, fixture.threadId);
-    const message = await fixture.sendMessage(fixture.coach, { body: null, image_key: key });
-    const listReadableKeys = async (userId) =>
-      Object.keys((await fixture.callOperation(userId, 'getReadUrls', { keys: [key] })).urls);
-    return { ...fixture, key, message, listReadableKeys };
-  }
-
-  it.each([
-    ['coach', true],
-    ['player', true],
-    ['secondCoach', false],
-    ['teammate', false],
-    ['outsider', false],
-    ['removed', false],
-  ])('readable by %s: %s', async (name, isReadable) => {
-    const fixture = await setUpImage();
-
-    expect(await fixture.listReadableKeys(fixture[name])).toEqual(isReadable ? [fixture.key] : []);
-  });
-
-  it.each(['coach', 'player'])(
-    'are unreadable by the %s after removal from the team',
-    async (name) => {
-      const fixture = await setUpImage();
-      await fixture.db.doc(`teams/${fixture.teamId}/members/${fixture[name]}`).delete();
-
-      expect(await fixture.listReadableKeys(fixture[name])).toEqual([]);
-    },
-  );
-
-  it('are deleted with their thread, its messages and its notifications', async () => {
-    const { context, listData, threadId } = await setUpImage();
-
-    await deleteThreadCascade(context, threadId);
-
-    const paths = ['dm_threads', `dm_threads/${threadId}/dm_messages`, 'media', 'notifications'];
-    expect((await Promise.all(paths.map(listData))).flat()).toEqual([]);
-    expect(await context.storage.list('')).toEqual([]);
-  });
-
-  it('are deleted with their message', async () => {
-    const { context, listData, message, threadId } = await setUpImage();
-
-    await deleteMessage(context, threadId, message.id);
-
-    expect(await listData('media')).toEqual([]);
-  });
-});
-
 it('restores the previous preview when the last message is deleted', async () => {
-  const { context, sendMessage, getThread, coach, player, threadId } = await setUp();
+  const { context, sendMessage, getThread, coach, player, threadId } = await createMessageBackend();
   await sendMessage(coach, { body: 'First' });
   const second = await sendMessage(coach, { body: 'Second' });
 

@@ -1,43 +1,7 @@
 import { teamOperations } from '@clubform/domain/operations/teamOperations';
-import { range } from 'es-toolkit';
-import { Timestamp } from 'firebase-admin/firestore';
 import { describe, expect, it } from 'vitest';
-import { buildUser } from '../../dev/seed/documentBuilders';
-import { writeInviteCode } from '../../functions/src/teams/inviteCodes';
-import { INVITE_LOOKUP_LIMIT } from '../../functions/src/teams/joinTeam';
-import { MAX_TEAM_COUNT } from '../../functions/src/teams/memberships';
-import { createTeamFixture } from '../support/teamFixture';
+import { createTeamBackend, INVITE_CODE } from '../support/teamBackend';
 import { createTestBackend } from '../support/testBackend';
-
-const code = 'K7MQ4XPA';
-const CODE_NOT_FOUND = { code: 'invite_code_not_found' };
-
-async function createTeamBackend() {
-  const backend = createTestBackend();
-  const { db } = backend;
-  const team = await createTeamFixture(db);
-  const batch = db.batch();
-  writeInviteCode(db, batch, team.teamId, code, null);
-  await batch.commit();
-
-  const readDocument = async (path) => (await db.doc(path).get()).data();
-  return {
-    ...backend,
-    ...team,
-    readDocument,
-    /** Calls an operation on the fixture's team as the user with the given fixture name. */
-    callAs: (caller, name, input = {}) =>
-      backend.callOperation(team[caller] ?? null, name, { teamId: team.teamId, ...input }),
-    /** The three stored parts of a membership. */
-    readMembership: async (userId, teamId = team.teamId) => ({
-      role: (await readDocument(`teams/${teamId}/members/${userId}`))?.role,
-      isInTeamIds: (await readDocument(`users/${userId}`)).team_ids.includes(teamId),
-      memberCount: (await readDocument(`teams/${teamId}`))?.member_count,
-    }),
-    countCoaches: async () =>
-      (await db.collection(`teams/${team.teamId}/members`).where('role', '==', 'coach').get()).size,
-  };
-}
 
 describe('authorization', () => {
   const NON_MEMBER_ERRORS = { outsider: 'not_found', removed: 'not_found' };
@@ -151,100 +115,6 @@ describe('createTeam', () => {
   );
 });
 
-describe('joinTeam', () => {
-  it('joins a coach account as a player, with a code in lower case', async () => {
-    const { callAs, outsider, readMembership } = await createTeamBackend();
-
-    await callAs('outsider', 'joinTeam', { code: 'k7mq-4xpa' });
-
-    expect(await readMembership(outsider)).toEqual({
-      role: 'player',
-      isInTeamIds: true,
-      memberCount: 5,
-    });
-  });
-
-  it('leaves an existing membership unchanged', async () => {
-    const { callAs, coach, readMembership } = await createTeamBackend();
-
-    await callAs('coach', 'joinTeam', { code });
-
-    expect(await readMembership(coach)).toMatchObject({ role: 'coach', memberCount: 4 });
-  });
-
-  it('counts a class of 30 that joins at once', async () => {
-    const { db, callOperation, coach, readMembership } = await createTeamBackend();
-    const userIds = range(30).map((index) => `student-${index}`);
-    await Promise.all(userIds.map((id) => db.doc(`users/${id}`).set(buildUser({ id }))));
-
-    await Promise.all(userIds.map((id) => callOperation(id, 'joinTeam', { code })));
-
-    expect((await readMembership(coach)).memberCount).toBe(34);
-  });
-
-  it('refuses an account in MAX_TEAM_COUNT teams', async () => {
-    const { db, callAs, removed } = await createTeamBackend();
-    await db.doc(`users/${removed}`).update({ team_ids: range(MAX_TEAM_COUNT).map(String) });
-
-    await expect(callAs('removed', 'joinTeam', { code })).rejects.toMatchObject({
-      code: 'team_limit_reached',
-    });
-  });
-
-  it('refuses a user whose earlier content is still being deleted', async () => {
-    const { callAs } = await createTeamBackend();
-    await callAs('player', 'leaveTeam', { shouldDeleteContent: true });
-
-    await expect(callAs('player', 'joinTeam', { code })).rejects.toMatchObject({
-      code: 'deletion_in_progress',
-    });
-  });
-
-  it('shares its rate limit with lookUpInviteCode', async () => {
-    const { callAs } = await createTeamBackend();
-    for (let count = 0; count < INVITE_LOOKUP_LIMIT.maxCount; count += 1) {
-      await callAs('removed', 'lookUpInviteCode', { code });
-    }
-
-    await expect(callAs('removed', 'joinTeam', { code })).rejects.toMatchObject({
-      code: 'rate_limited',
-    });
-  });
-});
-
-describe.each(['lookUpInviteCode', 'joinTeam'])('%s', (name) => {
-  it('does not find an unknown code', async () => {
-    const { callAs } = await createTeamBackend();
-
-    await expect(callAs('removed', name, { code: 'ZZZZ2222' })).rejects.toMatchObject(
-      CODE_NOT_FOUND,
-    );
-  });
-
-  it('does not find an expired code', async () => {
-    const { callAs, db, teamId } = await createTeamBackend();
-    await db.doc(`team_invites/${teamId}`).update({ code_expires_at: Timestamp.now() });
-
-    await expect(callAs('removed', name, { code })).rejects.toMatchObject(CODE_NOT_FOUND);
-  });
-
-  it('finds only the new code after a rotation', async () => {
-    const { callAs } = await createTeamBackend();
-
-    const { inviteCode } = await callAs('coach', 'rotateInviteCode', { lifetimeDays: 1 });
-
-    await expect(callAs('removed', name, { code })).rejects.toMatchObject(CODE_NOT_FOUND);
-    await expect(callAs('removed', name, { code: inviteCode })).resolves.toBeDefined();
-  });
-
-  it('does not find the code of a deleted team', async () => {
-    const { callAs } = await createTeamBackend();
-    await callAs('coach', 'deleteTeam', { typedName: 'Northside Basketball' });
-
-    await expect(callAs('removed', name, { code })).rejects.toMatchObject(CODE_NOT_FOUND);
-  });
-});
-
 describe('administration', () => {
   it('sets the expiry and keeps the code', async () => {
     const { callAs, readDocument, teamId } = await createTeamBackend();
@@ -252,7 +122,7 @@ describe('administration', () => {
     await callAs('coach', 'setInviteExpiry', { lifetimeDays: 7 });
 
     const invite = await readDocument(`team_invites/${teamId}`);
-    expect(invite.invite_code).toBe(code);
+    expect(invite.invite_code).toBe(INVITE_CODE);
     expect(Math.round((invite.code_expires_at.toMillis() - Date.now()) / 86_400_000)).toBe(7);
   });
 
@@ -303,75 +173,4 @@ describe('administration', () => {
 
     expect(await readMembership(player)).toEqual({ isInTeamIds: false });
   });
-});
-
-describe('leaveTeam', () => {
-  const keepContent = { shouldDeleteContent: false };
-
-  it('ends the membership', async () => {
-    const { callAs, player, readMembership } = await createTeamBackend();
-
-    await callAs('player', 'leaveTeam', keepContent);
-
-    expect(await readMembership(player)).toEqual({ isInTeamIds: false, memberCount: 3 });
-  });
-
-  it('refuses the only coach', async () => {
-    const { callAs } = await createTeamBackend();
-    await callAs('secondCoach', 'leaveTeam', keepContent);
-
-    await expect(callAs('coach', 'leaveTeam', keepContent)).rejects.toMatchObject({
-      code: 'only_coach',
-    });
-  });
-
-  it('keeps one coach when both leave at once', async () => {
-    const { callAs, countCoaches } = await createTeamBackend();
-
-    await Promise.allSettled([
-      callAs('coach', 'leaveTeam', keepContent),
-      callAs('secondCoach', 'leaveTeam', keepContent),
-    ]);
-
-    expect(await countCoaches()).toBe(1);
-  });
-
-  it('keeps one coach when each removes the other at once', async () => {
-    const { callAs, countCoaches, coach, secondCoach } = await createTeamBackend();
-
-    await Promise.allSettled([
-      callAs('coach', 'removeMember', { userId: secondCoach }),
-      callAs('secondCoach', 'removeMember', { userId: coach }),
-    ]);
-
-    expect(await countCoaches()).toBe(1);
-  });
-
-  it('lists only the teams without a second coach as blocking', async () => {
-    const { callAs, otherTeamId } = await createTeamBackend();
-
-    expect(await callAs('coach', 'listOnlyCoachTeams')).toEqual([]);
-    expect(await callAs('outsider', 'listOnlyCoachTeams')).toMatchObject([{ id: otherTeamId }]);
-  });
-
-  it('lists a team that keeps the content as a former team until the user rejoins', async () => {
-    const { callAs, teamId } = await createTeamBackend();
-
-    await callAs('player', 'leaveTeam', keepContent);
-    expect(await callAs('player', 'listFormerTeams')).toMatchObject([{ id: teamId }]);
-
-    await callAs('player', 'joinTeam', { code });
-    expect(await callAs('player', 'listFormerTeams')).toEqual([]);
-  });
-
-  it.each(['player', 'coach', 'outsider'])(
-    'refuses deleteFormerTeamContent to %s, who has not left',
-    async (caller) => {
-      const { callAs } = await createTeamBackend();
-
-      await expect(callAs(caller, 'deleteFormerTeamContent')).rejects.toMatchObject({
-        code: 'not_found',
-      });
-    },
-  );
 });
