@@ -78,6 +78,21 @@ describe('measurement', () => {
     );
   });
 
+  it('does not mistake a deep squat with a low chest for lying down', () => {
+    const { repetitions } = analyzeSquat({
+      changes: { bottom: { ...poseLegs(118, 125), lean: 60 } },
+    });
+
+    expect(repetitions).toHaveLength(3);
+  });
+
+  it('keeps a squat in which an ankle is misplaced for one frame', () => {
+    const track = generateTrack(SQUAT);
+    track.poses[55]!.keypoints[JOINT.leftAnkle]!.x -= 150;
+
+    expect(analyzeScored(track, 'Squat').repetitions).toHaveLength(3);
+  });
+
   it('leaves idle time out of a repetition', () => {
     const { repetitions } = analyzeSquat({
       changes: { ready: { sec: 6 } },

@@ -1,4 +1,4 @@
-import { maxBy, median, minBy } from 'es-toolkit';
+import { maxBy, median, minBy, sortBy } from 'es-toolkit';
 import type { Frame } from './frames';
 
 export type Signal = (frame: Frame) => number;
@@ -51,6 +51,17 @@ export function getMedian(frames: Frame[], signal: Signal): number {
 
 export function getRange(frames: Frame[], signal: Signal): number {
   return getMax(frames, signal) - getMin(frames, signal);
+}
+
+const OUTLIER_SHARE = 0.08;
+
+/** The range without the most extreme frames, which may be tracking errors. */
+export function getTrimmedRange(frames: Frame[], signal: Signal): number {
+  const outlierCount = Math.floor(OUTLIER_SHARE * frames.length);
+  return getRange(
+    sortBy(frames, [signal]).slice(outlierCount, frames.length - outlierCount),
+    signal,
+  );
 }
 
 export function getDurationSec(frames: Frame[]): number {

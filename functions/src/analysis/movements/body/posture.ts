@@ -101,15 +101,17 @@ export function getReach(
 }
 
 const MIN_PRONE_TILT_DEGREES = 50;
+const MAX_PRONE_HIP_FLEXION_DEGREES = 90;
 
-/** Both the trunk and the legs are near horizontal. */
+/** The trunk and the legs are near horizontal and in line, not folded as in a deep squat. */
 export function isProne(frame: Frame): boolean {
-  return [frame.image, frame.world].some(
-    (skeleton) =>
-      getTrunkTilt(skeleton) > MIN_PRONE_TILT_DEGREES &&
-      getAngleBetween(subtract(skeleton.center.hip, skeleton.center.ankle), UP) >
-        MIN_PRONE_TILT_DEGREES,
-  );
+  return [frame.image, frame.world].some(({ center: { ankle, hip, shoulder } }) => {
+    const segments = [subtract(hip, ankle), subtract(shoulder, hip)];
+    return (
+      segments.every((segment) => getAngleBetween(segment, UP) > MIN_PRONE_TILT_DEGREES) &&
+      getFlexion(ankle, hip, shoulder) < MAX_PRONE_HIP_FLEXION_DEGREES
+    );
+  });
 }
 
 export function isUpright(frame: Frame): boolean {

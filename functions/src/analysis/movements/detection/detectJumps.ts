@@ -4,7 +4,7 @@ import {
   getFirstFrame,
   getLastFrame,
   getMin,
-  getRange,
+  getTrimmedRange,
   sliceFrames,
   sliceWithLeadIn,
   sliceWithLeadOut,
@@ -52,7 +52,7 @@ function describeJump(frames: Frame[], flight: Peak): DetectedRepetition<JumpEve
     travel <= MAX_HORIZONTAL_TRAVEL &&
     Math.abs(landing.yawDegrees - dip.yawDegrees) <= MAX_ROTATION_DEGREES;
   const isTwoFooted =
-    getRange(sliceFrames(frames, dip, absorption), ({ image }) => getGap(image, 'ankle')) <=
+    getTrimmedRange(sliceFrames(frames, dip, absorption), ({ image }) => getGap(image, 'ankle')) <=
       MAX_ANKLE_GAP_CHANGE &&
     sliceFrames(frames, dip, absorption).every(
       (frame) => getHeightGap(frame, 'ankle') <= MAX_ANKLE_HEIGHT_GAP,

@@ -1,6 +1,6 @@
 import { mean } from 'es-toolkit';
 import type { Frame } from '../body/frames';
-import { getMedian, getRange, sliceFrames } from '../body/frameSearch';
+import { getMedian, getTrimmedRange, sliceFrames } from '../body/frameSearch';
 import {
   getCameraSide,
   getFacingDirection,
@@ -44,7 +44,7 @@ export function isSquat(frames: Frame[], peak: Peak): boolean {
       getHeightGap(frame, 'knee'),
     ) < MAX_KNEE_HEIGHT_GAP &&
     getHeightGap(center, 'ankle') < MAX_ANKLE_HEIGHT_GAP &&
-    getRange(sliceFrames(frames, start, end), ({ image }) => getGap(image, 'ankle')) <
+    getTrimmedRange(sliceFrames(frames, start, end), ({ image }) => getGap(image, 'ankle')) <
       MAX_ANKLE_GAP_CHANGE
   );
 }
