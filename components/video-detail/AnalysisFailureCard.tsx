@@ -4,6 +4,7 @@ import { MAX_ANALYSIS_RETRY_COUNT } from '@clubform/domain/limits';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { formatCount } from '@clubform/domain/plural';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -38,7 +39,7 @@ function RetryButton({
       )}
       <Text variant="caption" tone="muted" className="text-center">
         {remainingCount > 0
-          ? `${remainingCount} ${remainingCount === 1 ? 'retry' : 'retries'} left`
+          ? `${formatCount(remainingCount, 'retry', 'retries')} left`
           : 'No retries left. Try filming it again.'}
       </Text>
     </>

@@ -32,7 +32,7 @@ export function useRenditionSource(renditionKey: string): RenditionSource {
   const playerError = failure?.issuedAtMs === issuedAtMs ? failure.error : null;
   if (query.data && !playerError)
     return { status: 'ready', url: query.data, issuedAtMs, onPlayerError };
-  if (query.isPaused) return { status: 'error', error: OFFLINE_ERROR, retry: renew };
+  if (query.isPaused) return { status: 'error', error: OFFLINE_ERROR, retry: renewUrl };
   const error = query.isFetching ? null : (query.error ?? playerError);
-  return error ? { status: 'error', error, retry: renew } : { status: 'loading' };
+  return error ? { status: 'error', error, retry: renewUrl } : { status: 'loading' };
 }
