@@ -50,7 +50,7 @@ export function measureKeyEvents(clips: EvaluatedClip[]): ReportRow {
       );
       return {
         isPassed: errorSec <= toleranceSec + EPSILON_SEC,
-        description: `${file}: ${keyEvent} at ${expectedSec} s is off by ${errorSec.toFixed(2)} s, tolerance ${toleranceSec} s`,
+        description: `${file}: ${keyEvent} at ${expectedSec} s ${Number.isFinite(errorSec) ? `is off by ${errorSec.toFixed(2)} s` : 'is not found'}, tolerance ${toleranceSec} s`,
       };
     });
   });

@@ -59,10 +59,8 @@ async function measureVariant(
     cases,
     100,
   );
-  return {
-    ...row,
-    measured: `${row.measured}, largest change ${Math.max(...cases.map(({ change }) => change))}`,
-  };
+  const largestChange = Math.max(0, ...cases.map(({ change }) => change).filter(Number.isFinite));
+  return { ...row, measured: `${row.measured}, largest change ${largestChange}` };
 }
 
 async function measureDeterminism(

@@ -101,7 +101,7 @@ export const GENERAL_CHECK: MovementDefinition<GeneralMovementEvent> = {
       },
       unmeasuredTip: 'This is checked for held positions, not for movements.',
     },
-    { ...RHYTHM, measure: measureDeviation(getRepetitionDurationSec, 'peak') },
+    { ...RHYTHM, tolerance: 30, measure: measureDeviation(getRepetitionDurationSec, 'peak') },
     {
       id: 'consistency',
       name: 'Consistency',
@@ -110,8 +110,8 @@ export const GENERAL_CHECK: MovementDefinition<GeneralMovementEvent> = {
       views: ALL_VIEWS,
       measure: measureDeviation(getAmplitude, 'peak'),
       unit: 'percent',
-      tolerance: 10,
-      weight: 2,
+      tolerance: 20,
+      weight: 1,
       source: 'General check; the limit is a proposal',
       valueTemplate: 'a size {value} off your usual rep',
       strength: {
