@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useScrollToTop } from 'expo-router';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, type ReactElement } from 'react';
 import { RefreshControl, View } from 'react-native';
@@ -33,6 +33,8 @@ export function PostList({ query, posts, onOpenMenu }: PostListProps): ReactElem
     onError: showErrorToast,
   });
   const hasMore = query.status === 'ready' && query.hasMore;
+  // Beneath a screen opened by a link, the list has no height and would page without end.
+  const isFocused = useIsFocused();
   useScrollToTop(listRef);
 
   return (
@@ -47,7 +49,7 @@ export function PostList({ query, posts, onOpenMenu }: PostListProps): ReactElem
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: TOP_OFFSET_THRESHOLD }}
         onScroll={onScroll}
-        onEndReached={query.loadMore}
+        onEndReached={isFocused ? query.loadMore : undefined}
         onEndReachedThreshold={1.5}
         ListFooterComponent={hasMore ? <LoadingFooter /> : <View className="h-4" />}
         refreshControl={
