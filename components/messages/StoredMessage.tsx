@@ -1,7 +1,7 @@
 import type { DmMessage } from '@clubform/domain/documents/directMessage';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ChatBubble } from '@/components/chat/ChatBubble';
 import { MediaImage } from '@/components/media/MediaImage';
@@ -22,7 +22,8 @@ interface StoredMessageProps {
   onReport(message: DmMessage): void;
 }
 
-export function StoredMessage({
+/** Memoized, because each sent message changes the list several times. */
+export const StoredMessage = memo(function StoredMessage({
   message,
   isOwn,
   senderName,
@@ -89,4 +90,4 @@ export function StoredMessage({
       )}
     </View>
   );
-}
+});
