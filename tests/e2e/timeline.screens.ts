@@ -113,7 +113,8 @@ test('a rejected post', async ({ backend: { db }, team, openApp }) => {
   await page.context().setOffline(true);
   await getButton(page, 'Post').click();
   await expect(page.getByText('Pending')).toBeVisible();
-  await db.doc(`videos/${video.id}`).delete();
+  // The rules refuse a post with another member's video.
+  await db.doc(`videos/${video.id}`).update({ owner_id: team.teammate });
   await page.context().setOffline(false);
 
   await expect(getButton(getPostCard(page, 'Best set so far.'), 'Retry')).toBeVisible();
