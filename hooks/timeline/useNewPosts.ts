@@ -35,7 +35,11 @@ export function useNewPosts<Item extends Post>(
 
   return {
     hasNewPosts: seenTimeMs !== null && newestTimeMs > seenTimeMs,
-    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0, animated: true }),
+    // Not animated: a post that arrives during the animation would stop it short of the top.
+    scrollToTop(): void {
+      setSeenTimeMs(null);
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    },
     onScroll({ nativeEvent }): void {
       const isAtTop = nativeEvent.contentOffset.y <= TOP_OFFSET_THRESHOLD;
       setSeenTimeMs((timeMs) => (isAtTop ? null : (timeMs ?? newestTimeMs)));
