@@ -33,24 +33,30 @@ it('draws only the bones whose two joints are visible', () => {
 });
 
 describe('computeHighlightGeometry', () => {
-  function highlight(joints, unit = 'degrees', pose = LEG_POSE) {
+  function buildHighlight(joints, unit = 'degrees', pose = LEG_POSE) {
     return computeHighlightGeometry(pose, { joints, unit }, LABEL, VIEWPORT);
   }
 
   it('draws a vertical from the base of a segment', () => {
-    expect(highlight([JOINT.rightHip, JOINT.rightKnee]).guidePath).toBe('M200.0 200.0L200.0 300.0');
+    expect(buildHighlight([JOINT.rightHip, JOINT.rightKnee]).guidePath).toBe(
+      'M200.0 200.0L200.0 300.0',
+    );
   });
 
   it('draws an arc for an angle of three joints', () => {
-    expect(highlight([JOINT.rightHip, JOINT.rightKnee, JOINT.rightAnkle]).guidePath).toContain('A');
+    expect(buildHighlight([JOINT.rightHip, JOINT.rightKnee, JOINT.rightAnkle]).guidePath).toContain(
+      'A',
+    );
   });
 
   it('draws no guide for a measurement that is not an angle', () => {
-    expect(highlight([JOINT.rightHip, JOINT.rightKnee], 'percent').guidePath).toBe('');
+    expect(buildHighlight([JOINT.rightHip, JOINT.rightKnee], 'percent').guidePath).toBe('');
   });
 
   it('draws no guide when a joint of the angle is hidden', () => {
-    expect(highlight([JOINT.rightShoulder, JOINT.rightHip, JOINT.rightKnee]).guidePath).toBe('');
+    expect(buildHighlight([JOINT.rightShoulder, JOINT.rightHip, JOINT.rightKnee]).guidePath).toBe(
+      '',
+    );
   });
 
   it('keeps the label inside the viewport', () => {
@@ -59,10 +65,10 @@ describe('computeHighlightGeometry', () => {
       { x: 395, y: 0 },
     ]);
 
-    expect(highlight([0, 1], 'degrees', pose).labelCenter).toEqual({ x: 375, y: 15 });
+    expect(buildHighlight([0, 1], 'degrees', pose).labelCenter).toEqual({ x: 375, y: 15 });
   });
 
   it('returns null when every joint is hidden', () => {
-    expect(highlight([JOINT.leftWrist])).toBeNull();
+    expect(buildHighlight([JOINT.leftWrist])).toBeNull();
   });
 });

@@ -49,21 +49,21 @@ const HALF_HIP_WIDTH = 0.1;
 export const sin = (degrees: number) => Math.sin((degrees * Math.PI) / 180);
 export const cos = (degrees: number) => Math.cos((degrees * Math.PI) / 180);
 
-function move([x, y, z]: Point, [dx, dy, dz]: Point, distance = 1): Point {
+function translatePoint([x, y, z]: Point, [dx, dy, dz]: Point, distance = 1): Point {
   return [x + dx * distance, y + dy * distance, z + dz * distance];
 }
 
-function mix(from: Point, to: Point, share: number): Point {
-  return move(from, move(to, from, -1), share);
+function interpolatePoint(from: Point, to: Point, share: number): Point {
+  return translatePoint(from, translatePoint(to, from, -1), share);
 }
 
-function rotate([x, y, z]: Point, degrees: number): Point {
+function rotatePoint([x, y, z]: Point, degrees: number): Point {
   return [x * cos(degrees) - y * sin(degrees), x * sin(degrees) + y * cos(degrees), z];
 }
 
 function poseSide(posture: Posture, side: 'left' | 'right') {
   const sign = side === 'left' ? 1 : -1;
-  const turn = (point: Point): Point => rotate(point, posture.turn);
+  const turn = (point: Point): Point => rotatePoint(point, posture.turn);
   const getArmDirection = (degrees: number): Point => {
     const out = posture[`${side}ArmOut`];
     return turn([sin(degrees) * cos(out), sign * sin(degrees) * sin(out), -cos(degrees)]);
@@ -72,13 +72,13 @@ function poseSide(posture: Posture, side: 'left' | 'right') {
   const spine = turn([sin(lean) * cos(sideLean), sin(sideLean), cos(lean) * cos(sideLean)]);
 
   const hip = turn([0, sign * HALF_HIP_WIDTH, 0]);
-  const shoulder = move(
+  const shoulder = translatePoint(
     turn([0, sign * HALF_SHOULDER_WIDTH, (sign * posture.shoulderDrop) / 2]),
     spine,
     TORSO,
   );
-  const elbow = move(shoulder, getArmDirection(posture[`${side}Arm`]), UPPER_ARM);
-  const wrist = move(
+  const elbow = translatePoint(shoulder, getArmDirection(posture[`${side}Arm`]), UPPER_ARM);
+  const wrist = translatePoint(
     elbow,
     getArmDirection(posture[`${side}Arm`] + posture[`${side}Elbow`]),
     FOREARM,
@@ -87,9 +87,9 @@ function poseSide(posture: Posture, side: 'left' | 'right') {
   const thighDegrees = posture[`${side}Thigh`];
   const shinDegrees = thighDegrees - posture[`${side}Knee`];
   const legTurn = side === 'right' ? posture.rightLegTurn * posture.turn : 0;
-  const knee = move(
+  const knee = translatePoint(
     hip,
-    rotate(
+    rotatePoint(
       [
         THIGH * sin(thighDegrees),
         sign * (posture.kneeSpread - HALF_HIP_WIDTH),
@@ -98,9 +98,9 @@ function poseSide(posture: Posture, side: 'left' | 'right') {
       legTurn,
     ),
   );
-  const ankle = move(
+  const ankle = translatePoint(
     knee,
-    rotate(
+    rotatePoint(
       [
         SHIN * sin(shinDegrees),
         sign * (posture.footSpread - posture.kneeSpread),
@@ -109,21 +109,31 @@ function poseSide(posture: Posture, side: 'left' | 'right') {
       legTurn,
     ),
   );
-  return { head: move([0, 0, 0], spine, TORSO + NECK), shoulder, elbow, wrist, hip, knee, ankle };
+  return {
+    head: translatePoint([0, 0, 0], spine, TORSO + NECK),
+    shoulder,
+    elbow,
+    wrist,
+    hip,
+    knee,
+    ankle,
+  };
 }
 
 /** The 17 keypoints in COCO order, with the origin on the floor between the feet. */
 export function poseFigure(posture: Posture): Point[] {
   const left = poseSide(posture, 'left');
   const right = poseSide(posture, 'right');
-  right.wrist = mix(right.wrist, left.wrist, posture.grip);
+  right.wrist = interpolatePoint(right.wrist, left.wrist, posture.grip);
 
-  const [footX] = mix(left.ankle, right.ankle, 0.5);
+  const [footX] = interpolatePoint(left.ankle, right.ankle, 0.5);
   const floorOffset: Point = [-footX, 0, posture.lift - Math.min(left.ankle[2], right.ankle[2])];
   const limbs = (['shoulder', 'elbow', 'wrist', 'hip', 'knee', 'ankle'] as const).flatMap(
     (joint) => [left[joint], right[joint]],
   );
-  return [...Array<Point>(5).fill(left.head), ...limbs].map((point) => move(point, floorOffset));
+  return [...Array<Point>(5).fill(left.head), ...limbs].map((point) =>
+    translatePoint(point, floorOffset),
+  );
 }
 
 export function interpolatePosture(from: Posture, to: Posture, share: number): Posture {
