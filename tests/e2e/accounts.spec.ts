@@ -1,13 +1,7 @@
 import { buildPost } from '../../dev/seed/documentBuilders';
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import {
-  createEmail,
-  enterEmailedCode,
-  getField,
-  getHeading,
-  pressButton,
-  pressSheetButton,
-} from './support/accounts';
+import { createEmail, enterEmailedCode } from './support/accounts';
+import { getField, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 import { ensureAuthUser } from './support/signedInState';

@@ -1,6 +1,7 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-import { getButton, getPostCard, storePost } from './support/timeline';
+import { getPostCard, storePost } from './support/timeline';
 
 const BODY = 'Nobody wants you on this team.';
 

@@ -1,8 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 import {
-  getButton,
   getPostCard,
   listPostBodies,
   restartOffline,

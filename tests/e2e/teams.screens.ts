@@ -1,13 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import {
-  addPlayerToOtherTeam,
-  getField,
-  getHeading,
-  pressButton,
-  pressSheetButton,
-  storeInviteCode,
-  submitInviteCode,
-} from './support/accounts';
+import { addPlayerToOtherTeam, storeInviteCode, submitInviteCode } from './support/accounts';
+import { getField, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 

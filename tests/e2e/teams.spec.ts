@@ -1,22 +1,14 @@
 import { formatInviteCode } from '@clubform/domain/inviteCode';
-import { buildPost } from '../../dev/seed/documentBuilders';
 import {
   addPlayerToOtherTeam,
-  getField,
-  getHeading,
-  pressButton,
-  pressSheetButton,
   storeInviteCode,
   storeNewUser,
   submitInviteCode,
 } from './support/accounts';
+import { getField, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-
-async function storePost(db, team_id, author_id, body) {
-  const post = buildPost({ team_id, author_id, body });
-  await db.doc(`posts/${post.id}`).set(post);
-}
+import { storePost } from './support/timeline';
 
 test('acceptance 1: a bad code shows "Code not found" and stays on Join', async ({
   openApp,
@@ -61,8 +53,12 @@ test('acceptance 2: an account that enters the shown code is listed as a player'
 
 test('shows nothing of the previous team after a switch', async ({ openApp, backend, team }) => {
   await addPlayerToOtherTeam(backend.db, team);
-  await storePost(backend.db, team.teamId, team.coach, 'Free throws at four');
-  await storePost(backend.db, team.otherTeamId, team.outsider, 'Serves on court two');
+  await storePost(backend.db, team, { author_id: team.coach, body: 'Free throws at four' });
+  await storePost(backend.db, team, {
+    team_id: team.otherTeamId,
+    author_id: team.outsider,
+    body: 'Serves on court two',
+  });
   const page = await openApp(team.player);
   await expect(page.getByText('Free throws at four')).toBeVisible();
 
@@ -96,7 +92,7 @@ test("ends a removed member's access and offers the coach a new code", async ({
   backend,
   team,
 }) => {
-  await storePost(backend.db, team.teamId, team.coach, 'Free throws at four');
+  await storePost(backend.db, team, { author_id: team.coach, body: 'Free throws at four' });
   const playerPage = await openApp(team.player);
   const readCache = () => playerPage.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readCache).toContain('Free throws at four');

@@ -4,10 +4,10 @@ import { subDays, subMinutes } from 'date-fns';
 import { Timestamp } from 'firebase-admin/firestore';
 import { buildVideo } from '../../dev/seed/documentBuilders';
 import { reportContent } from '../../functions/src/moderation/reportContent';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 import {
-  getButton,
   getPostCard,
   restartOffline,
   storeComment,

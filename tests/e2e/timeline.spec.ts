@@ -1,9 +1,10 @@
 import { MAX_POST_LENGTH } from '@clubform/domain/limits';
 import { range } from 'es-toolkit';
 import { buildMember, buildVideo } from '../../dev/seed/documentBuilders';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-import { getButton, getPostCard, storePost, storePosts, writePost } from './support/timeline';
+import { getPostCard, storePost, storePosts, writePost } from './support/timeline';
 
 test("acceptance 8: another team's post shows Not found", async ({ backend, team, openApp }) => {
   const postId = await storePost(backend.db, team, { body: 'Our new play.' });

@@ -2,9 +2,10 @@ import { subDays } from 'date-fns';
 import { formatCalendarDate } from '@clubform/domain/dates';
 import { DEV_PORTS } from '../../dev/addresses';
 import { buildComment, buildVideo } from '../../dev/seed/documentBuilders';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-import { chooseMenuItem, getButton, openVideo } from './support/player';
+import { chooseMenuItem, openVideo } from './support/player';
 
 const TIRING_SQUATS = {
   durationSec: 15,

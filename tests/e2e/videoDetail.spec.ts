@@ -1,11 +1,11 @@
 import { JOINT } from '@clubform/domain/keypoints';
 import { getFrameSize, getKeyEventTimes, getTruePose } from '../../dev/athlete/groundTruth';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 import {
   chooseMenuItem,
   computeLargestError,
-  getButton,
   getVideoTime,
   getVisibleBodyJoints,
   measureOverlay,

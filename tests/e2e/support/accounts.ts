@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import { buildMember, buildUser } from '../../../dev/seed/documentBuilders';
 import { MAIL_DIRECTORY } from '../../../dev/stack/paths';
 import { generateInviteCode, writeInviteCode } from '../../../functions/src/teams/inviteCodes';
+import { getField } from './controls';
 
 export function createEmail() {
   return `student-${randomUUID().slice(0, 8)}@school.example`;
@@ -41,22 +42,6 @@ export async function addPlayerToOtherTeam(db, { player, teamId, otherTeamId }) 
   await db.doc(`teams/${otherTeamId}/members/${player}`).set(member);
   await db.doc(`teams/${otherTeamId}`).update({ member_count: 2 });
   await db.doc(`users/${player}`).update({ team_ids: [teamId, otherTeamId] });
-}
-
-export function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
-
-export function pressSheetButton(page, name) {
-  return pressButton(page.getByRole('dialog'), name);
-}
-
-export function getField(page, label) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
-export function getHeading(page, name) {
-  return page.getByRole('heading', { name });
 }
 
 export async function submitInviteCode(page, code) {

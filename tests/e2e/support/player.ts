@@ -2,16 +2,13 @@ import { json } from 'node:stream/consumers';
 import { JOINT, MIN_KEYPOINT_CONFIDENCE } from '@clubform/domain/keypoints';
 import { expect } from '@playwright/test';
 import { getContentObjectKey } from '../../../functions/src/media/objectKeys';
+import { getButton } from './controls';
 
 /** Opens Video Detail, and returns once the skeleton is drawn. */
 export async function openVideo(openApp, userId, videoId, search = '') {
   const page = await openApp(userId, `/videos/${videoId}${search}`);
   await expect(page.getByTestId('skeleton')).toBeVisible();
   return page;
-}
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export async function chooseMenuItem(page, name) {

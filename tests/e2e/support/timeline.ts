@@ -3,6 +3,7 @@ import { subMinutes } from 'date-fns';
 import { range } from 'es-toolkit';
 import { DEV_PORTS } from '../../../dev/addresses';
 import { buildComment, buildPost } from '../../../dev/seed/documentBuilders';
+import { getButton } from './controls';
 
 const BACKEND_PORTS = [DEV_PORTS.auth, DEV_PORTS.firestore, DEV_PORTS.functions, DEV_PORTS.media];
 
@@ -45,10 +46,6 @@ export async function listPostBodies(db, team) {
 
 export function getPostCard(page, text) {
   return page.getByRole('article').filter({ has: page.getByText(text, { exact: true }) });
-}
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export async function writePost(page, body) {
