@@ -4,7 +4,7 @@ import { createEmail, enterEmailedCode } from './support/accounts';
 import { getField, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-import { getEmail } from './support/signedInState';
+import { getEmail } from '../../dev/stack/signedInState';
 
 test('sign-in states', async ({ openApp }) => {
   const page = await openApp(null);

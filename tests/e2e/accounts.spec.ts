@@ -4,7 +4,7 @@ import { createEmail, enterEmailedCode } from './support/accounts';
 import { getField, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-import { ensureAuthUser } from './support/signedInState';
+import { ensureAuthUser } from '../../dev/stack/signedInState';
 
 async function signInByCode(page, email) {
   await page.getByRole('tab', { name: 'Email code' }).click();

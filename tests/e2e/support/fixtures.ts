@@ -3,8 +3,8 @@ import { test as base, expect } from '@playwright/test';
 import { renderClip } from '../../../dev/athlete/renderClip';
 import { addAnalyzedVideo } from '../../../dev/seed/addAnalyzedVideo';
 import { connectToLocalBackend } from '../../../dev/stack/localBackend';
+import { createSignedInState } from '../../../dev/stack/signedInState';
 import { createTeamFixture } from '../../support/teamFixture';
-import { createSignedInState } from './signedInState';
 
 // The browser and the Firestore SDK log these for refused requests and lost connections.
 const NETWORK_LOG_PATTERN = /Failed to load resource|Could not reach Cloud Firestore backend/;

@@ -2,8 +2,8 @@ import type { BrowserContextOptions } from '@playwright/test';
 import type { Auth } from 'firebase-admin/auth';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword } from 'firebase/auth';
-import { DEV_APP_CONFIG, DEV_PORTS, LOOPBACK_HOST, PREVIEW_URL } from '../../../dev/addresses';
-import { TEST_PASSWORD } from '../../../dev/testLogins';
+import { DEV_APP_CONFIG, DEV_PORTS, LOOPBACK_HOST, PREVIEW_URL } from '../addresses';
+import { TEST_PASSWORD } from '../testLogins';
 
 export function getEmail(userId: string): string {
   return `${userId}@clubform.test`;
