@@ -7,14 +7,10 @@ import { sportSchema } from '@clubform/domain/sports';
 import which from 'which';
 import { ensurePoseModels } from '../../functions/scripts/ensurePoseModels';
 import { analyzeClip } from '../../functions/src/analysis/analyzeClip';
+import { resolveArgumentPath } from '../stack/paths';
 
 const USAGE =
   'Usage: npm run analyze -- <clip> --movement <label> [--sport <sport>] [--output-directory <dir>]';
-
-/** npm runs scripts from the project's root, and gives the caller's directory in INIT_CWD. */
-function resolveArgumentPath(argument: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '', argument);
-}
 
 async function runAnalyzeCommand(): Promise<void> {
   const { positionals, values } = parseArgs({

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { formatPlaybackTime } from '@clubform/domain/dates';
 import { analysisFailureSchema, scoredMovementSchema } from '@clubform/domain/documents/analysis';
 import { questionSchema } from '@clubform/domain/documents/coachChat';
@@ -7,6 +6,7 @@ import { z } from 'zod';
 import { builtInCoach } from '../../functions/src/ai-coach/builtInCoach';
 import type { CoachAnswer, CoachRequest } from '../../functions/src/ai-coach/coachModel';
 import { findReferral } from '../../functions/src/ai-coach/safety/findReferral';
+import { resolveArgumentPath } from '../stack/paths';
 
 const USAGE = 'Usage: npm run ask-coach -- <analysis.json> <question>';
 
@@ -15,8 +15,7 @@ const analysisFileSchema = z.union([scoredMovementSchema, analysisFailureSchema]
 function readRequest(): CoachRequest {
   const [analysisPath, ...questionWords] = process.argv.slice(2);
   if (analysisPath === undefined || questionWords.length === 0) throw new Error(USAGE);
-  // npm runs scripts from the project's root, and gives the caller's directory in INIT_CWD.
-  const absolutePath = path.resolve(process.env.INIT_CWD ?? '', analysisPath);
+  const absolutePath = resolveArgumentPath(analysisPath);
   const analysis = analysisFileSchema.safeParse(JSON.parse(readFileSync(absolutePath, 'utf8')));
   if (!analysis.success) {
     throw new Error(`${analysisPath} is invalid: expected the output of npm run --silent analyze`);

@@ -19,6 +19,7 @@ import { readManifest } from '../evaluation/manifest';
 import { measureEmptyClipRefusals, measureWrongLabelRefusals } from '../evaluation/refusalAccuracy';
 import { formatReport, type ReportRow } from '../evaluation/report';
 import { measureStability } from '../evaluation/stability';
+import { resolveArgumentPath } from '../stack/paths';
 
 const USAGE = 'Usage: npm run evaluate -- <data directory> [--full]';
 
@@ -52,8 +53,7 @@ async function runEvaluateCommand(): Promise<void> {
   });
   const [dataArgument] = positionals;
   if (!dataArgument || positionals.length > 1) throw new Error(USAGE);
-  // npm runs scripts from the project's root, and gives the caller's directory in INIT_CWD.
-  const dataDirectory = path.resolve(process.env.INIT_CWD ?? '', dataArgument);
+  const dataDirectory = resolveArgumentPath(dataArgument);
   const paths = {
     clipDirectory: path.join(dataDirectory, 'clips'),
     modelDirectory: await ensurePoseModels(),

@@ -1,4 +1,4 @@
-import path from 'node:path';
+import { resolveArgumentPath } from '../stack/paths';
 import { PrerequisiteError } from '../stack/prerequisites';
 import { startPreview } from '../stack/previewServer';
 import { runCommand } from '../stack/runCommand';
@@ -10,8 +10,7 @@ runCommand(async (scope) => {
   if (!outputDirectory) {
     throw new PrerequisiteError('Usage: npm run screenshots -- <output directory> [test filter]');
   }
-  // npm runs scripts in the repository root, and names the caller's directory in INIT_CWD.
-  process.env.SCREENSHOT_DIRECTORY = path.resolve(process.env.INIT_CWD ?? '', outputDirectory);
+  process.env.SCREENSHOT_DIRECTORY = resolveArgumentPath(outputDirectory);
   await Promise.all([startTemporaryStack(scope), startPreview(scope)]);
   await runTool(scope, 'playwright', ['test', ...filters]);
 });

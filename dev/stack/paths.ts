@@ -14,3 +14,8 @@ export function getDataDirectory(): string {
 
 /** Holds one JSON file per email that the local inbox received. */
 export const MAIL_DIRECTORY = path.join(DEV_DATA_DIRECTORY, 'mail');
+
+/** npm runs scripts in the repository root, and names the caller's directory in INIT_CWD. */
+export function resolveArgumentPath(argument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', argument);
+}
