@@ -1,12 +1,12 @@
 import { AppError } from '@clubform/domain/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { openOutbox, type Outbox } from '@/services/outbox/outbox';
 import type { OutboxContent, OutboxEntry } from '@/services/outbox/outboxItem';
 import type { OutboxSender } from '@/services/outbox/outboxSender';
 import { createOutboxStorage } from '@/services/outbox/outboxStorage';
+import { runQueue } from './runQueue';
 
 interface OutboxState {
   /** The signed-in user's entries in all teams, oldest first. */
@@ -27,17 +27,11 @@ export function startOutbox(userId: string, sender: OutboxSender): () => void {
     },
   });
   useOutboxStore.setState({ entries: [], outbox });
-
-  function setOnline(isOnline: boolean): void {
-    outbox.then((opened) => opened.setOnline(isOnline)).catch(console.error);
-  }
-  setOnline(onlineManager.isOnline());
-  const unsubscribe = onlineManager.subscribe(setOnline);
+  const closeQueue = runQueue(outbox);
 
   return () => {
-    unsubscribe();
     useOutboxStore.setState({ entries: [], outbox: null });
-    outbox.then((opened) => opened.close()).catch(console.error);
+    closeQueue();
   };
 }
 

@@ -1,11 +1,11 @@
 import { AppError } from '@clubform/domain/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import type { UploadServices } from '@/services/uploads/sendVideo';
 import { openUploadManager, type UploadManager } from '@/services/uploads/uploadManager';
 import type { NewVideoUpload, VideoUpload } from '@/services/uploads/videoUpload';
+import { runQueue } from './runQueue';
 
 interface UploadState {
   /** The signed-in user's uploads in all teams, oldest first. */
@@ -39,17 +39,11 @@ export function startUploads(userId: string, services: UploadServices): () => vo
     },
   });
   useUploadStore.setState({ ...INITIAL_STATE, manager });
-
-  function setOnline(isOnline: boolean): void {
-    manager.then((opened) => opened.setOnline(isOnline)).catch(console.error);
-  }
-  setOnline(onlineManager.isOnline());
-  const unsubscribe = onlineManager.subscribe(setOnline);
+  const closeQueue = runQueue(manager);
 
   return () => {
-    unsubscribe();
     useUploadStore.setState(INITIAL_STATE);
-    manager.then((opened) => opened.close()).catch(console.error);
+    closeQueue();
   };
 }
 
