@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/classNames';
+import { useAnnouncement } from '@/hooks/platform/useAnnouncement';
 import { useUser } from '@/hooks/session/useSession';
 import type { OutboxEntry } from '@/services/outbox/outboxItem';
 import { retryOutboxItem } from '@/stores/outboxStore';
@@ -29,9 +30,11 @@ export function OutboxStatus({
 }: OutboxStatusProps): ReactElement | null {
   const user = useUser();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isRejected = entry.status === 'rejected';
+  const rejectionReason = isRejected ? getRejectionReason(entry, user.team_ids) : undefined;
+  useAnnouncement(rejectionReason);
   if (entry.status === 'sent') return null;
 
-  const isRejected = entry.status === 'rejected';
   const tone = isRejected ? 'danger' : 'muted';
   return (
     <View className={cn('shrink', align === 'end' ? 'items-end' : 'items-start')}>
@@ -48,7 +51,7 @@ export function OutboxStatus({
           tone="muted"
           className={cn(align === 'end' && 'text-right')}
         >
-          {getRejectionReason(entry, user.team_ids)}
+          {rejectionReason}
         </Text>
       )}
       {(isRejected || isAlwaysDiscardable) && (
