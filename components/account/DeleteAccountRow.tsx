@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 
@@ -8,5 +8,5 @@ export function DeleteAccountRow({
 }: {
   onPress?(): void;
 }): ReactElement {
-  return <ListRow icon={Trash2} label="Delete account" isDestructive onPress={onPress} />;
+  return <ListRow icon={Trash} label="Delete account" isDestructive onPress={onPress} />;
 }

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { ReauthenticationForm } from '@/components/auth/ReauthenticationForm';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { setPassword } from '@/services/account/authentication';

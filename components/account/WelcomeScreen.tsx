@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Headline } from '@/components/auth/Headline';
+import { Headline } from '@/components/ui/Headline';
 import { ListGroup } from '@/components/ui/ListRow';
 import { FormContent, Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { requestEmailCode } from '@/services/account/authentication';
 import { CodeForm, type CodeFormProps } from './CodeForm';
-import { SubmitButton } from './SubmitButton';
 
 /** Sends a code to an address that is already known, then takes it. */
 export function CodeConfirmation(props: CodeFormProps): ReactElement {

@@ -6,10 +6,10 @@ import {
 } from '@clubform/domain/credentials';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { CodeField } from '@/components/ui/CodeField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
-import { SubmitButton } from './SubmitButton';
 
 export interface CodeFormProps {
   email: string;

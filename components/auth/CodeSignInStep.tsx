@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { Headline } from '@/components/ui/Headline';
 import { useServices } from '@/hooks/useServices';
 import { signInWithCode } from '@/services/account/authentication';
 import { reportInvalidatedPassword } from '@/stores/accountStore';
 import { CodeForm } from './CodeForm';
-import { Headline } from './Headline';
 import { TextLink } from './TextLink';
 
 interface CodeSignInStepProps {

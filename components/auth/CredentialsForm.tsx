@@ -9,6 +9,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useServices } from '@/hooks/useServices';
 import {
   requestEmailCode,
@@ -21,7 +22,6 @@ import { EMAIL_FIELD_PROPS } from './emailFieldProps';
 import { ForgotPasswordLink } from './ForgotPasswordLink';
 import { MethodControl, type AuthMethod } from './MethodControl';
 import { PasswordField } from './PasswordField';
-import { SubmitButton } from './SubmitButton';
 
 const MODES = {
   signIn: { label: 'Sign in', schema: existingPasswordSchema, submit: signInWithPassword },

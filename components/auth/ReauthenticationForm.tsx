@@ -5,6 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Spinner } from '@/components/ui/Spinner';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useAuthIdentity } from '@/hooks/account/useAuthIdentity';
 import { useServices } from '@/hooks/useServices';
 import { reauthenticateWithPassword, signInWithCode } from '@/services/account/authentication';
@@ -12,7 +13,6 @@ import { reportInvalidatedPassword } from '@/stores/accountStore';
 import { CodeConfirmation } from './CodeConfirmation';
 import { MethodControl, type AuthMethod } from './MethodControl';
 import { PasswordField } from './PasswordField';
-import { SubmitButton } from './SubmitButton';
 
 interface ReauthenticationFormProps {
   submitLabel: string;

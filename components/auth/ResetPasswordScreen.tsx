@@ -10,13 +10,13 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackHeader } from '@/components/ui/Header';
+import { Headline } from '@/components/ui/Headline';
 import { FormContent, Screen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useServices } from '@/hooks/useServices';
 import { requestPasswordReset } from '@/services/account/authentication';
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
-import { Headline } from './Headline';
 import { returnToSignIn } from './returnToSignIn';
-import { SubmitButton } from './SubmitButton';
 
 export function ResetPasswordScreen(): ReactElement {
   const services = useServices();

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Logo } from '@/components/shell/Logo';
+import { Headline } from '@/components/ui/Headline';
 import { FormContent, Screen } from '@/components/ui/Screen';
 import { useServices } from '@/hooks/useServices';
 import { CredentialsForm } from './CredentialsForm';
-import { Headline } from './Headline';
 import { TextLink } from './TextLink';
 
 export function SignInScreen(): ReactElement {

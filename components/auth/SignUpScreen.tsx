@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StackHeader } from '@/components/ui/Header';
+import { Headline } from '@/components/ui/Headline';
 import { FormContent, Screen } from '@/components/ui/Screen';
 import { CredentialsForm } from './CredentialsForm';
-import { Headline } from './Headline';
 import { returnToSignIn } from './returnToSignIn';
 import { TextLink } from './TextLink';
 

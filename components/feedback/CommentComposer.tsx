@@ -6,14 +6,14 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTeamSession } from '@/hooks/session/useSession';
-import { saveTextDraft, useDraftStore } from '@/stores/draftStore';
-import { enqueueOutboxItem } from '@/stores/outboxStore';
 import { Badge } from '@/components/ui/Badge';
 import { Composer } from '@/components/ui/Composer';
 import { IconButton } from '@/components/ui/IconButton';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { BottomBar } from '@/components/ui/Screen';
+import { useTeamSession } from '@/hooks/session/useSession';
+import { saveTextDraft, useDraftStore } from '@/stores/draftStore';
+import { enqueueOutboxItem } from '@/stores/outboxStore';
 
 interface CommentComposerProps {
   target: FeedbackTarget;

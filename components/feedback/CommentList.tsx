@@ -1,13 +1,13 @@
 import type { FeedbackTarget } from '@clubform/domain/documents/feedback';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useComments } from '@/hooks/feedback/useComments';
-import { useServices } from '@/hooks/useServices';
-import { deleteComment } from '@/services/feedback/comments';
 import { ContentMenu, type ContentMenuState } from '@/components/moderation/ContentMenu';
 import { Button } from '@/components/ui/Button';
 import { SectionHeading } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
+import { useComments } from '@/hooks/feedback/useComments';
+import { useServices } from '@/hooks/useServices';
+import { deleteComment } from '@/services/feedback/comments';
 import { CommentRow } from './CommentRow';
 import { CommentsFallback } from './CommentsFallback';
 

@@ -3,8 +3,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ThreadComment } from '@/hooks/feedback/useComments';
-import { useMember } from '@/hooks/members/useMember';
 import { Avatar } from '@/components/members/Avatar';
 import { MemberName } from '@/components/members/MemberName';
 import { OutboxStatus } from '@/components/outbox/OutboxStatus';
@@ -12,6 +10,8 @@ import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
+import type { ThreadComment } from '@/hooks/feedback/useComments';
+import { useMember } from '@/hooks/members/useMember';
 
 interface CommentRowProps {
   comment: ThreadComment;

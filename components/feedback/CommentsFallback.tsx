@@ -1,10 +1,10 @@
 import { getErrorCode } from '@clubform/domain/errors';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { QueryResult } from '@/hooks/queries/useLiveQuery';
 import { Button } from '@/components/ui/Button';
 import { RowListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import type { QueryResult } from '@/hooks/queries/useLiveQuery';
 
 /** Smaller than QueryFallback, because the post or video above it has loaded. */
 export function CommentsFallback({ query }: { query: QueryResult<unknown> }): ReactElement {

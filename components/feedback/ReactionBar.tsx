@@ -12,11 +12,11 @@ import Hand from 'lucide-react-native/icons/hand';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReaction } from '@/hooks/feedback/useReaction';
-import { cn } from '@/lib/classNames';
 import { Icon } from '@/components/ui/Icon';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
+import { useReaction } from '@/hooks/feedback/useReaction';
+import { cn } from '@/lib/classNames';
 
 const REACTIONS: Record<ReactionKind, { label: string; icon: LucideIcon }> = {
   fire: { label: 'Fire', icon: Flame },

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useMember } from '@/hooks/members/useMember';
 import { useUser } from '@/hooks/session/useSession';
 import { useServices } from '@/hooks/useServices';
 import { setMemberBlocked } from '@/services/moderation/blockedUsers';
 import { showToast } from '@/stores/toastStore';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 const BLOCK_TEXT = {
   verb: 'Block',

@@ -3,8 +3,6 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMember, useMembers } from '@/hooks/members/useMember';
-import { useUser } from '@/hooks/session/useSession';
 import { Avatar } from '@/components/members/Avatar';
 import { MemberName } from '@/components/members/MemberName';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +11,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useMember, useMembers } from '@/hooks/members/useMember';
+import { useUser } from '@/hooks/session/useSession';
 import { BlockSheet } from './BlockSheet';
 
 function BlockedMemberRow({

@@ -4,10 +4,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useMember } from '@/hooks/members/useMember';
-import { useUser } from '@/hooks/session/useSession';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { MenuSheet } from '@/components/ui/MenuSheet';
+import { useMember } from '@/hooks/members/useMember';
+import { useUser } from '@/hooks/session/useSession';
 import { BlockSheet } from './BlockSheet';
 import { ReportSheet } from './ReportSheet';
 

@@ -5,13 +5,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useOperation } from '@/hooks/queries/useOperation';
-import { useServices } from '@/hooks/useServices';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useOperation } from '@/hooks/queries/useOperation';
+import { useServices } from '@/hooks/useServices';
 import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { ReasonPicker } from './ReasonPicker';
 

@@ -1,8 +1,8 @@
 import type { ContentReference, Report } from '@clubform/domain/documents/report';
 import type { ReactElement } from 'react';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useServices } from '@/hooks/useServices';
 import { showToast } from '@/stores/toastStore';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { Resolution } from './ReportCard';
 
 const REMOVAL_MESSAGES: Record<ContentReference['type'], string> = {

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { cn } from '@/lib/classNames';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePushPermission } from '@/hooks/notifications/usePushPermission';
 import { useUser } from '@/hooks/session/useSession';
+import { cn } from '@/lib/classNames';
 import { dismissPushPrompt, usePushStore } from '@/stores/pushStore';
 
 const QUESTIONS: Record<NotificationCategory, string> = {

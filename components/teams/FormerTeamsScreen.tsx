@@ -1,7 +1,7 @@
 import type { TeamSummary } from '@clubform/domain/operations/teamOperations';
 import { SPORTS } from '@clubform/domain/sports';
 import History from 'lucide-react-native/icons/history';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -47,7 +47,7 @@ function FormerTeamList(): ReactElement {
             key={team.id}
             label={team.name}
             description={SPORTS[team.sport].name}
-            trailing={<Icon as={Trash2} tone="danger" />}
+            trailing={<Icon as={Trash} tone="danger" />}
             onPress={() => setSelectedTeam(team)}
           />
         ))}

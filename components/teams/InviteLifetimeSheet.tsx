@@ -2,10 +2,10 @@ import type { InviteLifetimeDays } from '@clubform/domain/inviteCode';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 
 const LIFETIME_OPTIONS: { days: InviteLifetimeDays; label: string }[] = [

@@ -1,8 +1,8 @@
 import { getErrorCode, getErrorMessage } from '@clubform/domain/errors';
 import { extractInviteCode, inviteCodeSchema } from '@clubform/domain/inviteCode';
 import { useState, type ReactElement } from 'react';
-import { CodeField } from '@/components/auth/CodeField';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { CodeField } from '@/components/ui/CodeField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useOperation } from '@/hooks/queries/useOperation';
 import { switchTeam } from '@/stores/sessionStore';
 import { JoinTeamSheet } from './JoinTeamSheet';

@@ -1,12 +1,12 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { Headline } from '@/components/auth/Headline';
 import { Button } from '@/components/ui/Button';
+import { Headline } from '@/components/ui/Headline';
 import { BottomBar, ScrollContent } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { switchTeam } from '@/stores/sessionStore';
-import { shareInviteCode } from './shareInviteCode';
 import { InviteCodePanel } from './InviteCodePanel';
+import { shareInviteCode } from './shareInviteCode';
 
 export interface CreatedTeam {
   teamId: string;

@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { getInviteQuery } from '@/services/teams/teamQueries';
-import { shareInviteCode } from './shareInviteCode';
 import { InviteCodePanel } from './InviteCodePanel';
 import { RotateCodeSheet } from './RotateCodeSheet';
+import { shareInviteCode } from './shareInviteCode';
 
 function describeCode(expiresAtMs: number | null): string {
   if (expiresAtMs === null) return 'Invite code';

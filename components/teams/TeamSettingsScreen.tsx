@@ -1,7 +1,7 @@
 import type { InviteLifetimeDays } from '@clubform/domain/inviteCode';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
@@ -41,7 +41,7 @@ function TeamSettings(): ReactElement {
       </ListGroup>
       <ListGroup>
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           label="Delete team"
           isDestructive
           onPress={() => setOpenSheet('delete')}

@@ -2,15 +2,15 @@ import { formatCalendarDate } from '@clubform/domain/dates';
 import { idSchema } from '@clubform/domain/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StackHeader } from '@/components/ui/Header';
+import { OfflineBanner } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
 import { useIsHydrated } from '@/hooks/platform/useIsHydrated';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { getVideoQuery } from '@/services/videos/videoQueries';
 import { useDraftStore } from '@/stores/draftStore';
 import { enqueueOutboxItem } from '@/stores/outboxStore';
-import { StackHeader } from '@/components/ui/Header';
-import { OfflineBanner } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { PostForm } from './PostForm';
 import { PostSkeleton } from './PostSkeleton';
 

@@ -2,7 +2,6 @@ import { formatRelativeDay, formatTimeOfDay } from '@clubform/domain/dates';
 import type { Post } from '@clubform/domain/documents/post';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { useTeamSession } from '@/hooks/session/useSession';
 import { CommentComposer } from '@/components/feedback/CommentComposer';
 import { CommentList } from '@/components/feedback/CommentList';
 import { ReactionBar } from '@/components/feedback/ReactionBar';
@@ -12,6 +11,7 @@ import { PushPrompt } from '@/components/notifications/PushPrompt';
 import { Card } from '@/components/ui/Card';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useTeamSession } from '@/hooks/session/useSession';
 import { PostHeader } from './PostHeader';
 import { PostVideo } from './PostVideo';
 

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTeamSession } from '@/hooks/session/useSession';
-import { usePost } from '@/hooks/timeline/usePost';
 import type { ContentMenuState } from '@/components/moderation/ContentMenu';
-import { navigateBack, StackHeader } from '@/components/ui/Header';
+import { StackHeader } from '@/components/ui/Header';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { useTeamSession } from '@/hooks/session/useSession';
+import { usePost } from '@/hooks/timeline/usePost';
 import { PostDetail } from './PostDetail';
 import { PostMenu } from './PostMenu';
 import { PostSkeleton } from './PostSkeleton';

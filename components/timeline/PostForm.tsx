@@ -4,13 +4,13 @@ import { MAX_POST_LENGTH } from '@clubform/domain/limits';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useAttachedVideo } from '@/hooks/timeline/useAttachedVideo';
-import { usePostForm, type PostFormOptions } from '@/hooks/timeline/usePostForm';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { BottomBar, ScrollContent } from '@/components/ui/Screen';
+import { useAttachedVideo } from '@/hooks/timeline/useAttachedVideo';
+import { usePostForm, type PostFormOptions } from '@/hooks/timeline/usePostForm';
 import { DraftNotice } from './DraftNotice';
 import { VideoField } from './VideoField';
 

@@ -5,11 +5,11 @@ import { compact } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useMember } from '@/hooks/members/useMember';
 import { Avatar } from '@/components/members/Avatar';
 import { MemberName } from '@/components/members/MemberName';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useMember } from '@/hooks/members/useMember';
 
 const MAX_SHOWN_POSITION_LENGTH = 20;
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ContentMenu, type ContentMenuState } from '@/components/moderation/ContentMenu';
 import { useServices } from '@/hooks/useServices';
 import { deletePost } from '@/services/timeline/postWrites';
 import { showToast } from '@/stores/toastStore';
-import { ContentMenu, type ContentMenuState } from '@/components/moderation/ContentMenu';
 
 interface PostMenuProps {
   state: ContentMenuState | null;

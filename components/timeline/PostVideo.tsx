@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { useAttachedVideo } from '@/hooks/timeline/useAttachedVideo';
 import { Badge } from '@/components/ui/Badge';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { VideoThumbnail } from '@/components/videos/VideoThumbnail';
+import { useAttachedVideo } from '@/hooks/timeline/useAttachedVideo';
 
 /** Renders nothing for a deleted video, so that the post reads as if it never had one. */
 export function PostVideo({ videoId }: { videoId: string }): ReactElement | null {

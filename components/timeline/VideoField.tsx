@@ -4,11 +4,11 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { AttachedVideo } from '@/hooks/timeline/useAttachedVideo';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { AttachedVideo } from '@/hooks/timeline/useAttachedVideo';
 import { VideoPicker } from './VideoPicker';
 import { VideoRow } from './VideoRow';
 

@@ -1,14 +1,14 @@
 import type { Video } from '@clubform/domain/documents/video';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactElement } from 'react';
-import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
-import { useTeamSession } from '@/hooks/session/useSession';
-import { getUserVideosQuery } from '@/services/videos/videoQueries';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { RowListSkeleton } from '@/components/ui/Skeleton';
+import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
+import { useTeamSession } from '@/hooks/session/useSession';
+import { getUserVideosQuery } from '@/services/videos/videoQueries';
 import { VideoRow } from './VideoRow';
 
 interface VideoPickerProps {

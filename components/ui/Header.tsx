@@ -1,17 +1,11 @@
-import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { Text } from './Text';
-
-/** A screen opened by a link has no previous screen, so this falls back to the first one. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface TabHeaderProps {
   title: string;

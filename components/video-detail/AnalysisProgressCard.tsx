@@ -2,7 +2,7 @@ import type { Video } from '@clubform/domain/documents/video';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { navigateBack } from '@/components/ui/Header';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { describeVideoStatus } from '@/components/videos/describeVideoStatus';

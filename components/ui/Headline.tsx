@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { Text } from './Text';
 
 interface HeadlineProps {
   title: string;

@@ -1,9 +1,9 @@
 import * as Clipboard from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/ui/IconButton';
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { showErrorToast } from '@/stores/toastStore';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
 
 interface CodeFieldProps extends TextFieldProps {
   /** Receives typed and pasted text unchanged. */

@@ -1,8 +1,8 @@
 import { getErrorCode, type ErrorCode } from '@clubform/domain/errors';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import type { ButtonVariant } from '@/components/ui/buttonVariants';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { Button } from './Button';
+import type { ButtonVariant } from './buttonVariants';
+import { ErrorNotice } from './Notice';
 
 const RETRYABLE_ERROR_CODES: ErrorCode[] = ['timeout', 'unavailable', 'offline', 'email_not_sent'];
 
