@@ -2,8 +2,9 @@ import { formatPracticeDate } from '@clubform/domain/dates';
 import type { PracticeLog } from '@clubform/domain/documents/practiceLog';
 import { formatCount } from '@clubform/domain/plural';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Confirmation } from '@/components/ui/Confirmation';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/hooks/useServices';
 import { deletePracticeLog } from '@/services/growth/practiceLogWrites';
@@ -19,19 +20,21 @@ export function EditPracticeLogSheet({ log, onClose }: EditPracticeLogSheetProps
   const [isDeleting, setIsDeleting] = useState(false);
   const description = `${formatPracticeDate(log.practiced_on)}, ${formatCount(log.minutes, 'minute')}`;
   return (
-    <>
-      <Sheet isOpen={!isDeleting} title="Edit practice" onClose={onClose}>
+    <Sheet isOpen title={isDeleting ? 'Delete this practice?' : 'Edit practice'} onClose={onClose}>
+      {/* The form stays mounted, so that cancelling the deletion keeps its edits. */}
+      <View className="gap-4" style={isDeleting && { display: 'none' }}>
         <PracticeLogForm log={log} onSaved={onClose} />
         <Button label="Delete" variant="danger" onPress={() => setIsDeleting(true)} />
-      </Sheet>
-      <ConfirmSheet
-        isOpen={isDeleting}
-        title="Delete this practice?"
-        message={`${description}. It will no longer count toward your total or your streak.`}
-        confirmLabel="Delete practice"
-        onConfirm={() => deletePracticeLog(db, log.id)}
-        onClose={onClose}
-      />
-    </>
+      </View>
+      {isDeleting && (
+        <Confirmation
+          message={`${description}. It will no longer count toward your total or your streak.`}
+          confirmLabel="Delete practice"
+          onConfirm={() => deletePracticeLog(db, log.id)}
+          onConfirmed={onClose}
+          onCancel={() => setIsDeleting(false)}
+        />
+      )}
+    </Sheet>
   );
 }

@@ -2,7 +2,11 @@ import { formatCalendarDate } from '@clubform/domain/dates';
 import { AppError } from '@clubform/domain/errors';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { getSummariesQuery, getTeamSummariesQuery } from '@/services/growth/growthQueries';
+import {
+  getPracticeLogsQuery,
+  getSummariesQuery,
+  getTeamSummariesQuery,
+} from '@/services/growth/growthQueries';
 import { createPracticeLog } from '@/services/growth/practiceLogWrites';
 import { getMemberListQuery } from '@/services/teams/teamQueries';
 import { MEMBERS, renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
@@ -17,9 +21,12 @@ const SUMMARY = {
   days: { [formatCalendarDate(new Date())]: { minutes: 90, videos: [VIDEO] } },
 };
 
-function renderGrowth(summaries) {
+function renderGrowth(summaries, logs = []) {
   return renderScreen(<GrowthScreen />, {
-    queries: [[getSummariesQuery(TEAM_ID, 'player'), summaries]],
+    queries: [
+      [getSummariesQuery(TEAM_ID, 'player'), summaries],
+      [getPracticeLogsQuery(TEAM_ID, 'player'), logs],
+    ],
   });
 }
 
@@ -57,6 +64,18 @@ it('keeps the input when saving fails', async () => {
   await submitMinutes('75');
 
   expect(await screen.findByText(/That took too long/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('75');
+});
+
+it('keeps the edits of a log when its deletion is cancelled', async () => {
+  const log = { id: 'log-1', practiced_on: formatCalendarDate(new Date()), minutes: 90 };
+  await renderGrowth([SUMMARY], [log]);
+  await userEvent.press(screen.getByRole('button', { name: /90 min/ }));
+  fireEvent.changeText(screen.getByLabelText('Minutes'), '75');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
   expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('75');
 });
 
