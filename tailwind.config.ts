@@ -7,7 +7,7 @@ import { FONT_FAMILIES, TYPE_SCALE } from './constants/typography';
 
 export default {
   content: ['components', 'dev/app'].map((directory) =>
-    path.join(__dirname, directory, '**/*.tsx'),
+    path.join(__dirname, directory, '**/*.{ts,tsx}'),
   ),
   presets: [nativewindPreset],
   darkMode: 'class',
