@@ -1,5 +1,5 @@
-// These ship untranspiled ES modules or JSX.
-const TRANSFORMED_PACKAGES = [
+// These need the app's Babel configuration: they ship Flow, JSX or worklets, or render components.
+const BABEL_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   'expo',
@@ -8,9 +8,13 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
   '@rn-primitives',
   '@shopify/flash-list',
+  'lucide-react-native',
+];
+
+// These ship plain ES modules, which esbuild converts many times faster.
+const ESBUILD_PACKAGES = [
   'firebase',
   '@firebase',
-  'lucide-react-native',
   'gifted-charts-core',
   'p-retry',
   'p-timeout',
@@ -24,8 +28,14 @@ function createProject(platform) {
     testMatch: ['**/*.test.tsx'],
     modulePathIgnorePatterns: ['/dist/', '/dev/\\.(cache|data)/'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transform: {
+      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/`]:
+        '<rootDir>/tests/support/esbuildTransformer.js',
+      '\\.mjs$': 'babel-jest',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`,
+    ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/jestSetup.ts'],
