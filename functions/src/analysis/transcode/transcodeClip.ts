@@ -39,7 +39,6 @@ function getRenditionArguments({ clip, format, outputPath }: TranscodeOptions): 
     ...['-color_range', 'tv'],
     ...getAudioArguments(clip),
     ...['-map_metadata', '-1', '-map_chapters', '-1'],
-
     ...['-max_muxing_queue_size', '4096'],
     ...['-movflags', '+faststart', '-f', 'mp4', '-y', toFileUrl(outputPath)],
   ];

@@ -48,6 +48,11 @@ export function getWristHeight({ image }: Frame, side: SideOrCenter): number {
   return (image[side].wrist.y - image[side].shoulder.y) / image.torsoLength;
 }
 
+/** Of the midpoint of the wrists, which overlap and swap in a two-handed grip. */
+export function getGripHeight(frame: Frame): number {
+  return getWristHeight(frame, 'center');
+}
+
 export function getHigherWristHeight(frame: Frame): number {
   return Math.max(getWristHeight(frame, 'left'), getWristHeight(frame, 'right'));
 }
@@ -59,6 +64,23 @@ export function getGap(skeleton: Skeleton, joint: JointName): number {
 
 export function getHeightGap({ image }: Frame, joint: JointName): number {
   return Math.abs(image.left[joint].y - image.right[joint].y) / image.torsoLength;
+}
+
+export function getAnkleHeightGap(frame: Frame): number {
+  return getHeightGap(frame, 'ankle');
+}
+
+export function getImageHandGap({ image }: Frame): number {
+  return getGap(image, 'wrist');
+}
+
+export function getWorldHandGap({ world }: Frame): number {
+  return getGap(world, 'wrist');
+}
+
+/** In pixels, so unlike getHipHeight it includes the flight of a jump. */
+export function getHipY({ image }: Frame): number {
+  return image.center.hip.y;
 }
 
 export function getHigherSide({ image }: Frame, joint: JointName): Side {
@@ -114,6 +136,12 @@ export function isProne(frame: Frame): boolean {
   });
 }
 
+const MAX_UPRIGHT_TILT_DEGREES = 50;
+const MIN_UPRIGHT_HIP_HEIGHT = 0.8;
+
 export function isUpright(frame: Frame): boolean {
-  return getTrunkTilt(frame.image) < 50 && getHipHeight(frame) > 0.8;
+  return (
+    getTrunkTilt(frame.image) < MAX_UPRIGHT_TILT_DEGREES &&
+    getHipHeight(frame) > MIN_UPRIGHT_HIP_HEIGHT
+  );
 }

@@ -3,46 +3,45 @@ import {
   detectOverheadStrikes,
   type OverheadStrikeEvent,
 } from '../detection/detectOverheadStrikes';
-import { ARM_LIFT, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { WRIST_ABOVE_SHOULDER, WRIST_AHEAD_OF_SHOULDER } from '../measures/distances';
-import { measureMax, measureMaxNear, measureMinNear } from '../measures/measure';
-import { bindToOppositeSide, requireWholeArm } from '../measures/metric';
-import { CONTACT_IN_FRONT, HIGH_CONTACT, RAISED_FREE_ARM } from './sharedCheckpoints';
+import { KNEE_BEND } from '../measures/angles';
+import { measureMaxNear } from '../measures/measure';
+import {
+  CONTACT_IN_FRONT,
+  defineArmExtension,
+  HIGH_CONTACT,
+  measureFreeHandHeight,
+  OVERHEAD_STRIKE,
+} from './overheadStrike';
 
 export const BADMINTON_SMASH: MovementDefinition<OverheadStrikeEvent> = {
+  ...OVERHEAD_STRIKE,
   description: 'a smash',
   repetitionNoun: 'swing',
-  keyEvent: 'contact',
-  keyEventName: 'Contact',
-  viewEvent: 'followThrough',
   detectRepetitions: detectOverheadStrikes,
-  chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [
-    { ...HIGH_CONTACT, measure: measureMaxNear(requireWholeArm(WRIST_ABOVE_SHOULDER), 'contact') },
+    HIGH_CONTACT,
+    defineArmExtension(40, COACHING_CONVENTION),
     {
-      id: 'arm_extension',
-      name: 'Arm extension',
-      whyItMatters: 'A long arm at contact gives you more height and a faster swing.',
-      bodyParts: ['hitting arm', 'elbows'],
+      id: 'free_arm',
+      name: 'Free arm',
+      whyItMatters:
+        'Pointing up with your other arm turns your shoulders and helps you judge the contact.',
+      bodyParts: ['other arm', 'hand', 'shoulders'],
       views: ALL_VIEWS,
-      measure: measureMinNear(requireWholeArm(ELBOW_BEND), 'contact'),
-      unit: 'degrees',
+      measure: measureFreeHandHeight,
+      unit: 'percent',
       tolerance: 15,
       weight: 2,
       source: COACHING_CONVENTION,
-      valueTemplate: '{value} of elbow bend',
-      strength: { title: 'Long hitting arm', observation: 'You hit with a long arm' },
-      tooHigh: {
-        limit: 40,
-        title: 'Straighten your hitting arm',
-        observation: 'Your elbow was still bent at contact',
-        cue: 'Swing up to full stretch before you come down.',
-        drill: 'Throw a ball over a high fence or net, 2 × 10',
+      valueTemplate: 'that hand {value} of a torso length from shoulder height',
+      strength: { title: 'Free arm up', observation: 'You raised your other arm before the swing' },
+      tooLow: {
+        limit: 20,
+        title: 'Raise your other arm',
+        observation: 'Your other arm stayed low',
+        cue: 'Point up with it before you swing.',
+        drill: 'Shadow swings, pausing with your other arm up, 2 × 10',
       },
-    },
-    {
-      ...RAISED_FREE_ARM,
-      measure: measureMax(bindToOppositeSide(WRIST_ABOVE_SHOULDER), 'start', 'contact'),
     },
     {
       id: 'leg_load',
@@ -66,6 +65,6 @@ export const BADMINTON_SMASH: MovementDefinition<OverheadStrikeEvent> = {
       },
       unmeasuredTip: 'Start filming before you bend your knees, with your legs in view.',
     },
-    { ...CONTACT_IN_FRONT, measure: measureMaxNear(WRIST_AHEAD_OF_SHOULDER, 'contact') },
+    CONTACT_IN_FRONT,
   ],
 };

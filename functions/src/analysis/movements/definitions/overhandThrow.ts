@@ -226,7 +226,7 @@ export const OVERHAND_THROW: MovementDefinition<ThrowEvent> = {
       tolerance: 15,
       weight: 1,
       source: COACHING_CONVENTION,
-      valueTemplate: 'your hand finishing {value} of a torso length below your shoulder',
+      valueTemplate: 'your hand finishing {value} of a torso length from shoulder height',
       strength: { title: 'Long follow-through', observation: 'You let your arm finish' },
       tooHigh: {
         limit: -50,

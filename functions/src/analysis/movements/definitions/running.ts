@@ -4,37 +4,21 @@ import {
   SAGITTAL_VIEWS,
   type MovementDefinition,
 } from '../definition';
-import { detectSteps, type StepEvent } from '../detection/detectSteps';
-import { ELBOW_BEND, KNEE_BEND, SHIN_REACH, TRUNK_LEAN, TRUNK_TILT } from '../measures/angles';
+import type { StepEvent } from '../detection/detectSteps';
+import { ELBOW_BEND, KNEE_BEND, TRUNK_LEAN, TRUNK_TILT } from '../measures/angles';
 import { measureAt, measureMedian } from '../measures/measure';
-import { bindToSide } from '../measures/metric';
+import { FOOT_PLACEMENT, GAIT } from './gait';
 import { SIDE_LEAN } from './sharedCheckpoints';
 
 export const RUNNING: MovementDefinition<StepEvent> = {
+  ...GAIT,
   description: 'running',
-  repetitionNoun: 'step',
-  keyEvent: 'footStrike',
-  keyEventName: 'Foot strike',
-  detectRepetitions: detectSteps,
-  chartedAngles: {
-    'Left knee bend': bindToSide(KNEE_BEND, 'left'),
-    'Right knee bend': bindToSide(KNEE_BEND, 'right'),
-    'Trunk lean': TRUNK_LEAN,
-  },
   checkpoints: [
     {
-      id: 'overstride',
-      name: 'Foot placement',
+      ...FOOT_PLACEMENT,
       whyItMatters: 'Landing with your foot under your knee stops you from braking on every step.',
-      bodyParts: ['legs', 'feet', 'shins'],
-      views: SAGITTAL_VIEWS,
-      measure: measureAt(SHIN_REACH, 'footStrike'),
-      unit: 'degrees',
       tolerance: 6,
       weight: 3,
-      source: 'Souza 2016',
-      valueTemplate: 'your shin {value} from upright',
-      strength: { title: 'Feet land under you', observation: 'Your foot landed under your knee' },
       tooHigh: {
         limit: 15,
         title: 'Land closer to your body',

@@ -4,22 +4,15 @@ import {
   SAGITTAL_VIEWS,
   type MovementDefinition,
 } from '../definition';
-import { detectSteps, type StepEvent } from '../detection/detectSteps';
-import { ELBOW_BEND, KNEE_BEND, SHIN_REACH, THIGH_SWING, TRUNK_LEAN } from '../measures/angles';
-import { measureAt, measureMax, measureMedian } from '../measures/measure';
-import { bindToOppositeSide, bindToSide } from '../measures/metric';
+import type { StepEvent } from '../detection/detectSteps';
+import { ELBOW_BEND, KNEE_BEND, THIGH_SWING, TRUNK_LEAN } from '../measures/angles';
+import { measureMax, measureMedian } from '../measures/measure';
+import { bindToOppositeSide } from '../measures/metric';
+import { FOOT_PLACEMENT, GAIT } from './gait';
 
 export const SPRINT: MovementDefinition<StepEvent> = {
+  ...GAIT,
   description: 'a sprint',
-  repetitionNoun: 'step',
-  keyEvent: 'footStrike',
-  keyEventName: 'Foot strike',
-  detectRepetitions: detectSteps,
-  chartedAngles: {
-    'Left knee bend': bindToSide(KNEE_BEND, 'left'),
-    'Right knee bend': bindToSide(KNEE_BEND, 'right'),
-    'Trunk lean': TRUNK_LEAN,
-  },
   checkpoints: [
     {
       id: 'knee_lift',
@@ -65,18 +58,10 @@ export const SPRINT: MovementDefinition<StepEvent> = {
       },
     },
     {
-      id: 'overstride',
-      name: 'Foot placement',
+      ...FOOT_PLACEMENT,
       whyItMatters: 'Striking under your body pushes you forward instead of slowing you down.',
-      bodyParts: ['legs', 'feet', 'shins'],
-      views: SAGITTAL_VIEWS,
-      measure: measureAt(SHIN_REACH, 'footStrike'),
-      unit: 'degrees',
       tolerance: 8,
       weight: 2,
-      source: 'Souza 2016',
-      valueTemplate: 'your shin {value} from upright',
-      strength: { title: 'Feet land under you', observation: 'Your foot landed under your knee' },
       tooHigh: {
         limit: 15,
         title: 'Strike under your hips',

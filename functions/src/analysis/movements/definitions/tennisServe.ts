@@ -1,19 +1,20 @@
 import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
 import { detectServes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
-import { ARM_LIFT, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { WRIST_ABOVE_SHOULDER, WRIST_AHEAD_OF_SHOULDER } from '../measures/distances';
-import { measureMax, measureMaxNear, measureMinNear } from '../measures/measure';
-import { bindToOppositeSide, requireWholeArm } from '../measures/metric';
-import { CONTACT_IN_FRONT, HIGH_CONTACT } from './sharedCheckpoints';
+import { KNEE_BEND } from '../measures/angles';
+import { measureMax } from '../measures/measure';
+import {
+  CONTACT_IN_FRONT,
+  defineArmExtension,
+  HIGH_CONTACT,
+  measureFreeHandHeight,
+  OVERHEAD_STRIKE,
+} from './overheadStrike';
 
 export const TENNIS_SERVE: MovementDefinition<OverheadStrikeEvent> = {
+  ...OVERHEAD_STRIKE,
   description: 'a tennis serve',
   repetitionNoun: 'serve',
-  keyEvent: 'contact',
-  keyEventName: 'Contact',
-  viewEvent: 'followThrough',
   detectRepetitions: detectServes,
-  chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [
     {
       id: 'knee_bend',
@@ -51,7 +52,7 @@ export const TENNIS_SERVE: MovementDefinition<OverheadStrikeEvent> = {
         'A tossing arm that stays up makes the toss repeatable and tilts your shoulders for power.',
       bodyParts: ['tossing arm', 'hand'],
       views: ALL_VIEWS,
-      measure: measureMax(bindToOppositeSide(WRIST_ABOVE_SHOULDER), 'start', 'contact'),
+      measure: measureFreeHandHeight,
       unit: 'percent',
       tolerance: 12,
       weight: 2,
@@ -69,28 +70,8 @@ export const TENNIS_SERVE: MovementDefinition<OverheadStrikeEvent> = {
         drill: 'Toss and catch without lowering your arm, 2 × 10',
       },
     },
-    { ...HIGH_CONTACT, measure: measureMaxNear(requireWholeArm(WRIST_ABOVE_SHOULDER), 'contact') },
-    {
-      id: 'arm_extension',
-      name: 'Arm extension',
-      whyItMatters: 'A long arm at contact gives you more height and a faster swing.',
-      bodyParts: ['hitting arm', 'elbows'],
-      views: ALL_VIEWS,
-      measure: measureMinNear(requireWholeArm(ELBOW_BEND), 'contact'),
-      unit: 'degrees',
-      tolerance: 15,
-      weight: 2,
-      source: '2024 meta-analysis of 27 serve studies',
-      valueTemplate: '{value} of elbow bend',
-      strength: { title: 'Long hitting arm', observation: 'You hit with a long arm' },
-      tooHigh: {
-        limit: 45,
-        title: 'Straighten your hitting arm',
-        observation: 'Your elbow was still bent at contact',
-        cue: 'Swing up to full stretch before you come down.',
-        drill: 'Throw a ball over a high fence or net, 2 × 10',
-      },
-    },
-    { ...CONTACT_IN_FRONT, measure: measureMaxNear(WRIST_AHEAD_OF_SHOULDER, 'contact') },
+    HIGH_CONTACT,
+    defineArmExtension(45, '2024 meta-analysis of 27 serve studies'),
+    CONTACT_IN_FRONT,
   ],
 };

@@ -1,42 +1,23 @@
 import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
 import { detectServes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
-import { ARM_LIFT, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { WRIST_ABOVE_SHOULDER, WRIST_AHEAD_OF_SHOULDER } from '../measures/distances';
-import { measureMax, measureMaxNear, measureMinNear } from '../measures/measure';
-import { bindToOppositeSide, requireWholeArm } from '../measures/metric';
-import { CONTACT_IN_FRONT, HIGH_CONTACT } from './sharedCheckpoints';
+import { ELBOW_BEND } from '../measures/angles';
+import { measureMaxNear } from '../measures/measure';
+import {
+  CONTACT_IN_FRONT,
+  defineArmExtension,
+  HIGH_CONTACT,
+  measureFreeHandHeight,
+  OVERHEAD_STRIKE,
+} from './overheadStrike';
 
 export const VOLLEYBALL_SERVE: MovementDefinition<OverheadStrikeEvent> = {
+  ...OVERHEAD_STRIKE,
   description: 'an overhand serve',
   repetitionNoun: 'serve',
-  keyEvent: 'contact',
-  keyEventName: 'Contact',
-  viewEvent: 'followThrough',
   detectRepetitions: detectServes,
-  chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [
-    { ...HIGH_CONTACT, measure: measureMaxNear(requireWholeArm(WRIST_ABOVE_SHOULDER), 'contact') },
-    {
-      id: 'arm_extension',
-      name: 'Arm extension',
-      whyItMatters: 'A long arm at contact gives you more height and a faster swing.',
-      bodyParts: ['hitting arm', 'elbows'],
-      views: ALL_VIEWS,
-      measure: measureMinNear(requireWholeArm(ELBOW_BEND), 'contact'),
-      unit: 'degrees',
-      tolerance: 15,
-      weight: 2,
-      source: 'Reeser 2010',
-      valueTemplate: '{value} of elbow bend',
-      strength: { title: 'Long hitting arm', observation: 'You hit with a long arm' },
-      tooHigh: {
-        limit: 60,
-        title: 'Straighten your hitting arm',
-        observation: 'Your elbow was still bent at contact',
-        cue: 'Swing up to full stretch before you come down.',
-        drill: 'Throw a ball over a high fence or net, 2 × 10',
-      },
-    },
+    HIGH_CONTACT,
+    defineArmExtension(60, 'Reeser 2010'),
     {
       id: 'arm_draw',
       name: 'Arm draw',
@@ -64,7 +45,7 @@ export const VOLLEYBALL_SERVE: MovementDefinition<OverheadStrikeEvent> = {
       whyItMatters: 'Lifting the ball with a long arm puts it in the same spot every time.',
       bodyParts: ['tossing arm', 'hand'],
       views: ALL_VIEWS,
-      measure: measureMax(bindToOppositeSide(WRIST_ABOVE_SHOULDER), 'start', 'contact'),
+      measure: measureFreeHandHeight,
       unit: 'percent',
       tolerance: 15,
       weight: 2,
@@ -79,6 +60,6 @@ export const VOLLEYBALL_SERVE: MovementDefinition<OverheadStrikeEvent> = {
         drill: 'Toss and let the ball land by your front foot, 2 × 10',
       },
     },
-    { ...CONTACT_IN_FRONT, measure: measureMaxNear(WRIST_AHEAD_OF_SHOULDER, 'contact') },
+    CONTACT_IN_FRONT,
   ],
 };

@@ -6,20 +6,16 @@ import {
 } from '../definition';
 import { measureJumpTiming } from '../measures/jumpTiming';
 import { detectSpikes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
-import { ARM_LIFT, ARM_SWING, ELBOW_BEND, KNEE_BEND } from '../measures/angles';
-import { WRIST_ABOVE_SHOULDER } from '../measures/distances';
-import { measureMax, measureMaxNear, measureMin, measureMinNear } from '../measures/measure';
-import { requireWholeArm } from '../measures/metric';
-import { HIGH_CONTACT, SOFT_LANDING } from './sharedCheckpoints';
+import { ARM_SWING, KNEE_BEND } from '../measures/angles';
+import { measureMax, measureMaxNear, measureMin } from '../measures/measure';
+import { defineArmExtension, HIGH_CONTACT, OVERHEAD_STRIKE } from './overheadStrike';
+import { SOFT_LANDING } from './sharedCheckpoints';
 
 export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
+  ...OVERHEAD_STRIKE,
   description: 'a spike',
   repetitionNoun: 'hit',
-  keyEvent: 'contact',
-  keyEventName: 'Contact',
-  viewEvent: 'followThrough',
   detectRepetitions: detectSpikes,
-  chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [
     {
       id: 'leg_load',
@@ -72,28 +68,8 @@ export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
       },
       unmeasuredTip: 'Start filming before you bend your knees, with your legs in view.',
     },
-    { ...HIGH_CONTACT, measure: measureMaxNear(requireWholeArm(WRIST_ABOVE_SHOULDER), 'contact') },
-    {
-      id: 'arm_extension',
-      name: 'Arm extension',
-      whyItMatters: 'A long arm at contact gives you more height and a faster swing.',
-      bodyParts: ['hitting arm', 'elbows'],
-      views: ALL_VIEWS,
-      measure: measureMinNear(requireWholeArm(ELBOW_BEND), 'contact'),
-      unit: 'degrees',
-      tolerance: 15,
-      weight: 2,
-      source: 'Reeser 2010',
-      valueTemplate: '{value} of elbow bend',
-      strength: { title: 'Long hitting arm', observation: 'You hit with a long arm' },
-      tooHigh: {
-        limit: 50,
-        title: 'Straighten your hitting arm',
-        observation: 'Your elbow was still bent at contact',
-        cue: 'Swing up to full stretch before you come down.',
-        drill: 'Throw a ball over a high fence or net, 2 × 10',
-      },
-    },
+    HIGH_CONTACT,
+    defineArmExtension(50, 'Reeser 2010'),
     {
       id: 'timing',
       name: 'Timing',

@@ -10,10 +10,12 @@ import {
   sliceWithLeadOut,
 } from '../body/frameSearch';
 import {
+  getAnkleHeightGap,
   getGap,
-  getHeightGap,
+  getGripHeight,
   getHigherWristHeight,
-  getWristHeight,
+  getImageHandGap,
+  getWorldHandGap,
   isUpright,
 } from '../body/posture';
 import { getOppositeSide } from '../body/skeleton';
@@ -39,10 +41,6 @@ const MIN_CONTACT_HAND_HEIGHT = -0.85;
 const MIN_ANKLE_GAP = 0.6;
 const MAX_ANKLE_HEIGHT_GAP = 0.7;
 
-function getHandHeight(frame: Frame): number {
-  return getWristHeight(frame, 'center');
-}
-
 function describeSwing(
   frames: Frame[],
   { start: launch, end: turnEnd, dominantSide }: Rotation,
@@ -50,25 +48,23 @@ function describeSwing(
   const approach = sliceFrames(frames, launch, turnEnd).filter(
     (frame) => getRotationDegrees(launch, frame, dominantSide) <= MAX_ROTATION_TO_CONTACT_DEGREES,
   );
-  const contact = findMinFrame(approach, getHandHeight);
+  const contact = findMinFrame(approach, getGripHeight);
   const load = sliceWithLeadIn(frames, launch, contact, 1);
-  const launchHeight = getMax(load, getHandHeight);
+  const launchHeight = getMax(load, getGripHeight);
 
   const isTwoHandedGrip =
-    getMax(load, ({ image }) => getGap(image, 'wrist')) <= MAX_PEAK_HAND_GAP &&
-    getMedian(sliceFrames(frames, launch, contact), ({ world }) => getGap(world, 'wrist')) <=
-      MAX_WORLD_HAND_GAP &&
-    getMedian(load, ({ image }) => getGap(image, 'wrist')) <= MAX_HAND_GAP;
+    getMax(load, getImageHandGap) <= MAX_PEAK_HAND_GAP &&
+    getMedian(sliceFrames(frames, launch, contact), getWorldHandGap) <= MAX_WORLD_HAND_GAP &&
+    getMedian(load, getImageHandGap) <= MAX_HAND_GAP;
   const isFromShoulder =
     getMax(load, getHigherWristHeight) <= MAX_LAUNCH_HAND_HEIGHT &&
     launchHeight >= MIN_LAUNCH_HAND_HEIGHT &&
-    launchHeight - getHandHeight(contact) >= MIN_HAND_DROP &&
-    getHandHeight(contact) >= MIN_CONTACT_HAND_HEIGHT;
+    launchHeight - getGripHeight(contact) >= MIN_HAND_DROP &&
+    getGripHeight(contact) >= MIN_CONTACT_HAND_HEIGHT;
   const isInStance =
     isUpright(launch) &&
     getGap(contact.world, 'ankle') >= MIN_ANKLE_GAP &&
-    getMax(sliceFrames(frames, contact, turnEnd), (frame) => getHeightGap(frame, 'ankle')) <=
-      MAX_ANKLE_HEIGHT_GAP;
+    getMax(sliceFrames(frames, contact, turnEnd), getAnkleHeightGap) <= MAX_ANKLE_HEIGHT_GAP;
   const isSwing = isTwoHandedGrip && isFromShoulder && isInStance;
   if (!isSwing) return null;
 

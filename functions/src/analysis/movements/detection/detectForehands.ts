@@ -12,9 +12,10 @@ import {
   sliceWithLeadOut,
 } from '../body/frameSearch';
 import {
-  getGap,
-  getHeightGap,
+  getAnkleHeightGap,
   getHigherWristHeight,
+  getImageHandGap,
+  getWorldHandGap,
   getWristHeight,
   isUpright,
 } from '../body/posture';
@@ -71,11 +72,10 @@ function describeForehand(
 
   const isGrounded =
     isUpright(contact) &&
-    getMax([...backswing, ...turn], (frame) => getHeightGap(frame, 'ankle')) <=
-      MAX_ANKLE_HEIGHT_GAP;
+    getMax([...backswing, ...turn], getAnkleHeightGap) <= MAX_ANKLE_HEIGHT_GAP;
   const isOneHanded =
-    getMax(backswing, ({ world }) => getGap(world, 'wrist')) >= MIN_BACKSWING_HAND_GAP &&
-    getGap(contact.world, 'wrist') >= MIN_CONTACT_HAND_GAP &&
+    getMax(backswing, getWorldHandGap) >= MIN_BACKSWING_HAND_GAP &&
+    getWorldHandGap(contact) >= MIN_CONTACT_HAND_GAP &&
     getHorizontalReach(contact, side) >= MIN_CONTACT_REACH;
   const isBelowHead =
     getMax(sliceFrames(frames, rotation.start, contact), getHandHeight) <=
@@ -85,8 +85,7 @@ function describeForehand(
   const isSweep =
     getMax(turn, (frame) => getWristTravel(rotation.start, frame, side)) >= MIN_WRIST_TRAVEL &&
     getHandHeight(end) - getHandHeight(low) >= MIN_WRIST_RISE &&
-    getMin(sliceFrames(frames, extension, end), ({ image }) => getGap(image, 'wrist')) <=
-      MAX_FINISH_HAND_GAP;
+    getMin(sliceFrames(frames, extension, end), getImageHandGap) <= MAX_FINISH_HAND_GAP;
   const isForehand = isGrounded && isOneHanded && isBelowHead && isSweep;
   if (!isForehand) return null;
 

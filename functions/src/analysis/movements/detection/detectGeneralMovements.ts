@@ -11,9 +11,9 @@ import {
   type Signal,
 } from '../body/frameSearch';
 import {
+  getAnkleHeightGap,
   getCameraSide,
   getGap,
-  getHeightGap,
   getHigherWristHeight,
   getHipHeight,
   getMeanKneeFlexion,
@@ -40,7 +40,7 @@ const MIN_HOLD_TRUNK_TILT_DEGREES = 30;
 
 const SIGNALS: Signal[] = [
   getHigherWristHeight,
-  (frame) => getHeightGap(frame, 'ankle'),
+  getAnkleHeightGap,
   ({ image }) => getGap(image, 'ankle'),
   // The hips move about half as far as a hand or foot in a movement of the same size.
   (frame) => -2 * Math.max(MIN_HIP_HEIGHT, getHipHeight(frame)),
@@ -73,7 +73,7 @@ function detectRepeatedMovement(frames: Frame[]): GeneralMovement[] {
 /** Standing normally is not a held position. */
 function detectHeldPosition(frames: Frame[]): GeneralMovement[] {
   const isHeld =
-    getMedian(frames, (frame) => getHeightGap(frame, 'ankle')) >= MIN_HOLD_FOOT_HEIGHT ||
+    getMedian(frames, getAnkleHeightGap) >= MIN_HOLD_FOOT_HEIGHT ||
     getMedian(frames, getMeanKneeFlexion) >= MIN_HOLD_KNEE_FLEXION_DEGREES ||
     getMedian(frames, ({ image }) => getTrunkTilt(image)) >= MIN_HOLD_TRUNK_TILT_DEGREES ||
     getMedian(frames, getHigherWristHeight) >= 0;

@@ -1,6 +1,6 @@
 import type { Frame } from '../body/frames';
 import { findMinFrame, getFirstFrame, getMedian, sliceFrames } from '../body/frameSearch';
-import { getGap, getTravel, getWristHeight } from '../body/posture';
+import { getGripHeight, getImageHandGap, getTravel } from '../body/posture';
 import type { DetectedRepetition } from '../definition';
 import { findOpenPeaks, type Peak } from './findPeaks';
 import { getRotationDegrees } from './findSwings';
@@ -17,11 +17,6 @@ const MIN_ROTATION_DEGREES = 60;
 const MAX_DOWNSWING_TO_BACKSWING_RATIO = 1.2;
 /** The hands count as still below this share of their mean backswing speed. */
 const STILL_SPEED_SHARE = 0.2;
-
-/** The wrists overlap and swap in this movement, so their midpoint is used. */
-function getHandHeight(frame: Frame): number {
-  return getWristHeight(frame, 'center');
-}
 
 /** The hands move sideways before they rise, so the takeaway precedes the peak's start. */
 function findTakeaway(frames: Frame[], { start, apex }: Peak): Frame {
@@ -45,15 +40,14 @@ function describeSwing(
   const start = findTakeaway(frames, backswing);
   const top = backswing.center;
   const end = finish.apex;
-  const impact = findMinFrame(sliceFrames(frames, top, end), getHandHeight);
+  const impact = findMinFrame(sliceFrames(frames, top, end), getGripHeight);
   const rotationDegrees = getRotationDegrees(top, end, 'right');
 
   const isSwing =
-    getHandHeight(start) <= MAX_IMPACT_HAND_HEIGHT &&
-    getHandHeight(impact) <= MAX_IMPACT_HAND_HEIGHT &&
+    getGripHeight(start) <= MAX_IMPACT_HAND_HEIGHT &&
+    getGripHeight(impact) <= MAX_IMPACT_HAND_HEIGHT &&
     getTravel(start, impact, 'center', 'wrist') <= MAX_ADDRESS_TO_IMPACT_DISTANCE &&
-    getMedian(sliceFrames(frames, start, impact), ({ image }) => getGap(image, 'wrist')) <=
-      MAX_HAND_GAP &&
+    getMedian(sliceFrames(frames, start, impact), getImageHandGap) <= MAX_HAND_GAP &&
     Math.abs(rotationDegrees) >= MIN_ROTATION_DEGREES &&
     impact.index - top.index <= MAX_DOWNSWING_TO_BACKSWING_RATIO * (top.index - start.index);
   return isSwing
@@ -63,7 +57,7 @@ function describeSwing(
 
 /** A golf swing takes both hands from low to high twice in one turn. side is the lead side. */
 export function detectGolfSwings(frames: Frame[]): DetectedRepetition<GolfSwingEvent>[] {
-  const peaks = findOpenPeaks(frames, getHandHeight, MIN_HAND_RISE);
+  const peaks = findOpenPeaks(frames, getGripHeight, MIN_HAND_RISE);
   return peaks.flatMap((backswing, index) => {
     const finish = peaks[index + 1];
     return (finish && describeSwing(frames, backswing, finish)) ?? [];

@@ -10,10 +10,10 @@ import {
   sliceWithLeadOut,
 } from '../body/frameSearch';
 import {
+  getAnkleHeightGap,
   getCameraSide,
   getFootRise,
   getGap,
-  getHeightGap,
   getMeanKneeFlexion,
   isUpright,
 } from '../body/posture';
@@ -55,7 +55,7 @@ function describeJump(frames: Frame[], flight: Peak): DetectedRepetition<JumpEve
     getTrimmedRange(sliceFrames(frames, dip, absorption), ({ image }) => getGap(image, 'ankle')) <=
       MAX_ANKLE_GAP_CHANGE &&
     sliceFrames(frames, dip, absorption).every(
-      (frame) => getHeightGap(frame, 'ankle') <= MAX_ANKLE_HEIGHT_GAP,
+      (frame) => getAnkleHeightGap(frame) <= MAX_ANKLE_HEIGHT_GAP,
     );
   const isJump = isFlight && isOnTheSpot && isTwoFooted;
   if (!isJump) return null;

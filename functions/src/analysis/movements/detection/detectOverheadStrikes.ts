@@ -13,11 +13,13 @@ import {
   sliceWithLeadOut,
 } from '../body/frameSearch';
 import {
+  getAnkleHeightGap,
   getElbowFlexion,
   getFootRise,
-  getGap,
   getHeight,
-  getHeightGap,
+  getHipY,
+  getImageHandGap,
+  getWorldHandGap,
   getWristHeight,
   isUpright,
 } from '../body/posture';
@@ -55,10 +57,6 @@ function hasToss(approach: Frame[], hittingSide: Side): boolean {
   );
 }
 
-function getHipY({ image }: Frame): number {
-  return image.center.hip.y;
-}
-
 /** A hand that is both low and close to the head is the finish of a sideways swing. */
 function isReaching(frames: Frame[], { apex, plateauStart, plateauEnd, side }: ArmRaise): boolean {
   const height = getWristHeight(apex, side);
@@ -78,7 +76,7 @@ function isTossAndTurn(approach: Frame[], { apex, end, side }: ArmRaise): boolea
   return (
     toss.index < apex.index &&
     tossHeight >= MIN_BENT_ARM_HEIGHT &&
-    getGap(toss.image, 'wrist') >= MIN_TOSS_HAND_GAP &&
+    getImageHandGap(toss) >= MIN_TOSS_HAND_GAP &&
     getRotationDegrees(toss, end, side) >= MIN_FULL_ROTATION_DEGREES
   );
 }
@@ -96,8 +94,7 @@ function describeStrike(frames: Frame[], raise: ArmRaise): Strike | null {
     ({ world }) => getElbowFlexion(world, side),
   );
 
-  const isBodyUpright =
-    isUpright(contact) && getHeightGap(contact, 'ankle') <= MAX_ANKLE_HEIGHT_GAP;
+  const isBodyUpright = isUpright(contact) && getAnkleHeightGap(contact) <= MAX_ANKLE_HEIGHT_GAP;
   const isOverhead =
     (isReaching(frames, raise) || isTossAndTurn(approach, raise)) &&
     getHeight(raise.apex, side, 'elbow') > getHeight(raise.apex, side, 'shoulder');
@@ -106,10 +103,9 @@ function describeStrike(frames: Frame[], raise: ArmRaise): Strike | null {
     (getRotationDegrees(raise.start, followThrough, side) >= MIN_ROTATION_DEGREES ||
       hasToss(approach, side));
   const isOneArmed =
-    getMedian(sliceFrames(frames, raise.start, raise.apex), ({ world }) =>
-      getGap(world, 'wrist'),
-    ) >= MIN_MEDIAN_HAND_GAP &&
-    getMax(approach, ({ image }) => getGap(image, 'wrist')) >= MIN_HAND_GAP &&
+    getMedian(sliceFrames(frames, raise.start, raise.apex), getWorldHandGap) >=
+      MIN_MEDIAN_HAND_GAP &&
+    getMax(approach, getImageHandGap) >= MIN_HAND_GAP &&
     getMax(sliceFrames(frames, raise.start, followThrough), (frame) =>
       Math.abs(getHandHeight(frame) - getWristHeight(frame, getOppositeSide(side))),
     ) >= MIN_ARM_ASYMMETRY;

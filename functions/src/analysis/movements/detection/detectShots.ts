@@ -11,12 +11,12 @@ import {
   sliceWithLeadIn,
 } from '../body/frameSearch';
 import {
+  getAnkleHeightGap,
   getCameraSide,
   getElbowFlexion,
   getFacingDirection,
-  getGap,
-  getHeightGap,
   getHigherWristHeight,
+  getImageHandGap,
   getMeanKneeFlexion,
   getReach,
   getTrunkTilt,
@@ -80,15 +80,14 @@ function describeShot(
   const isSquareAndUpright =
     isUpright(release) &&
     getTrunkTilt(release.image) <= MAX_TRUNK_TILT_DEGREES &&
-    getHeightGap(dip, 'ankle') <= MAX_ANKLE_HEIGHT_GAP &&
+    getAnkleHeightGap(dip) <= MAX_ANKLE_HEIGHT_GAP &&
     getRange([...leadIn, ...finish], ({ yawDegrees }) => yawDegrees) <= MAX_ROTATION_DEGREES;
   const isBallGathered =
     getReach(dip, side, 'wrist', getFacingDirection([dip])) >= MIN_DIP_HAND_REACH &&
     getHigherWristHeight(start) <= MIN_SET_HEIGHT &&
-    getMax(sliceFrames(frames, dip, set), ({ image }) => getGap(image, 'wrist')) <=
-      MAX_GATHER_HAND_GAP;
+    getMax(sliceFrames(frames, dip, set), getImageHandGap) <= MAX_GATHER_HAND_GAP;
   const isTwoHandedLift =
-    getMedian(lift, ({ image }) => getGap(image, 'wrist')) <= MAX_HAND_GAP &&
+    getMedian(lift, getImageHandGap) <= MAX_HAND_GAP &&
     getWristHeight(release, getOppositeSide(side)) >= MIN_GUIDE_HAND_HEIGHT &&
     end.timeSec - start.timeSec >= MIN_DURATION_SEC;
   const isArmExtended =

@@ -2,6 +2,7 @@ import { mean } from 'es-toolkit';
 import type { Frame } from '../body/frames';
 import { getMedian, getTrimmedRange, sliceFrames } from '../body/frameSearch';
 import {
+  getAnkleHeightGap,
   getCameraSide,
   getFacingDirection,
   getGap,
@@ -43,7 +44,7 @@ export function isSquat(frames: Frame[], peak: Peak): boolean {
     getMedian(sliceFrames(frames, plateauStart, plateauEnd), (frame) =>
       getHeightGap(frame, 'knee'),
     ) < MAX_KNEE_HEIGHT_GAP &&
-    getHeightGap(center, 'ankle') < MAX_ANKLE_HEIGHT_GAP &&
+    getAnkleHeightGap(center) < MAX_ANKLE_HEIGHT_GAP &&
     getTrimmedRange(sliceFrames(frames, start, end), ({ image }) => getGap(image, 'ankle')) <
       MAX_ANKLE_GAP_CHANGE
   );

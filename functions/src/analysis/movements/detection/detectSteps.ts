@@ -2,8 +2,8 @@ import { sumBy } from 'es-toolkit';
 import type { Frame } from '../body/frames';
 import { findMaxFrame, getMax, getRange, sliceFrames } from '../body/frameSearch';
 import {
+  getAnkleHeightGap,
   getFacingDirection,
-  getHeightGap,
   getHigherSide,
   getKneeFlexion,
   getReach,
@@ -69,7 +69,7 @@ function isNextStep(previous: Step, next: Step): boolean {
 
 /** Running is a regular series of heel lifts on alternating legs. side is the stance leg. */
 export function detectSteps(frames: Frame[]): Step[] {
-  const steps = findPeaks(frames, (frame) => getHeightGap(frame, 'ankle'), MIN_HEEL_LIFT).flatMap(
+  const steps = findPeaks(frames, getAnkleHeightGap, MIN_HEEL_LIFT).flatMap(
     (peak) => describeStep(frames, peak) ?? [],
   );
   const series: Step[][] = [];

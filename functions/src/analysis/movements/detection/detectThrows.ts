@@ -9,7 +9,13 @@ import {
   sliceWithLeadIn,
   sliceWithLeadOut,
 } from '../body/frameSearch';
-import { getGap, getHeightGap, getWristHeight, isUpright } from '../body/posture';
+import {
+  getAnkleHeightGap,
+  getGap,
+  getWorldHandGap,
+  getWristHeight,
+  isUpright,
+} from '../body/posture';
 import { getOppositeSide } from '../body/skeleton';
 import type { DetectedRepetition } from '../definition';
 import { findSwings, type Rotation } from './findSwings';
@@ -52,17 +58,16 @@ function describeThrow(
 
   const hasStride =
     isUpright(footPlant) &&
-    [footPlant, release].every((frame) => getHeightGap(frame, 'ankle') <= MAX_ANKLE_HEIGHT_GAP) &&
+    [footPlant, release].every((frame) => getAnkleHeightGap(frame) <= MAX_ANKLE_HEIGHT_GAP) &&
     getMax(windUp, ({ world }) => getGap(world, 'ankle')) >= MIN_STRIDE;
   const cocking = windUp.filter((frame) => getTurnDegrees(frame) <= MAX_COCKING_ROTATION_DEGREES);
   const hasWindUp =
     getMax(cocking, getHandHeight) >= MIN_COCKED_HEIGHT &&
-    getMax(sliceFrames(frames, start, footPlant), ({ world }) => getGap(world, 'wrist')) >=
-      MIN_WIND_UP_HAND_GAP &&
+    getMax(sliceFrames(frames, start, footPlant), getWorldHandGap) >= MIN_WIND_UP_HAND_GAP &&
     getMax(windUp, (frame) => getWristHeight(frame, getOppositeSide(side))) <= MAX_GLOVE_HEIGHT;
   const isOverhandRelease =
     getHandHeight(release) >= MIN_RELEASE_HEIGHT &&
-    getGap(release.world, 'wrist') >= MIN_RELEASE_HAND_GAP &&
+    getWorldHandGap(release) >= MIN_RELEASE_HAND_GAP &&
     getWristHeight(release, getOppositeSide(side)) < 0 &&
     getHandHeight(release) - getMin(sliceFrames(frames, release, end), getHandHeight) >=
       MIN_WRIST_DROP;

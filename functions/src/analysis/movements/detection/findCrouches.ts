@@ -9,6 +9,7 @@ import {
   sliceWithLeadOut,
 } from '../body/frameSearch';
 import {
+  getAnkleHeightGap,
   getFootRise,
   getHeightGap,
   getHigherWristHeight,
@@ -58,7 +59,7 @@ function isGroundedCrouch(frames: Frame[], { start, center, end }: Peak): boolea
     getDurationSec(crouch) >= MIN_DURATION_SEC;
   const isGrounded =
     getMax(surroundings, (frame) => getFootRise(center, frame)) < MAX_FOOT_RISE &&
-    getMax(crouch, (frame) => getHeightGap(frame, 'ankle')) < MAX_ANKLE_HEIGHT_GAP;
+    getMax(crouch, getAnkleHeightGap) < MAX_ANKLE_HEIGHT_GAP;
   const isFreeOfSwings =
     getMax(exit, (frame) => getHeightGap(frame, 'wrist')) < MAX_WRIST_HEIGHT_GAP &&
     getRange(crouch, ({ yawDegrees }) => yawDegrees) < MAX_ROTATION_DEGREES &&

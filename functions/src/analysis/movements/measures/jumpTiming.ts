@@ -1,11 +1,7 @@
-import type { Frame } from '../body/frames';
 import { getMax, sliceFrames } from '../body/frameSearch';
+import { getHipY } from '../body/posture';
 import type { Reading, Repetition } from '../definition';
 import type { OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
-
-function getHipY({ image }: Frame): number {
-  return image.center.hip.y;
-}
 
 /** The rise of the hips at contact, in percent of their highest rise above the load. */
 export function measureJumpTiming({

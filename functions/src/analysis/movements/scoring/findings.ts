@@ -1,12 +1,12 @@
 import type { Finding } from '@clubform/domain/documents/analysis';
 import { lowerFirst, maxBy, minBy } from 'es-toolkit';
-
 import type { Evaluation } from './evaluateCheckpoint';
 import { getTimeSec } from './scores';
 import { listReadings, selectEvidence } from './selectEvidence';
 import { describeScope, describeValue, type Evidence, type WordingContext } from './wording';
 
 const MAX_FINDING_COUNT = 3;
+
 export interface Findings {
   headline: string;
   strengths: Finding[];
