@@ -1,11 +1,11 @@
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { setUpClipFiles } from '../../tests/support/clipFiles';
+import { createClipFixture } from '../../tests/support/clipFiles';
 import { DETECTOR_FILE_NAME, LANDMARKER_FILE_NAME } from '../src/analysis/pose/modelFiles';
 import { ensurePoseModels } from './ensurePoseModels';
 
-const { createPath } = setUpClipFiles();
+const { createPath } = createClipFixture();
 
 describe('ensurePoseModels', () => {
   it('leaves exactly the two models after concurrent calls', async () => {

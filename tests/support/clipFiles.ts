@@ -6,7 +6,7 @@ import { execa } from 'execa';
 import { afterAll } from 'vitest';
 
 /** Creates files in a temporary directory that is removed after the test file. */
-export function setUpClipFiles() {
+export function createClipFixture() {
   const directory = mkdtempSync(path.join(os.tmpdir(), 'clubform-clips-'));
   afterAll(() => rmSync(directory, { recursive: true, force: true }));
 

@@ -5,15 +5,15 @@ import { keypointFileSchema } from '@clubform/domain/keypoints';
 import { execa } from 'execa';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { renderClip } from '../../../dev/athlete/renderClip';
-import { setUpClipFiles } from '../../../tests/support/clipFiles';
+import { createClipFixture } from '../../../tests/support/clipFiles';
 import { ensurePoseModels } from '../../scripts/ensurePoseModels';
 import { analyzeClip, type AnalyzeClipOptions, type ClipAnalysis } from './analyzeClip';
 
-const { createPath, createClip } = setUpClipFiles();
+const { createPath, createClip } = createClipFixture();
 
 const SQUAT = { durationSec: 3, fps: 15, shortSidePx: 360 };
 
-async function analyze(inputPath: string, options: Partial<AnalyzeClipOptions> = {}) {
+async function analyzeFile(inputPath: string, options: Partial<AnalyzeClipOptions> = {}) {
   const modelDirectory = await ensurePoseModels();
   const defaults = {
     outputDirectory: createPath(),
@@ -30,7 +30,7 @@ describe('analyzeClip', () => {
     let filesAtRendition: string[];
     let analysis: ClipAnalysis;
     beforeAll(async () => {
-      analysis = await analyze(await renderClip(SQUAT), {
+      analysis = await analyzeFile(await renderClip(SQUAT), {
         outputDirectory,
         onProgress: (fraction) => fractions.push(fraction),
         onRendition: () => {
@@ -68,7 +68,7 @@ describe('analyzeClip', () => {
     const outputDirectory = createPath();
     let analysis: ClipAnalysis;
     beforeAll(async () => {
-      analysis = await analyze(await renderClip({ ...SQUAT, isEmptyGym: true }), {
+      analysis = await analyzeFile(await renderClip({ ...SQUAT, isEmptyGym: true }), {
         outputDirectory,
       });
     });
@@ -94,7 +94,7 @@ describe('analyzeClip', () => {
     const inputPath = createPath('.mp4');
     await writeFile(inputPath, '#EXTM3U\n');
 
-    expect(await analyze(inputPath)).toMatchObject({
+    expect(await analyzeFile(inputPath)).toMatchObject({
       outcome: { error_code: 'invalid_file', error: 'This file is a playlist, not a video.' },
       rendition: null,
     });
@@ -108,7 +108,9 @@ describe('analyzeClip', () => {
       bytes.fill(0xff, bytes.indexOf('mdat') + 4, bytes.lastIndexOf('moov') - 4),
     );
 
-    expect((await analyze(inputPath)).outcome.error).toBe('This video is incomplete or damaged.');
+    expect((await analyzeFile(inputPath)).outcome.error).toBe(
+      'This video is incomplete or damaged.',
+    );
   });
 
   it('rejects with the reason of an abort, and leaves no ffmpeg running', async () => {
@@ -116,7 +118,7 @@ describe('analyzeClip', () => {
     const controller = new AbortController();
     const reason = new Error('Deadline exceeded');
 
-    const analysis = analyze(inputPath, {
+    const analysis = analyzeFile(inputPath, {
       signal: controller.signal,
       onProgress: () => controller.abort(reason),
     });

@@ -3,12 +3,12 @@ import { JOINT } from '@clubform/domain/keypoints';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { renderClip } from '../../../dev/athlete/renderClip';
-import { setUpClipFiles } from '../../../tests/support/clipFiles';
+import { createClipFixture } from '../../../tests/support/clipFiles';
 import { ensurePoseModels } from '../../scripts/ensurePoseModels';
 import type { PoseTrack } from './poseTrack';
 import { trackClip, type TrackClipOptions, type TrackedClip } from './trackClip';
 
-const { createPath, createClip, runFfmpeg } = setUpClipFiles();
+const { createPath, createClip, runFfmpeg } = createClipFixture();
 
 const SQUAT = { durationSec: 3, fps: 15, shortSidePx: 360 };
 
@@ -17,7 +17,10 @@ beforeAll(async () => {
   modelDirectory = await ensurePoseModels();
 });
 
-function track(inputPath: string, options: Partial<TrackClipOptions> = {}): Promise<TrackedClip> {
+function trackFile(
+  inputPath: string,
+  options: Partial<TrackClipOptions> = {},
+): Promise<TrackedClip> {
   return trackClip({ inputPath, outputDirectory: createPath(), modelDirectory, ...options });
 }
 
@@ -30,7 +33,7 @@ describe('trackClip', () => {
   it('gives the same track for the same file', async () => {
     const inputPath = await renderClip(SQUAT);
 
-    expect((await track(inputPath)).track).toEqual((await track(inputPath)).track);
+    expect((await trackFile(inputPath)).track).toEqual((await trackFile(inputPath)).track);
   });
 
   it('takes the thumbnail from the frame that findKeyEventFrame gives', async () => {
@@ -39,7 +42,7 @@ describe('trackClip', () => {
     );
     const outputDirectory = createPath();
 
-    await track(inputPath, { outputDirectory, findKeyEventFrame: () => 9 });
+    await trackFile(inputPath, { outputDirectory, findKeyEventFrame: () => 9 });
 
     const { channels } = await sharp(path.join(outputDirectory, 'thumbnail.jpg')).stats();
     expect(channels[0].mean).toBeGreaterThan(240);
@@ -47,9 +50,9 @@ describe('trackClip', () => {
 
   it('follows a small athlete while the camera pans', async () => {
     const pan = 'pad=1600:900:800:200:gray,crop=960:900:240+120*t:0';
-    const original = await track(await renderClip(SQUAT));
+    const original = await trackFile(await renderClip(SQUAT));
 
-    const panned = await track(
+    const panned = await trackFile(
       await runFfmpeg('.mp4', '-i', [await renderClip(SQUAT)], `-vf ${pan} -preset ultrafast`),
     );
 
@@ -70,7 +73,7 @@ describe('trackClip', () => {
       `-filter_complex ${cut} -preset ultrafast`,
     );
 
-    const result = await track(inputPath);
+    const result = await trackFile(inputPath);
 
     expect(result.track.sceneCutFrameIndexes).toEqual([15]);
     expect(getHipPositions(result.track).map(Math.round).join('')).toBe(
@@ -87,7 +90,7 @@ describe('trackClip', () => {
         orientation: 'landscape',
         secondPerson: 'exercising',
       });
-      automatic = await track(inputPath);
+      automatic = await trackFile(inputPath);
     });
 
     it('stays on the nearer, central person', () => {
@@ -104,7 +107,7 @@ describe('trackClip', () => {
       const { t_sec, boxes } = automatic.detectedPeople!;
       const { x, y, width, height } = boxes.find((box) => !box.is_athlete)!;
 
-      const picked = await track(inputPath, {
+      const picked = await trackFile(inputPath, {
         athletePoint: { t_sec, x: x + width / 2, y: y + height / 2 },
       });
 

@@ -1,11 +1,23 @@
 import { JOINT } from '@clubform/domain/keypoints';
 import { compact } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { analyzeScored } from '@/tests/support/poses/analyzeScored';
-import { JUMPING_JACK, PLANK, PUSH_UP, SQUAT } from '@/tests/support/poses/conditioningMotions';
-import { poseLegs, STANDING } from '@/tests/support/poses/figure';
-import { generateTrack, hideJoints, type TrackOptions } from '@/tests/support/poses/generateTrack';
+import { analyzeMotion, analyzeScored } from '@/tests/support/poses/analyzeScored';
+import {
+  JUMPING_JACK,
+  LUNGE,
+  PLANK,
+  PUSH_UP,
+  SQUAT,
+} from '@/tests/support/poses/conditioningMotions';
+import { poseLeftLeg, poseLegs, STANDING } from '@/tests/support/poses/figure';
+import {
+  generateTrack,
+  hideJoints,
+  type Motion,
+  type TrackOptions,
+} from '@/tests/support/poses/generateTrack';
 import { TENNIS_SERVE } from '@/tests/support/poses/overheadMotions';
+import { BASKETBALL_SHOT, SOCCER_KICK } from '@/tests/support/poses/skillMotions';
 import { analyzeMovement } from './analyzeMovement';
 import { MAX_ANGLE_SAMPLE_COUNT } from './scoring/angleSeries';
 
@@ -20,8 +32,18 @@ const EVERY_SQUAT_FAULT = {
   bottom: { ...poseLegs(48, 72), lean: 62, sec: 0.4 },
 };
 
+const FOOT_TAP: Motion = {
+  repetitionCount: 1,
+  keyframes: {
+    ready: { sec: 0.5 },
+    out: { sec: 0.5, ...poseLeftLeg(30, 0) },
+    back: { sec: 0.5, ...STANDING },
+  },
+  faults: {},
+};
+
 function analyzeSquat(options?: TrackOptions) {
-  return analyzeScored(generateTrack(SQUAT, options), 'Squat');
+  return analyzeMotion(SQUAT, 'Squat', options);
 }
 
 describe('measurement', () => {
@@ -78,6 +100,23 @@ describe('measurement', () => {
     );
   });
 
+  it('measures the dip of a shot on the near leg when the shooting side is the far one', () => {
+    const track = generateTrack(BASKETBALL_SHOT, { cameraDegrees: 270 });
+
+    const { checkpoints } = analyzeScored(track, 'Jump shot');
+
+    expect(checkpoints.find(({ id }) => id === 'knee_dip')?.joints).toContain(JOINT.leftKnee);
+  });
+
+  it('counts only the main movement in a general check, whichever segment it is in', () => {
+    const jacks = generateTrack(JUMPING_JACK);
+    const tap = generateTrack(FOOT_TAP);
+    const poses = [...jacks.poses, ...tap.poses];
+    const track = { ...jacks, poses, sceneCutFrameIndexes: [jacks.poses.length] };
+
+    expect(analyzeScored(track, 'Warm-up').repetitions).toHaveLength(JUMPING_JACK.repetitionCount);
+  });
+
   it('does not mistake a deep squat with a low chest for lying down', () => {
     const { repetitions } = analyzeSquat({
       changes: { bottom: { ...poseLegs(118, 125), lean: 60 } },
@@ -123,7 +162,40 @@ describe('measurement', () => {
   });
 });
 
+describe('score', () => {
+  const SHOULDERS = [JOINT.leftShoulder, JOINT.rightShoulder];
+
+  /** Scores leaning squats whose shoulders are hidden in the frames that isHidden selects. */
+  function scoreLeaningSquats(isHidden: (frameIndex: number) => boolean): number {
+    const visible = generateTrack(SQUAT, { changes: SQUAT.faults['trunk_lean.tooHigh'] });
+    const hidden = hideJoints(visible, SHOULDERS);
+    const poses = visible.poses.map((pose, index) =>
+      isHidden(index) ? hidden.poses[index] : pose,
+    );
+    return analyzeScored({ ...visible, poses }, 'Squat').score;
+  }
+
+  it.each([
+    ['one of three repetitions', (frameIndex: number) => frameIndex >= 90],
+    ['two of every three frames', (frameIndex: number) => frameIndex % 3 === 0],
+  ])('gives partial weight to a checkpoint that is visible in %s', (_, isHidden) => {
+    const score = scoreLeaningSquats(isHidden);
+
+    expect(score).toBeGreaterThan(scoreLeaningSquats(() => false));
+    expect(score).toBeLessThan(scoreLeaningSquats(() => true));
+  });
+});
+
 describe('refusal', () => {
+  it('does not take a step out of a folded landing for a kick', () => {
+    const track = generateTrack(
+      { ...SOCCER_KICK, repetitionCount: 1 },
+      { changes: { ready: { lean: 75 }, backswing: { lean: 40 } } },
+    );
+
+    expect(analyzeMovement(track, { movementLabel: 'Soccer kick', sport: null }).score).toBeNull();
+  });
+
   it('reports no athlete for an empty track', () => {
     const track = { ...generateTrack(SQUAT), poses: Array(90).fill(null) };
 
@@ -174,6 +246,14 @@ describe('findings', () => {
     const { strengths } = analyzeSquat(LEAN_IN_SECOND_REPETITION);
 
     expect(strengths.map(({ checkpoint_id }) => checkpoint_id)).not.toContain('trunk_lean');
+  });
+
+  it('blames the step, not the depth, when a long lunge opens the front knee', () => {
+    const { improvements } = analyzeMotion(LUNGE, 'Lunge', {
+      changes: { bottom: poseLeftLeg(88, 55) },
+    });
+
+    expect(improvements.map(({ title }) => title)).toEqual(['Shorten your step']);
   });
 
   it('reports the interval of a hold that is out of range', () => {

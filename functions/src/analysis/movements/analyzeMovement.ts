@@ -25,16 +25,14 @@ const MIN_POSTURE_CHECKPOINT_COUNT = 2;
 const FACING_RADIUS_SEC = 0.1;
 
 function detectRepetitions(definition: MovementDefinition, segments: Frame[][]): Repetition[] {
-  const repetitions = segments
-    .flatMap((frames) => definition.detectRepetitions(frames))
-    .map((repetition) => {
-      const { frames, events } = repetition;
-      const viewFrame = events[definition.viewEvent ?? definition.keyEvent] ?? events.start;
-      return {
-        ...repetition,
-        forward: getFacingDirection(getFramesAround(frames, viewFrame, FACING_RADIUS_SEC)),
-      };
-    });
+  const repetitions = definition.detectRepetitions(segments).map((repetition) => {
+    const { frames, events } = repetition;
+    const viewFrame = events[definition.viewEvent ?? definition.keyEvent] ?? events.start;
+    return {
+      ...repetition,
+      forward: getFacingDirection(getFramesAround(frames, viewFrame, FACING_RADIUS_SEC)),
+    };
+  });
   const view = classifyView(repetitions.map(({ forward }) => forward));
   return repetitions.map((repetition) => ({ ...repetition, view }));
 }

@@ -1,8 +1,7 @@
 import { MOVEMENT_IDS, MOVEMENTS } from '@clubform/domain/movements';
 import { describe, expect, it } from 'vitest';
-import { analyzeScored } from '@/tests/support/poses/analyzeScored';
+import { analyzeMotion } from '@/tests/support/poses/analyzeScored';
 import { JUMPING_JACK, SINGLE_LEG_BALANCE } from '@/tests/support/poses/conditioningMotions';
-import { generateTrack } from '@/tests/support/poses/generateTrack';
 import { MOTIONS } from '@/tests/support/poses/motions';
 import { getCheckpointGuide, listCheckpointGuides } from './checkpointGuides';
 
@@ -26,20 +25,17 @@ describe.each(SUBJECTS)('$id checkpoints', ({ id, label, motions }) => {
   function analyzeFault(checkpointId: string, direction: string) {
     const key = `${checkpointId}.${direction}`;
     const motion = motions.find((candidate) => key in candidate.faults)!;
-    const analyzeCorrect = (cameraDegrees: number) =>
-      analyzeScored(generateTrack(motion, { cameraDegrees }), label);
-    const cameraDegrees = analyzeCorrect(90).checkpoints.some(
-      (result) => result.id === checkpointId,
-    )
-      ? 90
-      : 0;
+    const { checkpoints } = analyzeMotion(motion, label, { cameraDegrees: 90 });
+    const cameraDegrees = checkpoints.some((result) => result.id === checkpointId) ? 90 : 0;
     const changedRepetitions = COMPARATIVE_CHECKPOINT_IDS.includes(checkpointId) ? [2] : undefined;
-    const track = generateTrack(motion, {
-      cameraDegrees,
-      changes: motion.faults[key],
-      changedRepetitions,
-    });
-    return { correct: analyzeCorrect(cameraDegrees), faulty: analyzeScored(track, label) };
+    return {
+      correct: analyzeMotion(motion, label, { cameraDegrees }),
+      faulty: analyzeMotion(motion, label, {
+        cameraDegrees,
+        changes: motion.faults[key],
+        changedRepetitions,
+      }),
+    };
   }
 
   it.each(faults)(

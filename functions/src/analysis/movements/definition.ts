@@ -39,7 +39,11 @@ export interface Reading {
   value: number;
   frame: Frame;
   joints: number[];
+  /** Above 0 and at most 1: how much of the measured interval was tracked. It weights the score. */
+  reliability: number;
 }
+
+export type FaultDirection = 'tooLow' | 'tooHigh';
 
 export interface FaultWording {
   /** An imperative, such as "Keep your chest up". */
@@ -53,6 +57,8 @@ export interface FaultWording {
 export interface Fault extends FaultWording {
   /** The bound of the target range, in the checkpoint's unit. */
   limit: number;
+  /** A fault that forces this one. In a repetition with both, only that one is reported. */
+  causedBy?: { checkpointId: string; direction: FaultDirection };
 }
 
 export interface Checkpoint<Event extends string = string> {
@@ -89,10 +95,17 @@ export interface MovementDefinition<Event extends string = string> {
   /** The event whose facing direction defines the camera view. Defaults to keyEvent. */
   viewEvent?: Event | 'start' | 'end';
   /** Returns only repetitions that are recognizably this movement. */
-  detectRepetitions(frames: Frame[]): DetectedRepetition<Event>[];
+  detectRepetitions(segments: Frame[][]): DetectedRepetition<Event>[];
   checkpoints: Checkpoint<Event>[];
   /** The joint angles to chart, by display name. */
   chartedAngles: Record<string, Metric>;
+}
+
+/** Adapts a detector that needs only one segment to MovementDefinition.detectRepetitions. */
+export function detectInEachSegment<Event extends string>(
+  detect: (frames: Frame[]) => DetectedRepetition<Event>[],
+): MovementDefinition<Event>['detectRepetitions'] {
+  return (segments) => segments.flatMap((frames) => detect(frames));
 }
 
 export const ALL_VIEWS: CameraView[] = ['side', 'oblique', 'front', 'back'];

@@ -1,6 +1,7 @@
 import { analysisFailureSchema, scoredMovementSchema } from '@clubform/domain/documents/analysis';
 import { JOINT_COUNT } from '@clubform/domain/keypoints';
 import { MOVEMENT_IDS, MOVEMENTS } from '@clubform/domain/movements';
+import { memoize } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { generateTrack, hideJoints } from '@/tests/support/poses/generateTrack';
@@ -32,42 +33,35 @@ function addNoise(track: PoseTrack, noise: number[]): PoseTrack {
   return { ...track, poses };
 }
 
-const damagedClipArbitrary = fc
-  .record({
-    id: fc.constantFrom(...MOVEMENT_IDS),
-    otherLabel: fc.option(fc.constantFrom(...LABELS), { freq: 2 }),
-    cameraDegrees: fc.integer({ min: 0, max: 359 }),
-    fps: fc.constantFrom(5, 15, 24, 30, 60),
-    hiddenJoints: fc.uniqueArray(fc.nat(JOINT_COUNT - 1), { maxLength: 6 }),
-    missingFrames: fc.array(fc.nat(200), { maxLength: 30 }),
-    sceneCutFrameIndexes: fc.array(fc.nat(200), { maxLength: 2 }),
-    firstFrame: fc.nat(40),
-    noise: fc.array(fc.integer({ min: -12, max: 12 }), { minLength: 1, maxLength: 50 }),
-  })
-  .map(
-    ({
-      id,
-      otherLabel,
-      cameraDegrees,
-      fps,
-      hiddenJoints,
-      missingFrames,
-      sceneCutFrameIndexes,
-      firstFrame,
-      noise,
-    }) => {
-      const whole = addNoise(
-        hideJoints(generateTrack(MOTIONS[id], { cameraDegrees, fps }), hiddenJoints),
-        noise,
-      );
-      const poses = whole.poses
-        .slice(firstFrame)
-        .map((pose, index) => (missingFrames.includes(index) ? null : pose));
-      const track = { ...whole, poses, sceneCutFrameIndexes };
-      const options = { movementLabel: otherLabel ?? MOVEMENTS[id].name, sport: null };
-      return { durationSec: poses.length / fps, outcome: analyzeMovement(track, options) };
-    },
-  );
+const damageArbitrary = fc.record({
+  id: fc.constantFrom(...MOVEMENT_IDS),
+  otherLabel: fc.option(fc.constantFrom(...LABELS), { freq: 2 }),
+  cameraDegrees: fc.integer({ min: 0, max: 359 }),
+  fps: fc.constantFrom(5, 15, 24, 30, 60),
+  hiddenJoints: fc.uniqueArray(fc.nat(JOINT_COUNT - 1), { maxLength: 6 }),
+  missingFrames: fc.array(fc.nat(200), { maxLength: 30 }),
+  sceneCutFrameIndexes: fc.array(fc.nat(200), { maxLength: 2 }),
+  firstFrame: fc.nat(40),
+  noise: fc.array(fc.integer({ min: -12, max: 12 }), { minLength: 1, maxLength: 50 }),
+});
+type Damage = typeof damageArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+function analyzeDamagedClip(damage: Damage) {
+  const { id, cameraDegrees, fps, missingFrames, sceneCutFrameIndexes } = damage;
+  const generated = generateTrack(MOTIONS[id], { cameraDegrees, fps });
+  const whole = addNoise(hideJoints(generated, damage.hiddenJoints), damage.noise);
+  const poses = whole.poses
+    .slice(damage.firstFrame)
+    .map((pose, index) => (missingFrames.includes(index) ? null : pose));
+  const track = { ...whole, poses, sceneCutFrameIndexes };
+  const options = { movementLabel: damage.otherLabel ?? MOVEMENTS[id].name, sport: null };
+  return { durationSec: poses.length / fps, outcome: analyzeMovement(track, options) };
+}
+
+// Every property uses the same seed, so they draw the same clips.
+const damagedClipArbitrary = damageArbitrary.map(
+  memoize(analyzeDamagedClip, { getCacheKey: (damage) => JSON.stringify(damage) }),
+);
 
 const scoredClipArbitrary = damagedClipArbitrary
   .filter(({ outcome }) => outcome.error === null)

@@ -1,7 +1,7 @@
 import { MOVEMENT_IDS, MOVEMENTS } from '@clubform/domain/movements';
 import { describe, expect, it } from 'vitest';
 import { areRelatedMovements } from '@/dev/evaluation/refusalAccuracy';
-import { analyzeScored } from '@/tests/support/poses/analyzeScored';
+import { analyzeMotion } from '@/tests/support/poses/analyzeScored';
 import { JUMPING_JACK } from '@/tests/support/poses/conditioningMotions';
 import { generateTrack, type Motion, type TrackOptions } from '@/tests/support/poses/generateTrack';
 import { MOTIONS } from '@/tests/support/poses/motions';
@@ -37,13 +37,11 @@ describe.each(MOVEMENT_IDS)('%s', (id) => {
   it.each(CONDITIONS)('counts every repetition %s', (_, options) => {
     const expectedCount = id === 'plank' ? 1 : motion.repetitionCount;
 
-    expect(analyzeScored(generateTrack(motion, options), label).repetitions).toHaveLength(
-      expectedCount,
-    );
+    expect(analyzeMotion(motion, label, options).repetitions).toHaveLength(expectedCount);
   });
 
   it.each(CONDITIONS)('finds no fault in correct form %s', (_, options) => {
-    const { improvements } = analyzeScored(generateTrack(motion, options), label);
+    const { improvements } = analyzeMotion(motion, label, options);
 
     expect(improvements.map(({ title }) => title)).toEqual([expect.stringMatching(/^Fine-tune/)]);
   });

@@ -46,7 +46,7 @@ export function getAppearanceDistance(a: Appearance, b: Appearance): number {
   return mean(zipWith(a, b, (valueA, valueB) => Math.abs(valueA - valueB)));
 }
 
-export function isSimilar(a: Appearance, b: Appearance): boolean {
+export function isSimilarAppearance(a: Appearance, b: Appearance): boolean {
   return getAppearanceDistance(a, b) <= MAX_SIMILAR_DISTANCE;
 }
 

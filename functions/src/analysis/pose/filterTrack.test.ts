@@ -7,7 +7,7 @@ import { filterTrack } from './filterTrack';
 
 const REST_X = createPose().keypoints.map(({ x }) => x);
 
-function filter(getPose: (index: number) => Pose | null, sceneCutFrameIndexes: number[] = []) {
+function filterPoses(getPose: (index: number) => Pose | null, sceneCutFrameIndexes: number[] = []) {
   const poses = range(60).map(getPose);
   return filterTrack({ fps: 30, width: 1280, height: 720, poses, sceneCutFrameIndexes }).poses;
 }
@@ -28,7 +28,7 @@ function getOffset(pose: Pose | null, joint: number): number {
 
 describe('filterTrack', () => {
   it('interpolates a short gap', () => {
-    const poses = filter((index) =>
+    const poses = filterPoses((index) =>
       index >= 30 && index < 33 ? null : createPose({ x: 640 + index }),
     );
 
@@ -36,21 +36,25 @@ describe('filterTrack', () => {
   });
 
   it('leaves a long gap empty', () => {
-    expect(filter((index) => (index >= 20 && index < 40 ? null : createPose()))[30]).toBeNull();
+    expect(
+      filterPoses((index) => (index >= 20 && index < 40 ? null : createPose()))[30],
+    ).toBeNull();
   });
 
   it('does not fill a gap across a cut', () => {
-    expect(filter((index) => (index === 30 ? null : createPose()), [30])[30]).toBeNull();
+    expect(filterPoses((index) => (index === 30 ? null : createPose()), [30])[30]).toBeNull();
   });
 
   it('drops poses that appear only briefly', () => {
-    expect(filter((index) => (index % 20 < 6 ? createPose() : null)).filter(Boolean)).toEqual([]);
+    expect(filterPoses((index) => (index % 20 < 6 ? createPose() : null)).filter(Boolean)).toEqual(
+      [],
+    );
   });
 
   it('drops poses that jump around the frame', () => {
-    expect(filter((index) => createPose({ x: 200 + 400 * (index % 3) })).filter(Boolean)).toEqual(
-      [],
-    );
+    expect(
+      filterPoses((index) => createPose({ x: 200 + 400 * (index % 3) })).filter(Boolean),
+    ).toEqual([]);
   });
 
   it('undoes a brief swap of the legs', () => {
@@ -60,7 +64,7 @@ describe('filterTrack', () => {
       ),
     );
 
-    const poses = filter((index) => (index >= 30 && index < 34 ? swapped : createPose()));
+    const poses = filterPoses((index) => (index >= 30 && index < 34 ? swapped : createPose()));
 
     expect(getOffset(poses[32], JOINT.leftAnkle)).toBeCloseTo(0);
   });
@@ -68,7 +72,7 @@ describe('filterTrack', () => {
   it('keeps the labels of legs that cross', () => {
     const getStride = (index: number) => 80 * Math.sin((index * Math.PI) / 10);
 
-    const poses = filter((index) =>
+    const poses = filterPoses((index) =>
       moveJoints({ [JOINT.leftAnkle]: getStride(index), [JOINT.rightAnkle]: -getStride(index) }),
     );
 
@@ -76,13 +80,13 @@ describe('filterTrack', () => {
   });
 
   it('removes a one-frame spike', () => {
-    const poses = filter((index) => moveJoints({ [JOINT.leftWrist]: index === 30 ? 90 : 0 }));
+    const poses = filterPoses((index) => moveJoints({ [JOINT.leftWrist]: index === 30 ? 90 : 0 }));
 
     expect(getOffset(poses[30], JOINT.leftWrist)).toBeCloseTo(0);
   });
 
   it('removes most of the jitter of a resting joint', () => {
-    const poses = filter((index) => moveJoints({ [JOINT.leftWrist]: index % 2 ? 2 : -2 }));
+    const poses = filterPoses((index) => moveJoints({ [JOINT.leftWrist]: index % 2 ? 2 : -2 }));
 
     expect(Math.abs(getOffset(poses[30], JOINT.leftWrist))).toBeLessThan(0.5);
   });
@@ -90,7 +94,7 @@ describe('filterTrack', () => {
   it('keeps the peak speed of a swing, in the same frame', () => {
     const getSwing = (index: number) => 100 + 100 * Math.tanh((index - 30.5) / 2);
 
-    const poses = filter((index) => moveJoints({ [JOINT.leftWrist]: getSwing(index) }));
+    const poses = filterPoses((index) => moveJoints({ [JOINT.leftWrist]: getSwing(index) }));
 
     const speed = getOffset(poses[31], JOINT.leftWrist) - getOffset(poses[30], JOINT.leftWrist);
     expect(speed).toBeCloseTo(getSwing(31) - getSwing(30), 0);

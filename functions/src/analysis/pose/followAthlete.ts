@@ -72,7 +72,7 @@ export async function followAthlete(options: FollowOptions): Promise<(Pose | nul
     const athlete = findAthlete(detection, sightings);
     const pose = tracker.poses[frame.index];
     if (pose && !isOffAthlete(pose, detection, athlete)) {
-      tracker.confirm();
+      tracker.confirmPoses();
       continue;
     }
     if (pose) tracker.discardUnconfirmed();

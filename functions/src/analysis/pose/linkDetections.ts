@@ -38,7 +38,7 @@ export interface Sighting {
 export type Tracklet = Sighting[];
 
 /** Continues the horizontal motion between two sightings, camera pan included, for frameCount. */
-function extrapolate(previous: Sighting, last: Sighting, frameCount: number): Point[] {
+function extrapolateKeypoints(previous: Sighting, last: Sighting, frameCount: number): Point[] {
   const distance = getMidHip(last.person.keypoints).x - getMidHip(previous.person.keypoints).x;
   const shift = (distance / (last.frameIndex - previous.frameIndex)) * frameCount;
   return last.person.keypoints.map(({ x, y }) => ({ x: x + shift, y }));
@@ -49,7 +49,7 @@ function getMismatch(tracklet: Tracklet, last: Sighting, next: Sighting, fps: nu
   const elapsedSec = (next.frameIndex - last.frameIndex) / fps;
   const previous = tracklet.at(-2);
   const expectedKeypoints = previous
-    ? extrapolate(previous, last, Math.min(elapsedSec, MAX_EXTRAPOLATION_SEC) * fps)
+    ? extrapolateKeypoints(previous, last, Math.min(elapsedSec, MAX_EXTRAPOLATION_SEC) * fps)
     : last.person.keypoints;
   const expectedAppearance = getMedianAppearance(
     tracklet.slice(-APPEARANCE_HISTORY_LENGTH).map(({ person }) => person.appearance),

@@ -4,7 +4,7 @@ import type { Person } from './detectPeople';
 import { listDetectedPeople } from './listDetectedPeople';
 
 /** One detection a second. The first person of each is the athlete. */
-function list(...peopleByDetection: Person[][]) {
+function listPeople(...peopleByDetection: Person[][]) {
   const detections = peopleByDetection.map((people, index) => ({ frameIndex: 30 * index, people }));
   const sightings = detections.map(({ frameIndex, people }) => ({
     frameIndex,
@@ -16,17 +16,17 @@ function list(...peopleByDetection: Person[][]) {
 
 describe('listDetectedPeople', () => {
   it('chooses the frame with the most people', () => {
-    expect(list([createPerson()], [createPerson(), createPerson({ x: 300 })])?.t_sec).toBe(1);
+    expect(listPeople([createPerson()], [createPerson(), createPerson({ x: 300 })])?.t_sec).toBe(1);
   });
 
   it('leaves out a weak detection', () => {
-    expect(list([createPerson(), { ...createPerson({ x: 300 }), score: 0.4 }])?.boxes).toHaveLength(
-      1,
-    );
+    expect(
+      listPeople([createPerson(), { ...createPerson({ x: 300 }), score: 0.4 }])?.boxes,
+    ).toHaveLength(1);
   });
 
   it('clips a box to the frame', () => {
-    expect(list([createPerson({ x: 0 })])?.boxes[0]).toMatchObject({
+    expect(listPeople([createPerson({ x: 0 })])?.boxes[0]).toMatchObject({
       x: 0,
       width: expect.closeTo(60 / 1280),
     });

@@ -10,7 +10,7 @@ const FPS = 30;
 const FRAME_COUNT = 60;
 
 /** getX gives the person's position in each frame, or null where they are absent. */
-async function track(getX: (frameIndex: number) => number | null, seedFrameIndex = 0) {
+async function trackPerson(getX: (frameIndex: number) => number | null, seedFrameIndex = 0) {
   const estimate = vi.fn(async ({ index }: Frame) => {
     const x = getX(index);
     const pose = createPose({ x: x ?? 0 });
@@ -28,7 +28,7 @@ async function track(getX: (frameIndex: number) => number | null, seedFrameIndex
 
 describe('PoseTracker', () => {
   it('skips most frames of slow motion', async () => {
-    const { inferenceCount } = await track((index) => index);
+    const { inferenceCount } = await trackPerson((index) => index);
 
     expect(inferenceCount).toBeLessThan(FRAME_COUNT / 3);
   });
@@ -39,19 +39,19 @@ describe('PoseTracker', () => {
     ['a sudden start after standing still', (index: number) => 10 * Math.max(0, index - 22) ** 2],
     ['a brief loss', (index: number) => (index === 20 || index === 21 ? null : 30 * index)],
   ])('gives the position in every frame of %s', async (_description, getX) => {
-    const { positions } = await track(getX);
+    const { positions } = await trackPerson(getX);
 
     expect(positions).toEqual(range(FRAME_COUNT).map(getX));
   });
 
   it('does not resume in the last crop after a long loss', async () => {
-    const { positions } = await track((index) => (index >= 10 && index < 30 ? null : 100));
+    const { positions } = await trackPerson((index) => (index >= 10 && index < 30 ? null : 100));
 
     expect(positions.slice(10)).toEqual(range(50).map(() => null));
   });
 
   it('follows a person back to the frame in which they appeared', async () => {
-    const { positions } = await track((index) => (index < 12 ? null : 100), 20);
+    const { positions } = await trackPerson((index) => (index < 12 ? null : 100), 20);
 
     expect(positions.findIndex((x) => x !== null)).toBe(12);
   });

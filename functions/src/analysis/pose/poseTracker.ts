@@ -85,8 +85,8 @@ export class PoseTracker {
   /** Adds a frame whose pose is already known to be the right person's. */
   async addKnownPose(frame: Frame, pose: Pose): Promise<void> {
     await this.reset();
-    this.accept(frame, { pose, presence: 1, nextCrop: getSeedCrop(pose.keypoints) });
-    this.confirm();
+    this.acceptEstimate(frame, { pose, presence: 1, nextCrop: getSeedCrop(pose.keypoints) });
+    this.confirmPoses();
   }
 
   /** Resolves the poses of all added frames. */
@@ -102,11 +102,11 @@ export class PoseTracker {
     this.latest = null;
     this.recentFrames = [];
     this.stride = 1;
-    this.confirm();
+    this.confirmPoses();
   }
 
   /** Marks the poses so far as the right person's. */
-  confirm(): void {
+  confirmPoses(): void {
     this.confirmedFrameCount = this.poses.length;
   }
 
@@ -130,8 +130,8 @@ export class PoseTracker {
       crop = earlier.nextCrop;
     }
     this.latest = null;
-    this.accept(frame, estimate);
-    this.confirm();
+    this.acceptEstimate(frame, estimate);
+    this.confirmPoses();
   }
 
   private async tryInterpolation(frames: Frame[]): Promise<boolean> {
@@ -146,20 +146,20 @@ export class PoseTracker {
     frames.forEach(({ index }, position) => {
       this.poses[index] = interpolatePose(start.pose, end.pose, (position + 1) / frames.length);
     });
-    this.accept(lastFrame, end);
+    this.acceptEstimate(lastFrame, end);
     return true;
   }
 
   private async trackFrame(frame: Frame): Promise<void> {
     const { latest, fps } = this;
     const estimate = latest && (await this.estimator.estimateInCrop(frame, latest.nextCrop));
-    if (estimate && isPlausible(estimate)) return this.accept(frame, estimate);
+    if (estimate && isPlausible(estimate)) return this.acceptEstimate(frame, estimate);
 
     this.stride = 1;
     if (latest && frame.index - latest.frameIndex >= RETRY_DURATION_SEC * fps) this.latest = null;
   }
 
-  private accept(frame: Frame, estimate: PoseEstimate): void {
+  private acceptEstimate(frame: Frame, estimate: PoseEstimate): void {
     const { latest } = this;
     const speed = latest
       ? getMaxDisplacement(latest.pose, estimate.pose) / (frame.index - latest.frameIndex)

@@ -22,13 +22,13 @@ interface Labeling {
 }
 
 function swapSides(pose: Pose, leftJoints: number[]): Pose {
-  function swap<Value>(points: Value[]): Value[] {
+  function swapPoints<Value>(points: Value[]): Value[] {
     return points.map((point, joint) => {
       if (leftJoints.includes(joint)) return getJoint(points, joint + 1);
       return leftJoints.includes(joint - 1) ? getJoint(points, joint - 1) : point;
     });
   }
-  return { keypoints: swap(pose.keypoints), worldPoints: swap(pose.worldPoints) };
+  return { keypoints: swapPoints(pose.keypoints), worldPoints: swapPoints(pose.worldPoints) };
 }
 
 function getTravel(start: Pose, end: Pose, leftJoints: number[]): number {
@@ -45,7 +45,7 @@ function getCheapest(labelings: Labeling[]): Labeling {
 
 /** Finds the labelling with the least joint travel, by the Viterbi algorithm. */
 function repairGroup(poses: Pose[], leftJoints: number[], fps: number): Pose[] {
-  function extend(labelings: Labeling[], pose: Pose, cost: number): Labeling {
+  function extendLabeling(labelings: Labeling[], pose: Pose, cost: number): Labeling {
     if (labelings.length === 0) return { cost, pose, previous: null };
     return getCheapest(
       labelings.map((previous) => ({
@@ -59,8 +59,8 @@ function repairGroup(poses: Pose[], leftJoints: number[], fps: number): Pose[] {
   let labelings: Labeling[] = [];
   for (const pose of poses) {
     labelings = [
-      extend(labelings, pose, 0),
-      extend(labelings, swapSides(pose, leftJoints), SWAP_COST_PER_SEC / fps),
+      extendLabeling(labelings, pose, 0),
+      extendLabeling(labelings, swapSides(pose, leftJoints), SWAP_COST_PER_SEC / fps),
     ];
   }
 

@@ -78,7 +78,7 @@ export async function scanClip(
     return index - previous.frameIndex >= intervalSec * fps;
   }
 
-  async function detect(frame: Frame): Promise<Detection> {
+  async function runDetection(frame: Frame): Promise<Detection> {
     await tracker.flush();
     const pose = tracker.poses[frame.index];
     const inputSide = isAthletePicked ? LARGE_INPUT_SIDE_PIXELS : chooseInputSide(pose, frame);
@@ -101,7 +101,7 @@ export async function scanClip(
       shots.push(detections);
     }
     await tracker.addFrame(frame);
-    if (isDetectionDue(frame)) detections.push(await detect(frame));
+    if (isDetectionDue(frame)) detections.push(await runDetection(frame));
   }
   await tracker.flush();
   return { poses: tracker.poses, shots };

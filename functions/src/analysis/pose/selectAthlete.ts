@@ -1,7 +1,7 @@
 import type { AthletePoint } from '@clubform/domain/documents/analysis';
 import { maxBy, meanBy, median, minBy, sumBy } from 'es-toolkit';
 import type { RenditionFormat } from '../transcode/renditionFormat';
-import { getMedianAppearance, isSimilar, type Appearance } from './appearance';
+import { getMedianAppearance, isSimilarAppearance, type Appearance } from './appearance';
 import type { Person } from './detectPeople';
 import {
   BODY_JOINTS,
@@ -87,7 +87,8 @@ function findPickedTracklet(
  */
 function removeMislinkedSightings(tracklet: Tracklet, detections: Detection[]): Sighting[] {
   const appearance = getAppearance(tracklet);
-  const isLookalike = (person: Person): boolean => isSimilar(appearance, person.appearance);
+  const isLookalike = (person: Person): boolean =>
+    isSimilarAppearance(appearance, person.appearance);
   return tracklet.filter(({ frameIndex, person }) => {
     const detection = detections.find((candidate) => candidate.frameIndex === frameIndex);
     const minBodyLength = getBodyLength(person.keypoints) * MIN_MISLINK_SIZE_RATIO;
@@ -116,7 +117,7 @@ export function selectAthlete(
   const selectedTracklets = trackletsByShot.map((tracklets) => {
     if (tracklets.includes(athlete)) return athlete;
     const lookalikes = tracklets.filter((tracklet) =>
-      isSimilar(appearance, getAppearance(tracklet)),
+      isSimilarAppearance(appearance, getAppearance(tracklet)),
     );
     // Light and camera angle change at a cut, so without a pick the likeliest person will do.
     return findBest(lookalikes.length > 0 || athletePoint ? lookalikes : tracklets) ?? [];

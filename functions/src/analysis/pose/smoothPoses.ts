@@ -55,19 +55,19 @@ export function smoothPoses(poses: Pose[], fps: number): Pose[] {
           getGaussianWeight(getDistance(keypoint, center), distanceSigma);
         return { keypoint, worldPoint: getJoint(neighbor.worldPoints, joint), weight };
       });
-      const average = (getValue: (sample: (typeof samples)[number]) => number): number =>
+      const getAverage = (getValue: (sample: (typeof samples)[number]) => number): number =>
         sumBy(samples, (sample) => getValue(sample) * sample.weight) /
         sumBy(samples, ({ weight }) => weight);
       return {
         keypoint: {
-          x: average(({ keypoint }) => keypoint.x),
-          y: average(({ keypoint }) => keypoint.y),
-          confidence: average(({ keypoint }) => keypoint.confidence),
+          x: getAverage(({ keypoint }) => keypoint.x),
+          y: getAverage(({ keypoint }) => keypoint.y),
+          confidence: getAverage(({ keypoint }) => keypoint.confidence),
         },
         worldPoint: {
-          x: average(({ worldPoint }) => worldPoint.x),
-          y: average(({ worldPoint }) => worldPoint.y),
-          z: average(({ worldPoint }) => worldPoint.z),
+          x: getAverage(({ worldPoint }) => worldPoint.x),
+          y: getAverage(({ worldPoint }) => worldPoint.y),
+          z: getAverage(({ worldPoint }) => worldPoint.z),
         },
       };
     });

@@ -1,10 +1,10 @@
 import { copyFile, stat, truncate, writeFile } from 'node:fs/promises';
 import { MAX_VIDEO_DURATION_SEC, MAX_VIDEO_SIZE_BYTES } from '@clubform/domain/limits';
 import { describe, expect, it } from 'vitest';
-import { setUpClipFiles } from '../../../../tests/support/clipFiles';
+import { createClipFixture } from '../../../../tests/support/clipFiles';
 import { probeClip } from './probeClip';
 
-const { createPath, createClip, runFfmpeg } = setUpClipFiles();
+const { createPath, createClip, runFfmpeg } = createClipFixture();
 
 const SOURCE = 'testsrc2=s=320x180:r=30:d=4';
 
@@ -34,7 +34,7 @@ async function createConcatList(): Promise<string> {
   return createFile(`ffconcat version 1.0\nfile ${fileName}\n`);
 }
 
-const halve = (size: number) => size / 2;
+const halveSize = (size: number) => size / 2;
 
 describe('probeClip', () => {
   it.each([
@@ -55,16 +55,20 @@ describe('probeClip', () => {
       'unsupported_codec',
       () => runFfmpeg('.mkv', `-f lavfi -i ${SOURCE} -t 1 -c:v ffv1`),
     ],
-    ['an MP4 truncated before its index', 'damaged', () => resizeFile(createClip(SOURCE), halve)],
+    [
+      'an MP4 truncated before its index',
+      'damaged',
+      () => resizeFile(createClip(SOURCE), halveSize),
+    ],
     [
       'an MP4 truncated after its index',
       'damaged',
-      () => resizeFile(createClip(SOURCE, '-movflags +faststart'), halve),
+      () => resizeFile(createClip(SOURCE, '-movflags +faststart'), halveSize),
     ],
     [
       'a truncated Matroska file',
       'damaged',
-      () => resizeFile(createClip(SOURCE, '-f matroska'), halve),
+      () => resizeFile(createClip(SOURCE, '-f matroska'), halveSize),
     ],
     ['a frame wider than 4096 px', 'frame_too_large', () => createClip('color=s=4400x128:d=0.1')],
     ['an 8K frame', 'frame_too_large', () => createClip('color=s=7680x4320:r=2:d=1')],

@@ -1,14 +1,14 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { execa } from 'execa';
 import { describe, expect, it } from 'vitest';
-import { setUpClipFiles } from '../../../../tests/support/clipFiles';
+import { createClipFixture } from '../../../../tests/support/clipFiles';
 import { sampleFrame } from '../pose/sampleFrame';
 import { probeClip } from './probeClip';
 import { decodeRendition, type Frame } from './readFrames';
 import { chooseRenditionFormat } from './renditionFormat';
 import { transcodeClip } from './transcodeClip';
 
-const { createPath, createClip, runFfmpeg } = setUpClipFiles();
+const { createPath, createClip, runFfmpeg } = createClipFixture();
 
 const SOURCE = 'testsrc2=s=320x180:r=30:d=1';
 
@@ -18,7 +18,7 @@ async function collectFrames(frames: AsyncIterable<Frame>): Promise<Frame[]> {
   return collected;
 }
 
-async function transcode(inputPath: string) {
+async function transcodeFile(inputPath: string) {
   const clip = await probeClip(inputPath);
   const format = chooseRenditionFormat(clip);
   const outputPath = createPath('.mp4');
@@ -54,14 +54,14 @@ describe('transcodeClip', () => {
     ['1440x1080', 60, { width: 960, height: 720, fps: 60 }],
     ['320x180', 240, { width: 320, height: 180, fps: 60 }],
   ])('turns %s at %d fps into %o', async (size, fps, expected) => {
-    const { outputPath } = await transcode(await createClip(`color=s=${size}:r=${fps}:d=0.2`));
+    const { outputPath } = await transcodeFile(await createClip(`color=s=${size}:r=${fps}:d=0.2`));
 
     const { width, height, nominalFps } = await probeClip(outputPath);
     expect({ width, height, fps: nominalFps }).toEqual(expected);
   });
 
   it('accepts odd dimensions', async () => {
-    const { format } = await transcode(
+    const { format } = await transcodeFile(
       await createClip('testsrc=s=321x181:d=0.2', '-pix_fmt yuv444p'),
     );
 
@@ -70,7 +70,7 @@ describe('transcodeClip', () => {
 
   it('turns a rotated clip upright', async () => {
     const whiteLeftHalf = 'color=black:s=320x180:d=0.2,drawbox=w=160:h=180:c=white:t=fill';
-    const { outputPath, format } = await transcode(
+    const { outputPath, format } = await transcodeFile(
       await addRotation(await createClip(whiteLeftHalf)),
     );
 
@@ -84,7 +84,7 @@ describe('transcodeClip', () => {
     ['constant', ''],
     ['variable', '-vf select=mod(n\\,7)*mod(n\\,5) -vsync vfr'],
   ])('yields as many frames as it encodes, at a %s input rate', async (_rate, outputArguments) => {
-    const { frames, outputPath, format } = await transcode(
+    const { frames, outputPath, format } = await transcodeFile(
       await createClip(SOURCE, outputArguments),
     );
 
@@ -100,7 +100,7 @@ describe('transcodeClip', () => {
       '-c:v copy',
     );
 
-    const { frames } = await transcode(inputPath);
+    const { frames } = await transcodeFile(inputPath);
 
     expect(frames).toHaveLength(45);
   });
@@ -126,7 +126,9 @@ describe('transcodeClip', () => {
     const pixelFormat = name.includes('BT.') ? 'yuv420p' : 'yuv420p10le';
     const source = `color=0xB06030:s=64x64:d=0.2,format=gbrp,zscale=pin=709:tin=709:p=709:t=709:${conversion},format=${pixelFormat}`;
 
-    const { frames } = await transcode(await createClip(source, `-pix_fmt ${pixelFormat} ${tags}`));
+    const { frames } = await transcodeFile(
+      await createClip(source, `-pix_fmt ${pixelFormat} ${tags}`),
+    );
 
     const errors = readColor(frames[0], 32, 32).map((value, i) => Math.abs(value - expected[i]));
     expect(Math.max(...errors)).toBeLessThan(tolerance);
@@ -137,7 +139,7 @@ describe('transcodeClip', () => {
       '-metadata location=+51.5007-000.1246/ -metadata title=private -metadata:s:v handler_name=private';
     const inputPath = await createClip(SOURCE, tags);
 
-    const { outputPath } = await transcode(inputPath);
+    const { outputPath } = await transcodeFile(inputPath);
 
     expect(await describeFile(inputPath)).toContain('+51.5007');
     expect(await describeFile(outputPath)).not.toMatch(/TAG:location|private/);
@@ -149,13 +151,13 @@ describe('transcodeClip', () => {
       `-f lavfi -i ${SOURCE} -f lavfi -i sine=d=1 -c:a pcm_s16le`,
     );
 
-    const { outputPath } = await transcode(inputPath);
+    const { outputPath } = await transcodeFile(inputPath);
 
     expect(await describeFile(outputPath)).toContain('codec_name=aac');
   });
 
   it('puts the index before the media data', async () => {
-    const bytes = await readFile((await transcode(await createClip(SOURCE))).outputPath);
+    const bytes = await readFile((await transcodeFile(await createClip(SOURCE))).outputPath);
 
     expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
   });

@@ -1,4 +1,9 @@
-import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
+import {
+  ALL_VIEWS,
+  COACHING_CONVENTION,
+  detectInEachSegment,
+  type MovementDefinition,
+} from '../definition';
 import {
   detectOverheadStrikes,
   type OverheadStrikeEvent,
@@ -17,7 +22,7 @@ export const BADMINTON_SMASH: MovementDefinition<OverheadStrikeEvent> = {
   ...OVERHEAD_STRIKE,
   description: 'a smash',
   repetitionNoun: 'swing',
-  detectRepetitions: detectOverheadStrikes,
+  detectRepetitions: detectInEachSegment(detectOverheadStrikes),
   checkpoints: [
     HIGH_CONTACT,
     defineArmExtension(40, COACHING_CONVENTION),

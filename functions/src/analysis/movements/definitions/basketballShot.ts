@@ -1,15 +1,21 @@
-import { ALL_VIEWS, FRONTAL_VIEWS, SAGITTAL_VIEWS, type MovementDefinition } from '../definition';
+import {
+  ALL_VIEWS,
+  detectInEachSegment,
+  FRONTAL_VIEWS,
+  SAGITTAL_VIEWS,
+  type MovementDefinition,
+} from '../definition';
 import { detectShots, type ShotEvent } from '../detection/detectShots';
 import { ARM_LIFT, ELBOW_BEND, FOREARM_TILT, KNEE_BEND, TRUNK_LEAN } from '../measures/angles';
 import { ELBOW_ABOVE_SHOULDER } from '../measures/distances';
-import { measureAt, measureMax, measureMaxNear, measureMin } from '../measures/measure';
+import { measureAt, measureCameraSide, measureMax, measureMin } from '../measures/measure';
 
 export const BASKETBALL_SHOT: MovementDefinition<ShotEvent> = {
   description: 'a basketball shot',
   repetitionNoun: 'shot',
   keyEvent: 'release',
   keyEventName: 'Release',
-  detectRepetitions: detectShots,
+  detectRepetitions: detectInEachSegment(detectShots),
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Knee bend': KNEE_BEND, 'Arm lift': ARM_LIFT },
   checkpoints: [
     {
@@ -18,7 +24,7 @@ export const BASKETBALL_SHOT: MovementDefinition<ShotEvent> = {
       whyItMatters: 'Your legs give the shot its power, so your arm can focus on aim.',
       bodyParts: ['legs', 'knees'],
       views: ALL_VIEWS,
-      measure: measureMaxNear(KNEE_BEND, 'dip'),
+      measure: measureCameraSide(measureMax(KNEE_BEND, 'start', 'release'), 'dip'),
       unit: 'degrees',
       tolerance: 10,
       weight: 2,

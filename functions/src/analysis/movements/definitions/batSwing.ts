@@ -1,4 +1,9 @@
-import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
+import {
+  ALL_VIEWS,
+  COACHING_CONVENTION,
+  detectInEachSegment,
+  type MovementDefinition,
+} from '../definition';
 import { detectBatSwings, type BatSwingEvent } from '../detection/detectBatSwings';
 import { ELBOW_BEND, KNEE_BEND } from '../measures/angles';
 import { HEAD_HEIGHT, STRIDE_LENGTH, WRIST_ABOVE_SHOULDER } from '../measures/distances';
@@ -11,7 +16,7 @@ export const BAT_SWING: MovementDefinition<BatSwingEvent> = {
   keyEvent: 'contact',
   keyEventName: 'Contact',
   viewEvent: 'launch',
-  detectRepetitions: detectBatSwings,
+  detectRepetitions: detectInEachSegment(detectBatSwings),
   chartedAngles: {
     'Front knee bend': KNEE_BEND,
     'Back knee bend': bindToOppositeSide(KNEE_BEND),

@@ -1,5 +1,10 @@
 // The parts of a definition that running and sprinting share.
-import { SAGITTAL_VIEWS, type Checkpoint, type MovementDefinition } from '../definition';
+import {
+  detectInEachSegment,
+  SAGITTAL_VIEWS,
+  type Checkpoint,
+  type MovementDefinition,
+} from '../definition';
 import { detectSteps, type StepEvent } from '../detection/detectSteps';
 import { KNEE_BEND, SHIN_REACH, TRUNK_LEAN } from '../measures/angles';
 import { measureAt } from '../measures/measure';
@@ -9,7 +14,7 @@ export const GAIT: Omit<MovementDefinition<StepEvent>, 'description' | 'checkpoi
   repetitionNoun: 'step',
   keyEvent: 'footStrike',
   keyEventName: 'Foot strike',
-  detectRepetitions: detectSteps,
+  detectRepetitions: detectInEachSegment(detectSteps),
   chartedAngles: {
     'Left knee bend': bindToSide(KNEE_BEND, 'left'),
     'Right knee bend': bindToSide(KNEE_BEND, 'right'),

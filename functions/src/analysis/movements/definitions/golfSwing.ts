@@ -1,6 +1,7 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
+  detectInEachSegment,
   FRONTAL_VIEWS,
   SAGITTAL_VIEWS,
   type MovementDefinition,
@@ -22,7 +23,7 @@ export const GOLF_SWING: MovementDefinition<GolfSwingEvent> = {
   keyEvent: 'impact',
   keyEventName: 'Impact',
   viewEvent: 'start',
-  detectRepetitions: detectGolfSwings,
+  detectRepetitions: detectInEachSegment(detectGolfSwings),
   chartedAngles: {
     'Lead elbow bend': ELBOW_BEND,
     'Trunk lean': TRUNK_LEAN,

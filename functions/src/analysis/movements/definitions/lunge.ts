@@ -1,6 +1,7 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
+  detectInEachSegment,
   FRONTAL_VIEWS,
   SAGITTAL_VIEWS,
   type MovementDefinition,
@@ -17,7 +18,7 @@ export const LUNGE: MovementDefinition<LungeEvent> = {
   repetitionNoun: 'rep',
   keyEvent: 'bottom',
   keyEventName: 'Bottom',
-  detectRepetitions: detectLunges,
+  detectRepetitions: detectInEachSegment(detectLunges),
   chartedAngles: {
     'Front knee bend': KNEE_BEND,
     'Back knee bend': bindToOppositeSide(KNEE_BEND),
@@ -43,6 +44,8 @@ export const LUNGE: MovementDefinition<LungeEvent> = {
       },
       tooLow: {
         limit: 75,
+        // Knee bend is thigh angle plus shin lean, so a long step opens the knee at any depth.
+        causedBy: { checkpointId: 'front_shin', direction: 'tooLow' },
         title: 'Bend your front knee more',
         observation: 'Your front knee bent only a little',
         cue: 'Sink until your front thigh is level and your knee is above your ankle.',

@@ -1,6 +1,7 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
+  detectInEachSegment,
   FRONTAL_VIEWS,
   SAGITTAL_VIEWS,
   type MovementDefinition,
@@ -22,7 +23,7 @@ export const OVERHAND_THROW: MovementDefinition<ThrowEvent> = {
   repetitionNoun: 'throw',
   keyEvent: 'release',
   keyEventName: 'Release',
-  detectRepetitions: detectThrows,
+  detectRepetitions: detectInEachSegment(detectThrows),
   chartedAngles: {
     'Elbow bend': ELBOW_BEND,
     'Front knee bend': bindToOppositeSide(KNEE_BEND),

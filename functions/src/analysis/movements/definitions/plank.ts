@@ -1,4 +1,9 @@
-import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
+import {
+  ALL_VIEWS,
+  COACHING_CONVENTION,
+  detectInEachSegment,
+  type MovementDefinition,
+} from '../definition';
 import { detectPlanks, type PlankEvent } from '../detection/detectPlanks';
 import { BODY_LINE, KNEE_BEND, SHOULDER_TILT } from '../measures/angles';
 import { HIP_ABOVE_WRIST, SUPPORT_OFFSET } from '../measures/distances';
@@ -10,7 +15,7 @@ export const PLANK: MovementDefinition<PlankEvent> = {
   repetitionNoun: 'hold',
   keyEvent: 'hold',
   keyEventName: 'Hold',
-  detectRepetitions: detectPlanks,
+  detectRepetitions: detectInEachSegment(detectPlanks),
   chartedAngles: { 'Body line': BODY_LINE, 'Knee bend': KNEE_BEND },
   checkpoints: [
     { ...BODY_LINE_CHECKPOINT, measure: measureMedian(BODY_LINE, 'start', 'end') },

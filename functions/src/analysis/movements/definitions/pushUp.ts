@@ -1,4 +1,4 @@
-import { ALL_VIEWS, type MovementDefinition } from '../definition';
+import { ALL_VIEWS, detectInEachSegment, type MovementDefinition } from '../definition';
 import { detectPushUps, type PushUpEvent } from '../detection/detectPushUps';
 import { BODY_LINE, ELBOW_BEND, SHOULDER_TILT } from '../measures/angles';
 import { SUPPORT_OFFSET } from '../measures/distances';
@@ -17,7 +17,7 @@ export const PUSH_UP: MovementDefinition<PushUpEvent> = {
   repetitionNoun: 'rep',
   keyEvent: 'bottom',
   keyEventName: 'Bottom',
-  detectRepetitions: detectPushUps,
+  detectRepetitions: detectInEachSegment(detectPushUps),
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Body line': BODY_LINE },
   checkpoints: [
     {

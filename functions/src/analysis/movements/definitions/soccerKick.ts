@@ -1,6 +1,7 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
+  detectInEachSegment,
   SAGITTAL_VIEWS,
   type MovementDefinition,
 } from '../definition';
@@ -16,7 +17,7 @@ export const SOCCER_KICK: MovementDefinition<KickEvent> = {
   keyEvent: 'contact',
   keyEventName: 'Contact',
   viewEvent: 'end',
-  detectRepetitions: detectKicks,
+  detectRepetitions: detectInEachSegment(detectKicks),
   chartedAngles: {
     'Kicking knee bend': KNEE_BEND,
     'Standing knee bend': bindToOppositeSide(KNEE_BEND),

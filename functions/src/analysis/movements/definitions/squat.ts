@@ -1,8 +1,9 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
-  WIDTH_VIEWS,
+  detectInEachSegment,
   SAGITTAL_VIEWS,
+  WIDTH_VIEWS,
   type MovementDefinition,
 } from '../definition';
 import { detectSquats, type SquatEvent } from '../detection/detectSquats';
@@ -22,7 +23,7 @@ export const SQUAT: MovementDefinition<SquatEvent> = {
   repetitionNoun: 'rep',
   keyEvent: 'bottom',
   keyEventName: 'Bottom',
-  detectRepetitions: detectSquats,
+  detectRepetitions: detectInEachSegment(detectSquats),
   chartedAngles: { 'Knee bend': KNEE_BEND, 'Hip bend': HIP_BEND, 'Trunk lean': TRUNK_LEAN },
   checkpoints: [
     {

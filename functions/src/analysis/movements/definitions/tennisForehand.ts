@@ -1,6 +1,7 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
+  detectInEachSegment,
   SAGITTAL_VIEWS,
   type MovementDefinition,
 } from '../definition';
@@ -15,7 +16,7 @@ export const TENNIS_FOREHAND: MovementDefinition<ForehandEvent> = {
   keyEvent: 'contact',
   keyEventName: 'Contact',
   viewEvent: 'extension',
-  detectRepetitions: detectForehands,
+  detectRepetitions: detectInEachSegment(detectForehands),
   chartedAngles: { 'Elbow bend': ELBOW_BEND, 'Arm lift': ARM_LIFT, 'Knee bend': KNEE_BEND },
   checkpoints: [
     {

@@ -1,4 +1,9 @@
-import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
+import {
+  ALL_VIEWS,
+  COACHING_CONVENTION,
+  detectInEachSegment,
+  type MovementDefinition,
+} from '../definition';
 import { detectServes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
 import { KNEE_BEND } from '../measures/angles';
 import { measureMax } from '../measures/measure';
@@ -14,7 +19,7 @@ export const TENNIS_SERVE: MovementDefinition<OverheadStrikeEvent> = {
   ...OVERHEAD_STRIKE,
   description: 'a tennis serve',
   repetitionNoun: 'serve',
-  detectRepetitions: detectServes,
+  detectRepetitions: detectInEachSegment(detectServes),
   checkpoints: [
     {
       id: 'knee_bend',

@@ -1,6 +1,7 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
+  detectInEachSegment,
   SAGITTAL_VIEWS,
   type MovementDefinition,
 } from '../definition';
@@ -15,7 +16,7 @@ export const VERTICAL_JUMP: MovementDefinition<JumpEvent> = {
   repetitionNoun: 'jump',
   keyEvent: 'apex',
   keyEventName: 'Top of the jump',
-  detectRepetitions: detectJumps,
+  detectRepetitions: detectInEachSegment(detectJumps),
   chartedAngles: { 'Knee bend': KNEE_BEND, 'Hip bend': HIP_BEND, 'Arm lift': ARM_LIFT },
   checkpoints: [
     {

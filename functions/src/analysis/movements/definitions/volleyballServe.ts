@@ -1,4 +1,9 @@
-import { ALL_VIEWS, COACHING_CONVENTION, type MovementDefinition } from '../definition';
+import {
+  ALL_VIEWS,
+  COACHING_CONVENTION,
+  detectInEachSegment,
+  type MovementDefinition,
+} from '../definition';
 import { detectServes, type OverheadStrikeEvent } from '../detection/detectOverheadStrikes';
 import { ELBOW_BEND } from '../measures/angles';
 import { measureMaxNear } from '../measures/measure';
@@ -14,7 +19,7 @@ export const VOLLEYBALL_SERVE: MovementDefinition<OverheadStrikeEvent> = {
   ...OVERHEAD_STRIKE,
   description: 'an overhand serve',
   repetitionNoun: 'serve',
-  detectRepetitions: detectServes,
+  detectRepetitions: detectInEachSegment(detectServes),
   checkpoints: [
     HIGH_CONTACT,
     defineArmExtension(60, 'Reeser 2010'),

@@ -1,6 +1,7 @@
 import {
   ALL_VIEWS,
   COACHING_CONVENTION,
+  detectInEachSegment,
   SAGITTAL_VIEWS,
   type MovementDefinition,
 } from '../definition';
@@ -15,7 +16,7 @@ export const VOLLEYBALL_SPIKE: MovementDefinition<OverheadStrikeEvent> = {
   ...OVERHEAD_STRIKE,
   description: 'a spike',
   repetitionNoun: 'hit',
-  detectRepetitions: detectSpikes,
+  detectRepetitions: detectInEachSegment(detectSpikes),
   checkpoints: [
     {
       id: 'leg_load',

@@ -31,7 +31,7 @@ const MIN_AMPLITUDE = 0.5;
 /** A deep squat. Lower values come from being upside down, and would dwarf the other signals. */
 const MIN_HIP_HEIGHT = 0.6;
 const MIN_HOLD_FOOT_HEIGHT = 0.2;
-/** A repetition has at least this share of the segment's full range. */
+/** A repetition has at least this share of the largest range in any segment. */
 const MIN_RELATIVE_AMPLITUDE = 0.5;
 const FILTER_RADIUS_SEC = 0.13;
 const MIN_HOLD_SEC = 1;
@@ -47,23 +47,32 @@ const SIGNALS: Signal[] = [
 ];
 
 /** Nothing is known about the movement to reject tracking dropouts by, so they are filtered out. */
-function applyMedianFilter(frames: Frame[], signal: Signal): Signal {
+function applyMedianFilter(segments: Frame[][], signal: Signal): Signal {
   const values = new Map(
-    frames.map((frame) => [
-      frame,
-      getMedian(getFramesAround(frames, frame, FILTER_RADIUS_SEC), signal),
-    ]),
+    segments.flatMap((frames) =>
+      frames.map((frame) => [
+        frame,
+        getMedian(getFramesAround(frames, frame, FILTER_RADIUS_SEC), signal),
+      ]),
+    ),
   );
   return (frame) => values.get(frame) ?? signal(frame);
 }
 
-function detectRepeatedMovement(frames: Frame[]): GeneralMovement[] {
-  const signals = SIGNALS.map((signal) => applyMedianFilter(frames, signal));
-  const largestRange = Math.max(...signals.map((signal) => getRange(frames, signal)));
+/** One signal and one threshold serve every segment, so that the repetitions are comparable. */
+function detectRepeatedMovement(segments: Frame[][]): GeneralMovement[] {
+  const signals = SIGNALS.map((signal) => applyMedianFilter(segments, signal));
+  const largestRange = Math.max(
+    ...signals.flatMap((signal) => segments.map((frames) => getRange(frames, signal))),
+  );
   const minProminence = Math.max(MIN_AMPLITUDE, MIN_RELATIVE_AMPLITUDE * largestRange);
-  const candidates = signals.map((signal) => findPeaks(frames, signal, minProminence));
+  const candidates = signals.map((signal) =>
+    segments.flatMap((frames) =>
+      findPeaks(frames, signal, minProminence).map((peak) => ({ ...peak, frames })),
+    ),
+  );
   const peaks = maxBy(candidates, (candidate) => sumBy(candidate, ({ rise }) => rise)) ?? [];
-  return peaks.map(({ start, center, end }) => ({
+  return peaks.map(({ frames, start, center, end }) => ({
     frames,
     side: getCameraSide(center),
     events: { start, peak: center, hold: null, end },
@@ -93,8 +102,8 @@ function detectHeldPosition(frames: Frame[]): GeneralMovement[] {
   ];
 }
 
-/** Repetitions of whichever part of the body moves most, or else one held position. */
-export function detectGeneralMovements(frames: Frame[]): GeneralMovement[] {
-  const repetitions = detectRepeatedMovement(frames);
-  return repetitions.length > 0 ? repetitions : detectHeldPosition(frames);
+/** Repetitions of whichever part of the body moves most, or else the held positions. */
+export function detectGeneralMovements(segments: Frame[][]): GeneralMovement[] {
+  const repetitions = detectRepeatedMovement(segments);
+  return repetitions.length > 0 ? repetitions : segments.flatMap(detectHeldPosition);
 }

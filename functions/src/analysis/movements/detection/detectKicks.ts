@@ -55,8 +55,9 @@ function describeKick(
   const lastStep = getFirstFrame(sliceWithLeadIn(frames, start, apex, LAST_STEP_RATIO));
   const swing = sliceWithLeadOut(frames, apex, contact, FOLLOW_THROUGH_RATIO);
 
+  // A recovery step out of a landing or a stumble swings the leg alike, but from a folded trunk.
+  const hasUprightApproach = [lastStep, apex].every(isUpright);
   const hasBackswing =
-    isUpright(apex) &&
     getHeight(apex, side, 'hip') - getHeight(apex, side, 'knee') >= MIN_KNEE_DROP &&
     getFootLead(apex) < 0 &&
     getMax(sliceFrames(frames, start, contact), getHigherWristHeight) <= MAX_WRIST_HEIGHT;
@@ -70,7 +71,7 @@ function describeKick(
   const hasFollowThrough =
     getMax(swing, getFootLead) - getFootLead(apex) >= MIN_FOOT_TRAVEL &&
     getMax(swing, (frame) => getReach(frame, side, 'ankle', forward)) >= MIN_FOLLOW_THROUGH_REACH;
-  const isKick = hasBackswing && isPlanted && hasFollowThrough;
+  const isKick = hasUprightApproach && hasBackswing && isPlanted && hasFollowThrough;
   if (!isKick) return null;
   return {
     frames,

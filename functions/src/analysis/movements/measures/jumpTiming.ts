@@ -15,5 +15,6 @@ export function measureJumpTiming({
     value: (100 * (getHipY(contact) - getHipY(load))) / jumpHeight,
     frame: contact,
     joints: [],
+    reliability: 1,
   };
 }

@@ -2,6 +2,7 @@
 import { maxBy, median, minBy, sortBy } from 'es-toolkit';
 import { areJointsVisible, type Frame } from '../body/frames';
 import { getFirstFrame, getFramesAround, getLastFrame, sliceFrames } from '../body/frameSearch';
+import { getCameraSide } from '../body/posture';
 import type { Events, Metric, Perspective, Reading, Repetition } from '../definition';
 
 type EventName<Event extends string> = NoInfer<Event> | 'start' | 'end';
@@ -22,13 +23,17 @@ export function readMetric(metric: Metric, frame: Frame, perspective: Perspectiv
   const joints = metric.getJoints(perspective.side);
   if (!areJointsVisible(frame, joints)) return null;
   const value = metric.compute(frame, perspective);
-  return Number.isFinite(value) ? { value, frame, joints } : null;
+  return Number.isFinite(value) ? { value, frame, joints, reliability: 1 } : null;
 }
 
-/** Empty when the joints are hidden in most frames, since the extreme may be among those. */
+/**
+ * The extreme may be among the frames in which the joints are hidden. Reliability therefore falls
+ * linearly to 0 as their share rises to half, and from there the result is empty.
+ */
 function readFrames(metric: Metric, frames: Frame[], perspective: Perspective): Reading[] {
   const readings = frames.flatMap((frame) => readMetric(metric, frame, perspective) ?? []);
-  return readings.length * 2 >= frames.length ? readings : [];
+  const reliability = (2 * readings.length) / frames.length - 1;
+  return reliability > 0 ? readings.map((reading) => ({ ...reading, reliability })) : [];
 }
 
 function readBetween<Event extends string>(
@@ -134,7 +139,25 @@ export function measureChange<Event extends string>(
   return (repetition, repetitions) => {
     const first = measureAt<Event>(metric, from)(repetition, repetitions);
     const last = measureAt<Event>(metric, to)(repetition, repetitions);
-    return first && last && { ...last, value: last.value - first.value };
+    return (
+      first &&
+      last && {
+        ...last,
+        value: last.value - first.value,
+        reliability: Math.min(first.reliability, last.reliability),
+      }
+    );
+  };
+}
+
+/** Measures the limb nearer the camera at event: the far one is hidden, and has twice the error. */
+export function measureCameraSide<Event extends string>(
+  measure: Measure<NoInfer<Event>>,
+  event: EventName<Event>,
+): Measure<Event> {
+  return (repetition, repetitions) => {
+    const frame = repetition.events[event];
+    return frame && measure({ ...repetition, side: getCameraSide(frame) }, repetitions);
   };
 }
 
@@ -151,7 +174,7 @@ export function measureDurationRatio<Event extends string>(
     const firstFrameCount = middle.index - first.index;
     const lastFrameCount = last.index - middle.index;
     if (isCutOff || Math.min(firstFrameCount, lastFrameCount) < MIN_PHASE_FRAME_COUNT) return null;
-    return { value: firstFrameCount / lastFrameCount, frame: middle, joints: [] };
+    return { value: firstFrameCount / lastFrameCount, frame: middle, joints: [], reliability: 1 };
   };
 }
 
@@ -165,7 +188,7 @@ export function measureDeviation<Event extends string>(
     if (!frame || repetitions.length < MIN_RHYTHM_REPETITION_COUNT) return null;
     const value =
       100 * Math.abs(getQuantity(repetition) / median(repetitions.map(getQuantity)) - 1);
-    return Number.isFinite(value) ? { value, frame, joints: [] } : null;
+    return Number.isFinite(value) ? { value, frame, joints: [], reliability: 1 } : null;
   };
 }
 

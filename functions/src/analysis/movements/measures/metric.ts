@@ -36,7 +36,7 @@ export function bindToSide(metric: Metric, side: Side): Metric {
 }
 
 /** In torso lengths; a whole arm measures about 1. */
-const MIN_TRACKED_ARM_LENGTH = 0.7;
+const MIN_TRACKED_ARM_LENGTH = 0.75;
 
 /** Leaves metric undefined in frames where motion blur has collapsed the tracked forearm. */
 export function requireWholeArm(metric: Metric): Metric {

@@ -1,9 +1,8 @@
 import type { CameraView, Measurement } from '@clubform/domain/documents/analysis';
 import { clamp, medianBy, round } from 'es-toolkit';
 import { getOffAxisShare } from '../classifyView';
-import type { Checkpoint, Reading, Repetition } from '../definition';
+import type { Checkpoint, FaultDirection, Reading, Repetition } from '../definition';
 
-export type FaultDirection = 'tooLow' | 'tooHigh';
 export type Target = Omit<Measurement, 'value'>;
 
 export interface ScoredReading extends Reading {

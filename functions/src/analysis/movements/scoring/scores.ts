@@ -2,7 +2,7 @@ import type {
   CheckpointResult,
   Repetition as ScoredRepetition,
 } from '@clubform/domain/documents/analysis';
-import { meanBy, round, sumBy } from 'es-toolkit';
+import { round, sumBy } from 'es-toolkit';
 import type { Frame } from '../body/frames';
 import { sliceFrames, getMiddleFrame } from '../body/frameSearch';
 import type { MovementDefinition, Repetition } from '../definition';
@@ -17,14 +17,22 @@ export function getTimeSec(frame: Frame): number {
 }
 
 function getCheckpointScore({ readings }: Evaluation): number {
-  return meanBy(readings, ({ score }) => score);
+  return (
+    sumBy(readings, ({ score, reliability }) => score * reliability) /
+    sumBy(readings, ({ reliability }) => reliability)
+  );
+}
+
+/** Proportional to the evidence, so a checkpoint at the limit of visibility cannot step the score. */
+function getEffectiveWeight({ checkpoint, readings }: Evaluation): number {
+  return checkpoint.weight * sumBy(readings, ({ reliability }) => reliability);
 }
 
 /** A weighted mean that leans toward the lowest score, so that one serious fault is not diluted. */
 export function computeScore(evaluations: Evaluation[]): number {
-  const totalWeight = sumBy(evaluations, ({ checkpoint }) => checkpoint.weight);
+  const totalWeight = sumBy(evaluations, getEffectiveWeight);
   const shortfalls = evaluations.map((evaluation) => ({
-    share: evaluation.checkpoint.weight / totalWeight,
+    share: getEffectiveWeight(evaluation) / totalWeight,
     points: 100 - getCheckpointScore(evaluation),
   }));
   const mean = sumBy(shortfalls, ({ share, points }) => share * points);

@@ -1,6 +1,7 @@
 import { meanBy, minBy, orderBy, sumBy } from 'es-toolkit';
+import type { FaultDirection } from '../definition';
 import { getMedianReading } from '../measures/measure';
-import type { Evaluation, FaultDirection } from './evaluateCheckpoint';
+import type { Evaluation, ScoredReading } from './evaluateCheckpoint';
 import type { Evidence, WordingContext } from './wording';
 
 /** A fault in fewer repetitions than this share must exceed the measurement error to be reported. */
@@ -9,14 +10,30 @@ const MIN_ISOLATED_EXCESS_IN_TOLERANCES = 0.5;
 const MIN_STEP_SHARE = 0.5;
 const FAULT_DIRECTIONS: FaultDirection[] = ['tooLow', 'tooHigh'];
 
-function findFault(
+function listOutOfRange({ readings }: Evaluation, direction: FaultDirection): ScoredReading[] {
+  return readings.filter(({ margin, nearerLimit }) => margin < 0 && nearerLimit === direction);
+}
+
+/** The out-of-range readings that another fault in the same repetition does not account for. */
+function listPrimaryFaults(
   evaluation: Evaluation,
   direction: FaultDirection,
+  evaluations: Evaluation[],
+): ScoredReading[] {
+  const causedBy = evaluation.checkpoint[direction]?.causedBy;
+  const cause = evaluations.find(({ checkpoint }) => checkpoint.id === causedBy?.checkpointId);
+  const causeReadings = causedBy && cause ? listOutOfRange(cause, causedBy.direction) : [];
+  return listOutOfRange(evaluation, direction).filter(
+    (reading) => !causeReadings.some((other) => other.repetitionIndex === reading.repetitionIndex),
+  );
+}
+
+/** Null where the out-of-range readings are too few and too small to report. */
+function findFault(
+  evaluation: Evaluation,
+  readings: ScoredReading[],
   context: WordingContext,
 ): Evidence | null {
-  const readings = evaluation.readings.filter(
-    ({ margin, nearerLimit }) => margin < 0 && nearerLimit === direction,
-  );
   const share = readings.length / evaluation.readings.length;
   // A step lasts only a few frames, so an outlier among steps is more likely a tracking error.
   if (context.definition.repetitionNoun === 'step') {
@@ -57,7 +74,10 @@ export function selectEvidence(
   context: WordingContext,
 ): { faults: Evidence[]; passes: Evidence[] } {
   const faults = evaluations.flatMap((evaluation) =>
-    FAULT_DIRECTIONS.flatMap((direction) => findFault(evaluation, direction, context) ?? []),
+    FAULT_DIRECTIONS.flatMap(
+      (direction) =>
+        findFault(evaluation, listPrimaryFaults(evaluation, direction, evaluations), context) ?? [],
+    ),
   );
   const passes = evaluations
     .filter((evaluation) => !faults.some((fault) => fault.evaluation === evaluation))
