@@ -1,8 +1,9 @@
 import type { ImageSize } from '@clubform/domain/documents/media';
 import { getErrorCode } from '@clubform/domain/errors';
-import { listUploadParts } from '@clubform/domain/uploads';
-import { sumBy } from 'es-toolkit';
+import { listUploadParts, type UploadPart } from '@clubform/domain/uploads';
+import { sum } from 'es-toolkit';
 import type { MediaStore } from './mediaStore';
+import { sendPartsConcurrently } from './sendPartsConcurrently';
 
 export interface FileTransfer {
   key: string;
@@ -15,7 +16,7 @@ export interface FileTransfer {
   signal?: AbortSignal;
 }
 
-/** Sends the missing parts one at a time, so that memory holds one part, and completes the upload. */
+/** Sends the missing parts and completes the upload. */
 export async function transferFile(
   mediaStore: MediaStore,
   transfer: FileTransfer,
@@ -25,29 +26,35 @@ export async function transferFile(
     ? { uploadUrl: transfer.uploadUrl, storedPartIndexes: [] }
     : await mediaStore.resumeUpload(key);
   const storedPartIndexes = new Set<number>(upload.storedPartIndexes);
-  const missingParts = listUploadParts(sizeBytes).filter(
-    (part) => !storedPartIndexes.has(part.index),
+  const parts = listUploadParts(sizeBytes);
+  const sentBytesByIndex = parts.map((part) =>
+    storedPartIndexes.has(part.index) ? part.sizeBytes : 0,
   );
-
   let { uploadUrl } = upload;
-  let storedBytes = sizeBytes - sumBy(missingParts, (part) => part.sizeBytes);
-  const reportProgress = (sentBytes: number): void =>
-    onProgress?.((storedBytes + sentBytes) / sizeBytes);
 
-  reportProgress(0);
-  for (const part of missingParts) {
-    const sendPart = (): Promise<void> =>
-      mediaStore.sendPart({ uploadUrl, uri, part, onProgress: reportProgress, signal });
+  function reportProgress(): void {
+    onProgress?.(sum(sentBytesByIndex) / sizeBytes);
+  }
+
+  async function sendPart(part: UploadPart): Promise<void> {
+    function recordSentBytes(sentBytes: number): void {
+      sentBytesByIndex[part.index] = sentBytes;
+      reportProgress();
+    }
+    const request = { uri, part, onProgress: recordSentBytes, signal };
     try {
-      await sendPart();
+      await mediaStore.sendPart({ ...request, uploadUrl });
     } catch (error) {
       if (getErrorCode(error) !== 'forbidden') throw error;
       // A refused or expired URL is requested again, once.
       ({ uploadUrl } = await mediaStore.resumeUpload(key));
-      await sendPart();
+      await mediaStore.sendPart({ ...request, uploadUrl });
     }
-    storedBytes += part.sizeBytes;
-    reportProgress(0);
+    recordSentBytes(part.sizeBytes);
   }
+
+  reportProgress();
+  const missingParts = parts.filter((part) => !storedPartIndexes.has(part.index));
+  await sendPartsConcurrently(missingParts, sendPart);
   return mediaStore.completeUpload(key);
 }
