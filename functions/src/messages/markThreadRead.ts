@@ -37,6 +37,7 @@ export async function markThreadRead(
     for (const { ref } of snapshot.docs)
       batch.update(ref, { read_at: FieldValue.serverTimestamp() });
     await batch.commit();
+    if (snapshot.size < RECEIPT_BATCH_SIZE) break;
   }
 
   await updateThreadSummary(db, threadId);
