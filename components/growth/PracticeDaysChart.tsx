@@ -1,7 +1,10 @@
 import type { PracticeDays } from '@clubform/domain/documents/practiceSummary';
-import { countPracticeDays, DAYS_PER_WEEK } from '@clubform/domain/growth/practiceDays';
+import {
+  computeWeeklyAverage,
+  countPracticeDays,
+  DAYS_PER_WEEK,
+} from '@clubform/domain/growth/practiceDays';
 import { formatCount } from '@clubform/domain/plural';
-import { mean } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
@@ -21,7 +24,7 @@ export function PracticeDaysChart({
   const { weekStarts, selectedIndex } = selection;
   const dayCounts = weekStarts.map((weekStart) => countPracticeDays(days, weekStart));
   const shownIndex = selectedIndex ?? weekStarts.length - 1;
-  const average = `${mean(dayCounts).toFixed(1)} a week`;
+  const average = `${computeWeeklyAverage(days, weekStarts).toFixed(1)} a week`;
   const shownWeek = `${formatWeek(weekStarts, shownIndex)}: ${formatCount(dayCounts[shownIndex] ?? 0, 'day')}`;
 
   function renderBars(columnWidth: number): ReactElement {

@@ -3,6 +3,7 @@ import { formatCalendarDate } from '../dates';
 import {
   computeStreak,
   computeTotalMinutes,
+  computeWeeklyAverage,
   countPracticeDays,
   getWeekStart,
   listWeekDates,
@@ -70,5 +71,18 @@ describe('ISO weeks', () => {
     vi.stubEnv('TZ', timeZone);
 
     expect(getWeekStart(formatCalendarDate(new Date(instant)))).toBe(expected);
+  });
+});
+
+describe('computeWeeklyAverage', () => {
+  it.each([
+    ['leaves out the weeks before the first practice', ['2027-01-05', '2027-01-09'], 2],
+    ['counts an empty week after the first practice', ['2026-12-30'], 0.5],
+    ['counts every week when practice began earlier', ['2026-01-05', '2027-01-05'], 0.25],
+    ['is 0 without practice', [], 0],
+  ])('%s', (_name, dates, expectedAverage) => {
+    const weekStarts = listWeekStarts('2027-01-10', 4);
+
+    expect(computeWeeklyAverage(createDays(...dates), weekStarts)).toBe(expectedAverage);
   });
 });

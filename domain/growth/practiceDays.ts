@@ -48,3 +48,13 @@ export function listWeekDates(weekStart: string): string[] {
 export function countPracticeDays(days: PracticeDays, weekStart: string): number {
   return listWeekDates(weekStart).filter((date) => date in days).length;
 }
+
+/** The mean of practice days over weekStarts, without the weeks before the first practice. */
+export function computeWeeklyAverage(days: PracticeDays, weekStarts: string[]): number {
+  const [firstDate] = Object.keys(days).sort();
+  const countedWeekStarts = firstDate
+    ? weekStarts.filter((weekStart) => weekStart >= getWeekStart(firstDate))
+    : [];
+  const dayCount = sumBy(countedWeekStarts, (weekStart) => countPracticeDays(days, weekStart));
+  return dayCount / Math.max(countedWeekStarts.length, 1);
+}
