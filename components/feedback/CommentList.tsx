@@ -35,7 +35,7 @@ export function CommentList({ target, onSeek }: CommentListProps): ReactElement 
           onPress={query.loadMore}
         />
       )}
-      {query.status === 'ready' && comments.length === 0 && (
+      {query.status === 'ready' && !query.hasMore && comments.length === 0 && (
         <Text tone="muted">No comments yet. Say something that helps.</Text>
       )}
       {comments.length > 0 && (

@@ -1,30 +1,33 @@
 import { ZERO_FEEDBACK_COUNTS } from '@clubform/domain/documents/feedback';
-import { AppError } from '@clubform/domain/errors';
 import { MAX_COMMENT_LENGTH } from '@clubform/domain/limits';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { deleteDoc, setDoc } from 'firebase/firestore';
 import { getCommentsQuery } from '@/services/feedback/comments';
-import { saveReaction } from '@/services/feedback/reactions';
 import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
-import { createComment, setUpOutbox } from '@/tests/support/timelineFixtures';
+import { createComment, runOutboxInEachTest } from '@/tests/support/timelineFixtures';
 import { CommentComposer } from './CommentComposer';
 import { CommentList } from './CommentList';
 import { ReactionBar } from './ReactionBar';
 
-jest.mock('@/services/feedback/reactions');
+jest.mock('firebase/firestore', () => ({
+  doc: (_db, ...path) => path.join('/'),
+  setDoc: jest.fn(),
+  deleteDoc: jest.fn(async () => {}),
+}));
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
   ImpactFeedbackStyle: { Light: 'light' },
 }));
 
 const TARGET = { type: 'video', id: 'video-1' };
-const send = setUpOutbox();
+const send = runOutboxInEachTest();
 
 describe('ReactionBar', () => {
-  async function pressFire(saveResult) {
-    saveReaction.mockImplementation(saveResult);
-    await renderScreen(<ReactionBar target={TARGET} counts={ZERO_FEEDBACK_COUNTS} />);
+  async function pressFire(writeReaction, options) {
+    setDoc.mockImplementation(writeReaction);
+    await renderScreen(<ReactionBar target={TARGET} counts={ZERO_FEEDBACK_COUNTS} />, options);
     await userEvent.press(screen.getByRole('checkbox', { name: 'Fire, 0' }));
   }
 
@@ -45,17 +48,20 @@ describe('ReactionBar', () => {
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Fire, 1' }));
 
-    expect(saveReaction).toHaveBeenLastCalledWith(
-      {},
-      expect.objectContaining({ kind: 'fire' }),
-      false,
-    );
+    expect(deleteDoc).toHaveBeenCalledWith(expect.stringMatching(/^reactions\/.*fire$/));
   });
 
   it('undoes a reaction that the server refuses', async () => {
-    await pressFire(() => Promise.reject(new AppError('forbidden', 'denied')));
+    await pressFire(() => Promise.reject({ code: 'permission-denied' }));
 
     expect(await screen.findByRole('checkbox', { name: 'Fire, 0' })).not.toBeChecked();
+  });
+
+  it('says at once that a reaction needs a connection', async () => {
+    await pressFire(() => new Promise(() => {}), { isOnline: false });
+
+    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Fire, 0' })).not.toBeChecked();
   });
 });
 

@@ -13,7 +13,7 @@ import { useTeamSession } from '../session/useSession';
 import { useServices } from '../useServices';
 
 export interface ReactionControl extends ReactionSummary {
-  /** Takes effect at once, and is undone when the server refuses it. */
+  /** Takes effect at once, and is undone with a toast when it cannot be saved. */
   toggleReaction(): void;
 }
 

@@ -1,17 +1,9 @@
 import { getReactionId, type Reaction } from '@clubform/domain/documents/feedback';
 import { deleteDoc, doc, setDoc, type Firestore } from 'firebase/firestore';
-import { toAppError } from '../firebaseErrors';
+import { runOnline } from '../runOnline';
 
-/** While offline, Firestore holds the write in memory and the promise stays unsettled. */
-export async function saveReaction(
-  db: Firestore,
-  reaction: Reaction,
-  isActive: boolean,
-): Promise<void> {
+/** Rejects while offline: Firestore would hold the write only in memory, until the app closes. */
+export function saveReaction(db: Firestore, reaction: Reaction, isActive: boolean): Promise<void> {
   const reference = doc(db, 'reactions', getReactionId(reaction));
-  try {
-    await (isActive ? setDoc(reference, reaction) : deleteDoc(reference));
-  } catch (error) {
-    throw toAppError(error);
-  }
+  return runOnline(() => (isActive ? setDoc(reference, reaction) : deleteDoc(reference)));
 }

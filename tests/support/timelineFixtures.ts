@@ -55,7 +55,7 @@ export function createAttachedVideo(fields = {}) {
 }
 
 /** Runs player's real outbox in each test of the file. Returns its send, which never settles. */
-export function setUpOutbox() {
+export function runOutboxInEachTest() {
   const send = jest.fn();
   let stopOutbox;
   beforeEach(async () => {
