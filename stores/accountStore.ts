@@ -3,12 +3,12 @@ import { create } from 'zustand';
 /** What the user is told after the screen that caused it has been replaced by a route guard. */
 interface AccountState {
   wasPasswordInvalidated: boolean;
-  isDeletingAccount: boolean;
+  deletionStatus: 'idle' | 'pending' | 'failed';
 }
 
 export const useAccountStore = create<AccountState>(() => ({
   wasPasswordInvalidated: false,
-  isDeletingAccount: false,
+  deletionStatus: 'idle',
 }));
 
 export function reportInvalidatedPassword(): void {
@@ -19,6 +19,10 @@ export function dismissInvalidatedPassword(): void {
   useAccountStore.setState({ wasPasswordInvalidated: false });
 }
 
-export function setIsDeletingAccount(isDeletingAccount: boolean): void {
-  useAccountStore.setState({ isDeletingAccount });
+export function setDeletionStatus(deletionStatus: AccountState['deletionStatus']): void {
+  useAccountStore.setState({ deletionStatus });
+}
+
+export function resetAccountState(): void {
+  useAccountStore.setState(useAccountStore.getInitialState());
 }

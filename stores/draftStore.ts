@@ -34,6 +34,7 @@ export function saveTextDraft(key: string, text: string): void {
   }));
 }
 
+/** Call it before signing out; an expired session keeps its drafts. */
 export function clearDrafts(): void {
   useDraftStore.setState(NO_DRAFTS);
 }

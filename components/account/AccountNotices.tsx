@@ -10,7 +10,7 @@ import { NewPasswordForm } from './NewPasswordForm';
 export function AccountNotices(): ReactElement {
   useMembershipEndToast();
   const isOpen = useAccountStore(
-    (state) => state.wasPasswordInvalidated && !state.isDeletingAccount,
+    (state) => state.wasPasswordInvalidated && state.deletionStatus !== 'pending',
   );
   return (
     <Sheet isOpen={isOpen} title="Your old password is off" onClose={dismissInvalidatedPassword}>

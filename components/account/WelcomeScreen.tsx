@@ -1,7 +1,9 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Headline } from '@/components/ui/Headline';
 import { ListGroup } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { FormContent, Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
@@ -15,17 +17,24 @@ import { SignOutRow } from './SignOutRow';
 export function WelcomeScreen(): ReactElement {
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   // Deleting an account removes its profile before the session ends, which routes the user here.
-  const isDeletingAccount = useAccountStore((state) => state.isDeletingAccount);
+  const deletionStatus = useAccountStore((state) => state.deletionStatus);
 
   return (
     <Screen>
-      {isDeletingAccount ? (
+      {deletionStatus === 'pending' ? (
         <View className="flex-1 items-center justify-center gap-3">
           <Spinner />
           <Text tone="muted">Deleting your account…</Text>
         </View>
       ) : (
         <FormContent className="pt-8">
+          {deletionStatus === 'failed' && (
+            <Notice
+              icon={TriangleAlert}
+              tone="warning"
+              message="We couldn't finish deleting your account. Choose Delete account below to try again."
+            />
+          )}
           <Headline
             title="Welcome to"
             accentTitle="Clubform."

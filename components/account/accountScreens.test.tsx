@@ -1,6 +1,7 @@
 import { AppError } from '@clubform/domain/errors';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { reauthenticateWithCredential, signOut, updatePassword } from 'firebase/auth';
+import { resetAccountState } from '@/stores/accountStore';
 import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen } from '@/tests/support/renderScreen';
 import { AccountScreen } from './AccountScreen';
@@ -22,6 +23,8 @@ jest.mock('firebase/auth', () => ({
 
 const fillField = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+beforeEach(resetAccountState);
 
 describe('WelcomeScreen', () => {
   async function fillProfile() {
@@ -79,8 +82,7 @@ describe('AccountScreen', () => {
 });
 
 describe('DeleteAccountScreen', () => {
-  async function confirmDeletion() {
-    const deleteAccount = jest.fn(() => null);
+  async function confirmDeletion(deleteAccount = jest.fn(() => null)) {
     const operations = { listOnlyCoachTeams: () => [], deleteAccount };
     await renderScreen(<DeleteAccountScreen />, { operations });
     await pressButton('Continue');
@@ -123,6 +125,16 @@ describe('DeleteAccountScreen', () => {
 
     await waitFor(() => expect(signOut).toHaveBeenCalled());
     expect(operations.redeemSignInCode).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a failure on the screen that follows the removal of the profile', async () => {
+    await confirmDeletion(jest.fn().mockRejectedValue(new AppError('timeout', 'no response')));
+    await screen.findByRole('button', { name: 'Retry' });
+    screen.unmount();
+
+    await renderScreen(<WelcomeScreen />);
+
+    expect(screen.getByText(/We couldn't finish deleting your account/)).toBeOnTheScreen();
   });
 
   it('blocks the only coach of a team', async () => {

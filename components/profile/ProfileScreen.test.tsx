@@ -2,7 +2,9 @@ import { AppError } from '@clubform/domain/errors';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 import { Share } from 'react-native';
+import { getTeamQuery } from '@/services/session/sessionQueries';
 import { getInviteQuery } from '@/services/teams/teamQueries';
+import { clearDrafts, saveTextDraft, useDraftStore } from '@/stores/draftStore';
 import { useOutboxStore } from '@/stores/outboxStore';
 import { useThemeStore } from '@/stores/themeStore';
 import { pressButton } from '@/tests/support/pressButton';
@@ -19,7 +21,10 @@ function renderProfile({ expiresAtMs = null, ...options } = {}) {
   });
 }
 
-beforeEach(() => useOutboxStore.setState({ entries: [] }));
+beforeEach(() => {
+  useOutboxStore.setState({ entries: [] });
+  clearDrafts();
+});
 
 it("hides the invite code and the coach's rows from a player", async () => {
   await renderProfile();
@@ -83,6 +88,36 @@ it('warns before signing out with an unsent item', async () => {
 
   expect(screen.getByText(/1 post or message hasn't been sent/)).toBeOnTheScreen();
   expect(signOut).not.toHaveBeenCalled();
+});
+
+it("warns before signing out with the user's own draft", async () => {
+  saveTextDraft('player/post/post-1', 'Half a thought');
+  saveTextDraft('teammate/post/post-1', 'From an expired session');
+  await renderProfile();
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/You have 1 draft on this phone/)).toBeOnTheScreen();
+});
+
+it('discards drafts on sign-out', async () => {
+  saveTextDraft('player/post/post-1', 'Half a thought');
+  await renderProfile();
+
+  await pressButton('Sign out');
+  await pressButton('Discard and sign out');
+
+  await waitFor(() => expect(useDraftStore.getState().texts).toEqual({}));
+});
+
+it('offers no switch, while offline, to a team whose membership is not cached', async () => {
+  const team = { id: 'team-2', name: 'Eastfield Tennis', sport: 'tennis', member_count: 2 };
+  const queries = [[getTeamQuery(team.id), team]];
+  await renderProfile({ isOnline: false, user: { team_ids: [team.id] }, queries });
+
+  await pressButton('Switch team');
+
+  expect(screen.getByText("This team didn't load")).toBeOnTheScreen();
 });
 
 it('signs out while offline', async () => {

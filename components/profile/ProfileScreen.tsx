@@ -16,7 +16,7 @@ import { TeamCard } from '@/components/teams/TeamCard';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { useOpenReportCount } from '@/hooks/moderation/useReports';
+import { useOpenReportCountLabel } from '@/hooks/moderation/useReports';
 import { useIsPushEnabled } from '@/hooks/notifications/usePushPermission';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { AppearanceRow } from './AppearanceRow';
@@ -24,7 +24,7 @@ import { ProfileHeader } from './ProfileHeader';
 
 export function ProfileScreen(): ReactElement {
   const { team, isCoach } = useTeamSession();
-  const openReportCount = useOpenReportCount();
+  const openReportCountLabel = useOpenReportCountLabel();
   const isPushEnabled = useIsPushEnabled();
 
   return (
@@ -46,7 +46,7 @@ export function ProfileScreen(): ReactElement {
             <ListRow
               icon={Flag}
               label="Reports"
-              value={openReportCount?.toString()}
+              value={openReportCountLabel}
               onPress={() => router.push('/team/reports')}
             />
           )}

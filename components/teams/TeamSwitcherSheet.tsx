@@ -10,17 +10,28 @@ import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { RowListSkeleton } from '@/components/ui/Skeleton';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useTeamSession } from '@/hooks/session/useSession';
-import { getTeamQuery } from '@/services/session/sessionQueries';
+import { getMembershipQuery, getTeamQuery } from '@/services/session/sessionQueries';
 import { switchTeam } from '@/stores/sessionStore';
 import { describeTeam } from './describeTeam';
 
 function TeamRow({ teamId, onClose }: { teamId: string; onClose(): void }): ReactElement {
-  const isActive = useTeamSession().team.id === teamId;
+  const session = useTeamSession();
+  const isActive = session.team.id === teamId;
   const team = useLiveQuery(getTeamQuery(teamId));
+  // Without it the team cannot open, and an offline user would be left with no team at all.
+  const membership = useLiveQuery(getMembershipQuery(teamId, session.user.id));
 
-  if (team.status === 'loading') return <RowListSkeleton rowCount={1} />;
-  if (team.status !== 'ready') {
-    return <ListRow label="This team didn't load" value="Retry" onPress={team.refresh} />;
+  if (team.status === 'loading' || membership.status === 'loading') {
+    return <RowListSkeleton rowCount={1} />;
+  }
+  if (team.status !== 'ready' || membership.status !== 'ready') {
+    return (
+      <ListRow
+        label="This team didn't load"
+        value="Retry"
+        onPress={() => Promise.all([team.refresh(), membership.refresh()])}
+      />
+    );
   }
   return (
     <ListRow

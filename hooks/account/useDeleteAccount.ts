@@ -1,4 +1,4 @@
-import { setIsDeletingAccount } from '@/stores/accountStore';
+import { setDeletionStatus } from '@/stores/accountStore';
 import { showToast } from '@/stores/toastStore';
 import { useServices } from '../useServices';
 import { useSignOut } from './useSignOut';
@@ -8,13 +8,14 @@ export function useDeleteAccount(): () => Promise<void> {
   const { callOperation } = useServices();
   const signOut = useSignOut();
   return async () => {
-    setIsDeletingAccount(true);
+    setDeletionStatus('pending');
     try {
       await callOperation('deleteAccount', {});
       await signOut();
       showToast('Your account was deleted.');
-    } finally {
-      setIsDeletingAccount(false);
+    } catch (error) {
+      setDeletionStatus('failed');
+      throw error;
     }
   };
 }

@@ -9,8 +9,9 @@ export function useReports(filter: ReportFilter): QueryResult<Report[]> {
   return useLiveQuery(isCoach ? getReportsQuery(team.id, user.id, filter) : null);
 }
 
-/** The number of open reports in the loaded pages; null while loading and for a player. */
-export function useOpenReportCount(): number | null {
+/** "3", or "25+" when there is a further page; undefined while loading and for a player. */
+export function useOpenReportCountLabel(): string | undefined {
   const reports = useReports('open');
-  return reports.status === 'ready' ? reports.data.length : null;
+  if (reports.status !== 'ready') return undefined;
+  return `${reports.data.length}${reports.hasMore ? '+' : ''}`;
 }

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { subscribeToUserId } from '@/services/session/authState';
 import { getUserQuery } from '@/services/session/sessionQueries';
-import { clearDrafts } from '@/stores/draftStore';
+import { resetAccountState } from '@/stores/accountStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useIsHydrated } from '../platform/useIsHydrated';
 import { useLiveQuery, type QueryResult } from '../queries/useLiveQuery';
@@ -40,7 +40,7 @@ export function useAccount(): Account {
     }
     if (!user) {
       useSessionStore.setState({ selectedTeamId: null, pendingPath: null });
-      clearDrafts();
+      resetAccountState();
     }
   }, [userId, user, liveQueries, imageCache, queryClient]);
 
