@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Headline } from '@/components/ui/Headline';
+import { useAndroidBack } from '@/hooks/platform/useAndroidBack';
 import { useServices } from '@/hooks/useServices';
 import { signInWithCode } from '@/services/account/authentication';
 import { reportInvalidatedPassword } from '@/stores/accountStore';
@@ -14,6 +15,7 @@ interface CodeSignInStepProps {
 
 export function CodeSignInStep({ email, submitLabel, onBack }: CodeSignInStepProps): ReactElement {
   const services = useServices();
+  useAndroidBack(onBack);
   return (
     <>
       <Headline title="Check your" accentTitle="email." />

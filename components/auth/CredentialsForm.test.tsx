@@ -7,6 +7,7 @@ import {
   signInWithCustomToken,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
+import { BackHandler, Platform } from 'react-native';
 import { useAccountStore } from '@/stores/accountStore';
 import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen } from '@/tests/support/renderScreen';
@@ -113,6 +114,28 @@ describe('with an email code', () => {
       email: EMAIL,
       code: '012345',
     });
+  });
+
+  it('keeps the typed digits when the clipboard is empty', async () => {
+    Clipboard.getStringAsync.mockResolvedValue('');
+    const { codeField } = await requestCode();
+    fireEvent.changeText(codeField, '012');
+
+    await pressButton('Paste');
+
+    expect(codeField).toHaveDisplayValue('012');
+  });
+
+  it("returns to the email field on Android's back button", async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await requestCode();
+    platform.restore();
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
   });
 
   it('marks the field for one-time code autofill', async () => {

@@ -12,8 +12,10 @@ interface CodeFieldProps extends TextFieldProps {
 
 /** A large field for a sign-in or invite code. It has no maxLength, which would cut a paste. */
 export function CodeField(props: CodeFieldProps): ReactElement {
-  function pasteCode(): void {
-    Clipboard.getStringAsync().then(props.onChangeText).catch(showErrorToast);
+  async function pasteCode(): Promise<void> {
+    // Empty also when the user refuses iOS's paste prompt.
+    const text = await Clipboard.getStringAsync();
+    if (text !== '') props.onChangeText(text);
   }
 
   return (
@@ -21,7 +23,13 @@ export function CodeField(props: CodeFieldProps): ReactElement {
       autoCorrect={false}
       spellCheck={false}
       className="min-h-14 font-bold text-[22px] tracking-[3px]"
-      trailing={<IconButton icon={ClipboardPaste} label="Paste" onPress={pasteCode} />}
+      trailing={
+        <IconButton
+          icon={ClipboardPaste}
+          label="Paste"
+          onPress={() => pasteCode().catch(showErrorToast)}
+        />
+      }
       {...props}
     />
   );

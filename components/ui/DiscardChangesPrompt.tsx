@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/platform/useAnnouncement';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -14,13 +15,11 @@ export function DiscardChangesPrompt({
   onKeepEditing,
   onDiscard,
 }: DiscardChangesPromptProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(QUESTION);
-  }, []);
+  useAnnouncement(QUESTION);
 
   return (
     <View className="mx-5 mb-4 gap-2 border-b border-border pb-4">
-      <Text role="alert" className="font-semibold">
+      <Text role="alert" variant="strong">
         {QUESTION}
       </Text>
       <Button label="Keep editing" variant="secondary" onPress={onKeepEditing} />

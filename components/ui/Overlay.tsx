@@ -1,9 +1,10 @@
 import { Portal } from '@rn-primitives/portal';
 import { Fragment, use, useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
+import { useAndroidBack } from '@/hooks/platform/useAndroidBack';
+import { useExternalNavigation } from '@/hooks/session/useExternalNavigation';
 import { TeamSessionContext, UserContext } from '@/hooks/session/useSession';
-import { useSessionStore } from '@/stores/sessionStore';
 
 export const useOpenOverlayCount = create<number>(() => 0);
 
@@ -28,23 +29,9 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
     return () => useOpenOverlayCount.setState((count) => count - 1);
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
-  // A tapped push navigates beneath the portal, which would cover its destination.
-  useEffect(
-    () =>
-      useSessionStore.subscribe((state, previous) => {
-        if (state.pendingPath !== null && previous.pendingPath === null) onClose();
-      }),
-    [onClose],
-  );
+  useAndroidBack(onClose);
+  // The destination opens beneath the portal, which would cover it.
+  useExternalNavigation(onClose);
 
   // Portal content unmounts one render after its owner, so it keeps the owner's session.
   return (

@@ -10,8 +10,8 @@ import { cn } from '@/lib/classNames';
 import { DotGrid } from './DotGrid';
 
 const FILL = { flex: 1 };
-// Leaves room for the submit button below the last field.
-const FOCUSED_FIELD_MARGIN = 96;
+// Leaves room for a hint and the submit button below the last field.
+const FOCUSED_FIELD_MARGIN = 112;
 
 interface ScreenProps {
   /** Shrinks the screen above the keyboard. Set it when a BottomBar holds an input or button. */

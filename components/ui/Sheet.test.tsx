@@ -1,5 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import {
+  BackHandler,
+  DeviceEventEmitter,
+  Linking,
+  Platform,
+  ScrollView,
+  TextInput,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { PracticeLogForm } from '@/components/growth/PracticeLogForm';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
@@ -125,6 +132,25 @@ describe('a sheet with unsaved changes', () => {
 
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
   });
+});
+
+it('closes when a link opens the app', async () => {
+  await renderScreen(renameSheet);
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
+
+  act(() => handleLink({ url: 'clubform://posts/post-1' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('scrolls the focused field and its label into view when the keyboard opens', async () => {
+  const field = { measureLayout: (_content, onMeasured) => onMeasured(0, 400) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+  await renderScreen(reportSheet);
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 360 });
 });
 
 it('closes a sent report without a question', async () => {

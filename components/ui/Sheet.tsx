@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, View, type ViewStyle } from 'react-native';
+import { Keyboard, Pressable, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -10,7 +10,7 @@ import { UnsavedChangesContext } from '@/hooks/useUnsavedChanges';
 import { DiscardChangesPrompt } from './DiscardChangesPrompt';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { useBottomPadding } from './Screen';
+import { SheetContent } from './SheetContent';
 import { Text } from './Text';
 
 const ENTRY_OFFSET = 320;
@@ -33,7 +33,6 @@ interface SheetPanelProps extends Omit<SheetProps, 'isOpen'> {
 
 function SheetPanel({ title, prompt, onClose, children }: SheetPanelProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding() + 8;
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -71,11 +70,7 @@ function SheetPanel({ title, prompt, onClose, children }: SheetPanelProps): Reac
             </View>
           </GestureDetector>
           {prompt}
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-5" style={{ paddingBottom }}>
-              {children}
-            </View>
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
         </View>
       </Animated.View>
     </KeyboardAvoidingView>
