@@ -34,7 +34,7 @@ function OpenBlockSheet({ userId, onClose }: BlockSheetProps<string>): ReactElem
 
   async function saveChange(): Promise<void> {
     await setMemberBlocked(db, user.id, userId, shouldBlock);
-    showToast(`${result} ${name}`);
+    showToast(`${result} ${name}.`);
   }
 
   return (

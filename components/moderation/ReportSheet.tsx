@@ -7,8 +7,9 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { useOperation } from '@/hooks/queries/useOperation';
 import { useServices } from '@/hooks/useServices';
@@ -76,10 +77,9 @@ function ReportForm({ content, onClose }: ReportSheetProps<ContentReference>): R
         multiline
         className="min-h-16"
       />
-      <ErrorNotice error={report.error} />
-      <Button
+      <SubmitButton
         label="Send report"
-        isLoading={report.isPending}
+        mutation={report}
         onPress={handleSubmit((input) => report.mutate(input))}
       />
     </>

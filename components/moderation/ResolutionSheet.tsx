@@ -28,7 +28,7 @@ export function ResolutionSheet({
 
   async function resolveReport(): Promise<void> {
     await callOperation('resolveReport', { reportId: report.id, resolution });
-    showToast(isRemoval ? `The ${type} was removed` : 'Report dismissed');
+    showToast(isRemoval ? `The ${type} was removed.` : 'Report dismissed.');
   }
 
   return (

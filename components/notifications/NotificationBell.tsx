@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useUnreadNotificationCount } from '@/hooks/notifications/useNotifications';
 import { MAX_UNREAD_NOTIFICATION_COUNT } from '@/services/notifications/notificationQueries';
 
-function getLabel(unreadCount: number): string {
+function getBellLabel(unreadCount: number): string {
   if (unreadCount === 0) return 'Notifications';
   const suffix = unreadCount === MAX_UNREAD_NOTIFICATION_COUNT ? ' or more' : '';
   return `Notifications, ${unreadCount}${suffix} unread`;
@@ -17,7 +17,7 @@ export function NotificationBell(): ReactElement {
   return (
     <IconButton
       icon={Bell}
-      label={getLabel(unreadCount)}
+      label={getBellLabel(unreadCount)}
       variant="secondary"
       onPress={() => router.push('/notifications')}
     >

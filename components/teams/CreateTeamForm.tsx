@@ -5,15 +5,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
-import { Chip } from '@/components/ui/Chip';
+import { ChipRadioGroup } from '@/components/ui/ChipRadioGroup';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { Text } from '@/components/ui/Text';
-import { FieldMessage } from '@/components/ui/TextField';
 import { useOperation } from '@/hooks/queries/useOperation';
 import type { CreatedTeam } from './TeamCreatedPanel';
+
+const SPORT_OPTIONS = sportSchema.options.map((value) => ({ value, label: SPORTS[value].name }));
 
 const formSchema = z.object({
   name: teamNameSchema,
@@ -46,23 +45,13 @@ export function CreateTeamForm({
         autoCapitalize="words"
         characterLimit={MAX_TEAM_NAME_LENGTH}
       />
-      <View className="gap-0.5">
-        <Text variant="caption" tone="muted">
-          Sport
-        </Text>
-        <View role="radiogroup" aria-label="Sport" className="flex-row flex-wrap gap-x-2">
-          {sportSchema.options.map((sport) => (
-            <Chip
-              key={sport}
-              role="radio"
-              label={SPORTS[sport].name}
-              isSelected={sport === field.value}
-              onPress={() => field.onChange(sport)}
-            />
-          ))}
-        </View>
-        <FieldMessage error={fieldState.error?.message} />
-      </View>
+      <ChipRadioGroup
+        label="Sport"
+        options={SPORT_OPTIONS}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
       <SubmitButton label="Create team" mutation={creation} onPress={() => submitForm()} />
     </>
   );

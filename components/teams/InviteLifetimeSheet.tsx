@@ -3,16 +3,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { ChipRadioGroup } from '@/components/ui/ChipRadioGroup';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 
-const LIFETIME_OPTIONS: { days: InviteLifetimeDays; label: string }[] = [
-  { days: null, label: 'No limit' },
-  { days: 1, label: '1 day' },
-  { days: 7, label: '7 days' },
-  { days: 30, label: '30 days' },
+const LIFETIME_OPTIONS: { value: InviteLifetimeDays; label: string }[] = [
+  { value: null, label: 'No limit' },
+  { value: 1, label: '1 day' },
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
 ];
 
 interface InviteLifetimeSheetProps extends Omit<SheetProps, 'children'> {
@@ -31,26 +31,12 @@ function LifetimeForm(props: InviteLifetimeSheetProps): ReactElement {
   return (
     <>
       <Text tone="muted">{props.message}</Text>
-      <View className="gap-0.5">
-        <Text variant="caption" tone="muted">
-          The code works for
-        </Text>
-        <View
-          role="radiogroup"
-          aria-label="The code works for"
-          className="flex-row flex-wrap gap-x-2"
-        >
-          {LIFETIME_OPTIONS.map(({ days, label }) => (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              isSelected={days === lifetimeDays}
-              onPress={() => setLifetimeDays(days)}
-            />
-          ))}
-        </View>
-      </View>
+      <ChipRadioGroup
+        label="The code works for"
+        options={LIFETIME_OPTIONS}
+        value={lifetimeDays}
+        onChange={setLifetimeDays}
+      />
       <View className="gap-2">
         <SubmitButton
           label={props.confirmLabel}

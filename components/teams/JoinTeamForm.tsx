@@ -36,6 +36,7 @@ export function JoinTeamForm(): ReactElement {
         value={code}
         error={isUnknownCode ? getErrorMessage(lookup.error) : formatError}
         hint="8 letters and numbers, from your coach."
+        keyboardType="ascii-capable"
         autoCapitalize="characters"
         autoComplete="off"
         enterKeyHint="go"

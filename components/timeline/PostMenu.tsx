@@ -16,7 +16,7 @@ export function PostMenu({ onDeleted, ...menuProps }: PostMenuProps): ReactEleme
 
   async function handleDelete(postId: string): Promise<void> {
     await deletePost(db, postId);
-    showToast('Post deleted');
+    showToast('Post deleted.');
     onDeleted?.();
   }
 
