@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AccountNotices } from '@/components/account/AccountNotices';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useActiveTeam } from '@/hooks/session/useActiveTeam';
+import { useLinkAfterSignIn } from '@/hooks/session/useLinkAfterSignIn';
 import { usePendingNavigation } from '@/hooks/session/usePendingNavigation';
 import { TeamSessionContext, UserContext } from '@/hooks/session/useSession';
 import { BackgroundTasks } from './BackgroundTasks';
@@ -15,6 +16,7 @@ export function RootNavigator(): ReactElement {
   const account = useAccount();
   const user = account.status === 'ready' ? account.data : null;
   const { session, pendingQuery } = useActiveTeam(user);
+  useLinkAfterSignIn(account);
   usePendingNavigation(session?.team.id);
 
   if (account.status === 'loading' || account.status === 'error') {

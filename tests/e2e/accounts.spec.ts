@@ -1,10 +1,10 @@
-import { buildPost } from '../../dev/seed/documentBuilders';
+import { ensureAuthUser } from '../../dev/stack/signedInState';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { createEmail, enterEmailedCode } from './support/accounts';
 import { getField, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-import { ensureAuthUser } from '../../dev/stack/signedInState';
+import { storePost } from './support/timeline';
 
 async function signInByCode(page, email) {
   await page.getByRole('tab', { name: 'Email code' }).click();
@@ -54,6 +54,15 @@ test('keeps the session across a restart until sign-out', async ({ openApp, back
   await expect(getHeading(page, /See your form/)).toBeVisible();
 });
 
+test('opens a link after the sign-in that it required', async ({ openApp, backend, team }) => {
+  const postId = await storePost(backend.db, team);
+  const page = await openApp(null, `/posts/${postId}`);
+
+  await signInByCode(page, await ensureAuthUser(backend.auth, team.teammate));
+
+  await expect(getField(page, 'Add a comment')).toBeVisible();
+});
+
 test('creates an account with an emailed code', async ({ openApp }) => {
   const page = await openApp(null, '/sign-up');
 
@@ -82,8 +91,7 @@ test('offers a new password after a code sign-in to an unverified account', asyn
 });
 
 test('shows an edited name on existing posts', async ({ openApp, backend, team }) => {
-  const post = buildPost({ team_id: team.teamId, author_id: team.player });
-  await backend.db.doc(`posts/${post.id}`).set(post);
+  await storePost(backend.db, team);
   const page = await openApp(team.player, '/profile');
 
   await pressButton(page, 'Edit profile');
@@ -102,9 +110,7 @@ test('deletes the account and its posts after the password is confirmed', async 
   backend,
   team,
 }) => {
-  const post = buildPost({ team_id: team.teamId, author_id: team.player });
-  const postReference = backend.db.doc(`posts/${post.id}`);
-  await postReference.set(post);
+  const postReference = backend.db.doc(`posts/${await storePost(backend.db, team)}`);
   const page = await openApp(team.player, '/profile');
 
   await pressButton(page, 'Delete account');
