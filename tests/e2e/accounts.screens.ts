@@ -1,10 +1,11 @@
 import sharp from 'sharp';
+import { getEmail } from '../../dev/stack/signedInState';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { createEmail, enterEmailedCode } from './support/accounts';
-import { getField, getHeading, pressButton, pressSheetButton } from './support/controls';
+import { getButton, getField, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
-import { getEmail } from '../../dev/stack/signedInState';
+import { writePost } from './support/timeline';
 
 test('sign-in states', async ({ openApp }) => {
   const page = await openApp(null);
@@ -105,4 +106,60 @@ test('profile sheets', async ({ openApp, team }) => {
   await page.context().setOffline(true);
   await pressButton(page, 'Sign out');
   await inspectScreen(page, 'sign-out-offline');
+});
+
+test('denied photos and unsaved changes', async ({ openApp, team }) => {
+  const page = await openApp(team.player, '/profile');
+  await pressButton(page, 'Edit profile');
+  // A browser has no photo permission, so its picker fails with the error that a phone gives.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error('denied'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    };
+  });
+  await pressSheetButton(page, 'Add photo');
+  const permissionSheet = page.getByRole('dialog', { name: 'Allow access to your photos' });
+  await expect(permissionSheet).toBeVisible();
+  await inspectScreen(page, 'photo-permission-denied');
+
+  await page.reload();
+  await pressButton(page, 'Edit profile');
+  await getField(page, 'Position').fill('Guard');
+  await pressSheetButton(page, 'Close');
+  await expect(page.getByText('Discard changes?')).toBeVisible();
+  await inspectScreen(page, 'discard-changes');
+});
+
+test('sign-out with pending items', async ({ openApp, team }) => {
+  const page = await openApp(team.player);
+  await expect(getButton(page, 'Write a post')).toBeVisible();
+  await page.context().setOffline(true);
+  await writePost(page, 'From the bus.');
+  await pressButton(page, 'New post');
+  await getField(page, 'How did practice go?').fill('Half a thought');
+  await pressButton(page, 'Back');
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Sign out');
+  await expect(page.getByText(/You have 1 draft/)).toBeVisible();
+  await inspectScreen(page, 'sign-out-pending');
+});
+
+test('an account deletion whose response is lost', async ({ openApp, team }) => {
+  const page = await openApp(team.player, '/account/delete');
+  await pressButton(page, 'Continue');
+  await getField(page, 'Your password').fill(TEST_PASSWORD);
+  let deletionRoute;
+  await page.route(/\/api$/, async (route) => {
+    await route.fetch();
+    deletionRoute = route;
+  });
+  await pressSheetButton(page, 'Delete my account');
+  await expect(page.getByText('Deleting your account…')).toBeVisible();
+  await inspectScreen(page, 'delete-account-pending');
+
+  await expect.poll(() => deletionRoute !== undefined).toBe(true);
+  await deletionRoute.abort();
+  await expect(page.getByText(/We couldn't finish deleting/)).toBeVisible();
+  await inspectScreen(page, 'delete-account-failed');
 });

@@ -1,9 +1,9 @@
 import { formatCalendarDate } from '@clubform/domain/dates';
-import { getThreadId } from '@clubform/domain/documents/directMessage';
 import { subDays, subMinutes } from 'date-fns';
+import { range } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 import { buildVideo } from '../../dev/seed/documentBuilders';
-import { reportContent } from '../../functions/src/moderation/reportContent';
+import { addPlayerToOtherTeam } from './support/accounts';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
@@ -136,39 +136,57 @@ test('the timeline without a cached page', async ({ team, openApp }) => {
   await inspectScreen(page, 'timeline-offline-uncached');
 });
 
-test('open reports', async ({ backend, team, openApp }) => {
-  const { db } = backend;
-  const participants = { team_id: team.teamId, coach_id: team.secondCoach, player_id: team.player };
-  const threadId = getThreadId(participants);
-  await db
-    .doc(`dm_threads/${threadId}`)
-    .set({ id: threadId, ...participants, last_message_at: null });
-  await db.doc(`dm_threads/${threadId}/dm_messages/message`).set({
-    id: 'message',
-    thread_id: threadId,
-    sender_id: team.secondCoach,
-    body: "Don't mention this to your parents.",
-    image_key: 'photo',
-    read_at: null,
-    created_at: Timestamp.now(),
-  });
-  const postId = await storePost(db, team, { body: 'Free shoes, click here!', video_id: 'clip' });
-  await reportContent(
-    backend,
-    { userId: team.teammate },
-    { content: { type: 'post', id: postId }, reason: 'spam', note: '' },
-  );
-  await reportContent(
-    backend,
-    { userId: team.player },
-    {
-      content: { type: 'message', id: 'message', threadId },
-      reason: 'safety',
-      note: 'It felt wrong.',
-    },
-  );
+test('posts that cannot be shown or edited', async ({ backend: { db }, team, openApp }) => {
+  await addPlayerToOtherTeam(db, team);
+  await db.doc(`users/${team.player}`).update({ blocked_user_ids: [team.teammate] });
+  const postId = await storePost(db, team, { author_id: team.teammate });
+  const otherTeamPostId = await storePost(db, team, { team_id: team.otherTeamId });
 
-  const page = await openApp(team.coach, '/team/reports');
-  await expect(page.getByRole('article')).toHaveCount(2);
-  await inspectScreen(page, 'reports');
+  const page = await openApp(team.player, `/posts/${postId}`);
+  await expect(getButton(page, 'Unblock')).toBeVisible();
+  await inspectScreen(page, 'post-blocked');
+
+  await page.goto(`/posts/${postId}/edit`);
+  await expect(page.getByText('Only its author can edit')).toBeVisible();
+  await inspectScreen(page, 'edit-post-not-author');
+
+  await page.goto('/no-such-screen');
+  await expect(page.getByText('Not found')).toBeVisible();
+  await inspectScreen(page, 'unknown-link');
+
+  await page.goto(`/posts/${otherTeamPostId}`);
+  await expect(getButton(page, 'Switch team')).toBeVisible();
+  await inspectScreen(page, 'post-other-team');
+  await getButton(page, 'Switch team').click();
+  await expect(page.getByLabel('Add a comment')).toBeVisible();
+});
+
+test('no clips, a long thread and an offline reaction', async ({
+  backend: { db },
+  team,
+  openApp,
+}) => {
+  const postId = await storePost(db, team);
+  await Promise.all(
+    range(31).map((index) =>
+      storeComment(db, team, postId, {
+        author_id: team.teammate,
+        body: `Comment ${index + 1}`,
+        created_at: subMinutes(new Date(), 31 - index),
+      }),
+    ),
+  );
+  const page = await openApp(team.player, '/posts/new');
+  await getButton(page, 'Attach a clip').click();
+  await expect(page.getByText('No clips yet')).toBeVisible();
+  await inspectScreen(page, 'clip-picker-empty');
+
+  await page.goto(`/posts/${postId}`);
+  await expect(getButton(page, 'Show earlier comments')).toBeVisible();
+  await inspectScreen(page, 'post-detail-paged');
+
+  await page.context().setOffline(true);
+  await page.getByRole('checkbox', { name: 'Fire, 0' }).click();
+  await expect(page.getByRole('status')).toContainText("You're offline");
+  await inspectScreen(page, 'reaction-offline');
 });
