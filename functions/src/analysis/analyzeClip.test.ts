@@ -13,8 +13,12 @@ const { createPath, createClip } = createClipFixture();
 
 const SQUAT = { durationSec: 3, fps: 15, shortSidePx: 360 };
 
-async function analyzeFile(inputPath: string, options: Partial<AnalyzeClipOptions> = {}) {
-  const modelDirectory = await ensurePoseModels();
+let modelDirectory: string;
+beforeAll(async () => {
+  modelDirectory = await ensurePoseModels();
+});
+
+function analyzeFile(inputPath: string, options: Partial<AnalyzeClipOptions> = {}) {
   const defaults = {
     outputDirectory: createPath(),
     movementLabel: 'Squat',

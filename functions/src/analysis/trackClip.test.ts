@@ -13,8 +13,10 @@ const { createPath, createClip, runFfmpeg } = createClipFixture();
 const SQUAT = { durationSec: 3, fps: 15, shortSidePx: 360 };
 
 let modelDirectory: string;
+let original: TrackedClip;
 beforeAll(async () => {
   modelDirectory = await ensurePoseModels();
+  original = await trackFile(await renderClip(SQUAT));
 });
 
 function trackFile(
@@ -31,9 +33,9 @@ function getHipPositions({ poses, width }: PoseTrack): number[] {
 
 describe('trackClip', () => {
   it('gives the same track for the same file', async () => {
-    const inputPath = await renderClip(SQUAT);
+    const repeated = await trackFile(await renderClip(SQUAT));
 
-    expect((await trackFile(inputPath)).track).toEqual((await trackFile(inputPath)).track);
+    expect(repeated.track).toEqual(original.track);
   });
 
   it('takes the thumbnail from the frame that findKeyEventFrame gives', async () => {
@@ -50,7 +52,6 @@ describe('trackClip', () => {
 
   it('follows a small athlete while the camera pans', async () => {
     const pan = 'pad=1600:900:800:200:gray,crop=960:900:240+120*t:0';
-    const original = await trackFile(await renderClip(SQUAT));
 
     const panned = await trackFile(
       await runFfmpeg('.mp4', '-i', [await renderClip(SQUAT)], `-vf ${pan} -preset ultrafast`),

@@ -20,9 +20,9 @@ const CONDITIONS: [string, TrackOptions][] = [
 
 const STANDING_STILL: Motion = { repetitionCount: 1, keyframes: { stand: { sec: 4 } }, faults: {} };
 
-function listAcceptedMovements(motion: Motion) {
+function listAcceptedMovements(motion: Motion, movementIds = MOVEMENT_IDS) {
   const tracks = [0, 45, 90, 180].map((cameraDegrees) => generateTrack(motion, { cameraDegrees }));
-  return MOVEMENT_IDS.filter((id) =>
+  return movementIds.filter((id) =>
     tracks.some(
       (track) =>
         analyzeMovement(track, { movementLabel: MOVEMENTS[id].name, sport: null }).score !== null,
@@ -47,11 +47,11 @@ describe.each(MOVEMENT_IDS)('%s', (id) => {
   });
 
   it('is not scored as an unrelated movement', () => {
-    expect(
-      listAcceptedMovements(motion).filter(
-        (other) => other !== id && !areRelatedMovements(id, other),
-      ),
-    ).toEqual([]);
+    const unrelatedIds = MOVEMENT_IDS.filter(
+      (other) => other !== id && !areRelatedMovements(id, other),
+    );
+
+    expect(listAcceptedMovements(motion, unrelatedIds)).toEqual([]);
   });
 });
 

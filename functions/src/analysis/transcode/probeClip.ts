@@ -5,7 +5,7 @@ import { InvalidClipError } from './invalidClipError';
 import { runFfprobe, type Probe, type ProbedStream } from './runFfprobe';
 
 /** A camera that is told to stop at the limit records slightly past it. */
-export const DURATION_TOLERANCE_SEC = 1;
+const DURATION_TOLERANCE_SEC = 1;
 
 const MIN_FRAME_SIDE_PIXELS = 64;
 

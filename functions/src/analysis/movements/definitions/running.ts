@@ -1,13 +1,8 @@
-import {
-  ALL_VIEWS,
-  COACHING_CONVENTION,
-  SAGITTAL_VIEWS,
-  type MovementDefinition,
-} from '../definition';
+import { ALL_VIEWS, SAGITTAL_VIEWS, type MovementDefinition } from '../definition';
 import type { StepEvent } from '../detection/detectSteps';
-import { ELBOW_BEND, KNEE_BEND, TRUNK_LEAN, TRUNK_TILT } from '../measures/angles';
+import { KNEE_BEND, TRUNK_LEAN, TRUNK_TILT } from '../measures/angles';
 import { measureAt, measureMedian } from '../measures/measure';
-import { FOOT_PLACEMENT, GAIT } from './gait';
+import { ARM_BEND, FOOT_PLACEMENT, GAIT } from './gait';
 import { SIDE_LEAN } from './sharedCheckpoints';
 
 export const RUNNING: MovementDefinition<StepEvent> = {
@@ -84,17 +79,10 @@ export const RUNNING: MovementDefinition<StepEvent> = {
       },
     },
     {
+      ...ARM_BEND,
       id: 'arm_carry',
       name: 'Arm position',
       whyItMatters: 'Bent, relaxed arms swing easily and balance your legs.',
-      bodyParts: ['arms', 'elbows'],
-      views: ALL_VIEWS,
-      measure: measureMedian(ELBOW_BEND, 'start', 'end'),
-      unit: 'degrees',
-      tolerance: 15,
-      weight: 1,
-      source: COACHING_CONVENTION,
-      valueTemplate: '{value} of elbow bend',
       strength: { title: 'Relaxed arms', observation: 'You carried your arms well' },
       tooLow: {
         limit: 55,

@@ -1,14 +1,9 @@
-import {
-  ALL_VIEWS,
-  COACHING_CONVENTION,
-  SAGITTAL_VIEWS,
-  type MovementDefinition,
-} from '../definition';
+import { ALL_VIEWS, SAGITTAL_VIEWS, type MovementDefinition } from '../definition';
 import type { StepEvent } from '../detection/detectSteps';
-import { ELBOW_BEND, KNEE_BEND, THIGH_SWING, TRUNK_LEAN } from '../measures/angles';
+import { KNEE_BEND, THIGH_SWING, TRUNK_LEAN } from '../measures/angles';
 import { measureMax, measureMedian } from '../measures/measure';
 import { bindToOppositeSide } from '../measures/metric';
-import { FOOT_PLACEMENT, GAIT } from './gait';
+import { ARM_BEND, FOOT_PLACEMENT, GAIT } from './gait';
 
 export const SPRINT: MovementDefinition<StepEvent> = {
   ...GAIT,
@@ -99,17 +94,10 @@ export const SPRINT: MovementDefinition<StepEvent> = {
       },
     },
     {
+      ...ARM_BEND,
       id: 'arm_drive',
       name: 'Arm action',
       whyItMatters: 'Bent arms swing faster, and your legs follow their beat.',
-      bodyParts: ['arms', 'elbows'],
-      views: ALL_VIEWS,
-      measure: measureMedian(ELBOW_BEND, 'start', 'end'),
-      unit: 'degrees',
-      tolerance: 15,
-      weight: 1,
-      source: COACHING_CONVENTION,
-      valueTemplate: '{value} of elbow bend',
       strength: { title: 'Strong arms', observation: 'You pumped with bent arms' },
       tooLow: {
         limit: 45,
