@@ -13,7 +13,13 @@ const PROGRAMS = {
   ffprobe: 'ffmpeg 4.4 or later',
 };
 
-const CHROMIUM_PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell starts no browser interface, so each test's context costs less.
+const CHROMIUM_PROGRAMS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function requireStackPrograms(): void {
   for (const [program, description] of Object.entries(PROGRAMS)) {
