@@ -77,3 +77,25 @@ test('unknown link', async ({ openApp, team }) => {
   await expect(page.getByText('Not found')).toBeVisible();
   await inspectScreen(page, 'not-found');
 });
+
+test('a rejected entry and the discard prompt', async ({ openApp, team }) => {
+  const page = await openApp(team.player, '/growth');
+  await page.getByRole('button', { name: 'Log practice' }).click();
+  await page.getByLabel('Minutes').fill('900');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Enter whole minutes from 1 to 600.')).toBeVisible();
+  await inspectScreen(page, 'growth-log-invalid');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('button', { name: 'Keep editing' })).toBeVisible();
+  await inspectScreen(page, 'growth-log-discard');
+});
+
+test('a team without players', async ({ openApp, team, backend }) => {
+  for (const userId of [team.player, team.teammate]) {
+    await backend.db.doc(`teams/${team.teamId}/members/${userId}`).delete();
+  }
+  const page = await openApp(team.coach, '/growth');
+  await expect(page.getByText('No players yet')).toBeVisible();
+  await inspectScreen(page, 'growth-team-empty');
+});
