@@ -20,6 +20,8 @@ const ERROR_MESSAGES = {
   forbidden: "You can't do that in this team.",
   coach_only: 'Only coaches can do that.',
   rate_limited: "That's a lot in a short time. Wait a few minutes and try again.",
+  rate_limited_for_hour: "That's a lot in a short time. Try again in an hour.",
+  rate_limited_for_day: "That's the limit for today. Try again tomorrow.",
   unauthenticated: 'Please sign in again.',
 
   invalid_credentials: "That email and password don't match.",
@@ -61,7 +63,7 @@ const ERROR_MESSAGES = {
 export type ErrorCode = keyof typeof ERROR_MESSAGES;
 
 export const errorCodeSchema = z.custom<ErrorCode>(
-  (value) => typeof value === 'string' && value in ERROR_MESSAGES,
+  (value) => typeof value === 'string' && Object.hasOwn(ERROR_MESSAGES, value),
 );
 
 /** An expected failure. message is for logs; users see the text for code. */

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { range } from 'es-toolkit';
+import { countBy, range } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   ADDRESS_BURST_LIMIT,
   ADDRESS_DAILY_LIMIT,
@@ -102,7 +102,7 @@ describe('requestSignInCode', () => {
     const { context, requestCode, exhaustLimit, emails } = createCodeBackend();
     await exhaustLimit(ADDRESS_DAILY_LIMIT, computeKeyedHash(context, EMAIL));
 
-    await expect(requestCode()).rejects.toMatchObject({ code: 'rate_limited' });
+    await expect(requestCode()).rejects.toMatchObject({ code: 'rate_limited_for_day' });
     expect(emails).toEqual([]);
   });
 
@@ -111,7 +111,9 @@ describe('requestSignInCode', () => {
     const caller = { ipAddress: '192.0.2.1' };
     await exhaustLimit(CALLER_SHARD_LIMIT, getCallerShardId(context, caller, EMAIL));
 
-    await expect(requestCode(EMAIL, caller)).rejects.toMatchObject({ code: 'rate_limited' });
+    await expect(requestCode(EMAIL, caller)).rejects.toMatchObject({
+      code: 'rate_limited_for_hour',
+    });
     await expect(requestCode(EMAIL, { ipAddress: '192.0.2.2' })).resolves.toBeNull();
   });
 
@@ -123,11 +125,43 @@ describe('requestSignInCode', () => {
     expect(emails).toHaveLength(40);
   });
 
+  it('allows one code each to a club of 300 on one IP address', () => {
+    const { context } = createCodeBackend();
+    const caller = { ipAddress: '192.0.2.1' };
+
+    const countByShard = countBy(range(300), (index) =>
+      getCallerShardId(context, caller, `student${index}@school.example`),
+    );
+
+    expect(Math.max(...Object.values(countByShard))).toBeLessThan(CALLER_SHARD_LIMIT.maxCount);
+  });
+
   it('reports email_not_sent when the mailer fails', async () => {
     const mailer = { send: () => Promise.reject(new Error('ECONNREFUSED')) };
     const { requestCode } = createCodeBackend({ mailer });
 
     await expect(requestCode()).rejects.toMatchObject({ code: 'email_not_sent' });
+  });
+
+  it('keeps the earlier code valid when the mailer fails', async () => {
+    const { context, requestCode, receiveCode, redeemCode } = createCodeBackend();
+    const code = await receiveCode();
+    vi.spyOn(context.mailer, 'send').mockRejectedValue(new Error('ECONNREFUSED'));
+
+    await Promise.allSettled([requestCode()]);
+
+    await expect(redeemCode(code)).resolves.toHaveProperty('customToken');
+  });
+
+  it("does not count unsent codes against the address's limits", async () => {
+    const { context, requestCode } = createCodeBackend();
+    const send = vi.spyOn(context.mailer, 'send').mockRejectedValue(new Error('ECONNREFUSED'));
+    for (let count = 0; count < ADDRESS_BURST_LIMIT.maxCount; count += 1) {
+      await Promise.allSettled([requestCode()]);
+    }
+    send.mockRestore();
+
+    await expect(requestCode()).resolves.toBeNull();
   });
 });
 

@@ -58,7 +58,7 @@ describe('createUpload', () => {
       .doc(`rate_limits/upload_${team.player}`)
       .set({ count: UPLOAD_RATE_LIMIT.maxCount, expires_at: addHours(new Date(), 1) });
 
-    await expect(startVideo()).rejects.toMatchObject({ code: 'rate_limited' });
+    await expect(startVideo()).rejects.toMatchObject({ code: 'rate_limited_for_hour' });
   });
 });
 

@@ -55,7 +55,9 @@ describe('reportContent', () => {
       .doc(`rate_limits/${REPORT_RATE_LIMIT.name}_${team.teammate}`)
       .set({ count: REPORT_RATE_LIMIT.maxCount, expires_at: addHours(new Date(), 1) });
 
-    await expect(sendReport('teammate', 'post')).rejects.toMatchObject({ code: 'rate_limited' });
+    await expect(sendReport('teammate', 'post')).rejects.toMatchObject({
+      code: 'rate_limited_for_hour',
+    });
   });
 
   it('stores a repeated report once', async () => {
@@ -86,6 +88,19 @@ describe('reportContent', () => {
 
     const [report] = await listReports();
     expect(await text(await context.storage.read(report.media_object_key))).toBe('image');
+  });
+
+  it('keeps the copy of an image when its report is reopened while storage is down', async () => {
+    const { context, sendReport, resolveFirstReport, listReports } =
+      await createModerationFixture();
+    await sendReport('coach', 'message');
+    const [{ media_object_key }] = await listReports();
+    await resolveFirstReport('secondCoach', 'dismissed');
+    vi.spyOn(context.storage, 'read').mockRejectedValue(new Error('connect ECONNREFUSED'));
+
+    await sendReport('coach', 'message');
+
+    expect(await listReports()).toMatchObject([{ status: 'open', media_object_key }]);
   });
 
   it('stores the report when storage is down', async () => {

@@ -4,9 +4,9 @@ import { milliseconds } from 'date-fns';
 import { logger } from 'firebase-functions';
 import type { BackendContext } from '../core/backendContext';
 import type { PublicCaller } from '../core/operationHandler';
-import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
+import { consumeRateLimit, releaseRateLimit, type RateLimit } from '../core/rateLimit';
 import type { Email } from '../mail/mailer';
-import { computeKeyedHash, issueSignInCode } from './signInCodes';
+import { computeKeyedHash, generateSignInCode, storeSignInCode } from './signInCodes';
 
 /**
  * A school shares one IP address, and a class signing up together would contend for one counter.
@@ -63,14 +63,18 @@ export async function requestSignInCode(
   await consumeRateLimit(context.db, ADDRESS_BURST_LIMIT, emailHash);
   await consumeRateLimit(context.db, ADDRESS_DAILY_LIMIT, emailHash);
 
-  const code = await issueSignInCode(context, email);
+  const code = generateSignInCode();
   try {
     await context.mailer.send(buildCodeEmail(email, code));
   } catch (error) {
     logger.error('sending a sign-in code failed', error);
+    // No code was stored to guess at, and an SMTP outage must not lock the address out for a day.
+    await releaseRateLimit(context.db, ADDRESS_BURST_LIMIT, emailHash);
+    await releaseRateLimit(context.db, ADDRESS_DAILY_LIMIT, emailHash);
     throw new AppError('email_not_sent', 'the SMTP server did not accept the email', {
       cause: error,
     });
   }
+  await storeSignInCode(context, email, code);
   return null;
 }

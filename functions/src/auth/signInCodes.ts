@@ -3,7 +3,7 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@clubform/do
 import { AppError } from '@clubform/domain/errors';
 import { timestampSchema } from '@clubform/domain/fields';
 import { addMinutes } from 'date-fns';
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { BackendContext } from '../core/backendContext';
 import { findDocument } from '../core/documents';
@@ -24,15 +24,25 @@ export function computeKeyedHash({ settings }: BackendContext, ...values: string
     .digest('hex');
 }
 
-/** Returns a new code for email, which replaces any earlier one. */
-export async function issueSignInCode(context: BackendContext, email: string): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  await context.db.doc(`sign_in_codes/${computeKeyedHash(context, email)}`).set({
+export function generateSignInCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+function getCodeReference(context: BackendContext, email: string): DocumentReference {
+  return context.db.doc(`sign_in_codes/${computeKeyedHash(context, email)}`);
+}
+
+/** Replaces any earlier code of email. */
+export async function storeSignInCode(
+  context: BackendContext,
+  email: string,
+  code: string,
+): Promise<void> {
+  await getCodeReference(context, email).set({
     code_hash: computeKeyedHash(context, email, code),
     attempt_count: 0,
     expires_at: Timestamp.fromDate(addMinutes(Date.now(), SIGN_IN_CODE_LIFETIME_MINUTES)),
   });
-  return code;
 }
 
 /** Deletes the code of email if code matches it; otherwise counts an attempt and throws. */
@@ -41,7 +51,7 @@ export async function consumeSignInCode(
   email: string,
   code: string,
 ): Promise<void> {
-  const reference = context.db.doc(`sign_in_codes/${computeKeyedHash(context, email)}`);
+  const reference = getCodeReference(context, email);
   const codeHash = Buffer.from(computeKeyedHash(context, email, code));
 
   // Throwing inside the transaction would roll the attempt count back.

@@ -3,6 +3,7 @@ import { reportSchema, type ContentReference } from '@clubform/domain/documents/
 import { userSchema } from '@clubform/domain/documents/user';
 import { AppError } from '@clubform/domain/errors';
 import type { OperationInput, OperationOutput } from '@clubform/domain/operations/operations';
+import { milliseconds } from 'date-fns';
 import { Timestamp } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
 import type { BackendContext } from '../core/backendContext';
@@ -17,7 +18,7 @@ import { sendSafeguardingEmail } from './safeguardingEmail';
 export const REPORT_RATE_LIMIT: RateLimit = {
   name: 'report',
   maxCount: 20,
-  windowMs: 60 * 60 * 1000,
+  windowMs: milliseconds({ hours: 1 }),
 };
 
 /** A repeated request maps to the same report; edited content maps to a new one. */
@@ -84,7 +85,8 @@ export async function reportContent(
     note,
     content,
     copy: { ...source.copy, created_at: Timestamp.fromMillis(source.copy.created_at) },
-    media_object_key: mediaObjectKey,
+    // A reopened report keeps its earlier copy, which only this field lets retention delete.
+    media_object_key: mediaObjectKey ?? existing?.media_object_key ?? null,
     status: 'open',
     email_status: isEscalated ? 'pending' : 'not_required',
     resolved_by: null,
