@@ -34,7 +34,11 @@ export function createDevDependencies(settings: DevSettings): BackendDependencie
       baseUrl: `http://${settings.PUBLIC_HOST}:${DEV_PORTS.media}`,
       signingSecret: DEV_SIGNING_SECRET,
     }),
-    pushSender: createGorushSender({ db, relayUrl: `http://${LOOPBACK_HOST}:${DEV_PORTS.push}` }),
+    pushSender: createGorushSender({
+      db,
+      relayUrl: `http://${LOOPBACK_HOST}:${DEV_PORTS.push}`,
+      iosBundleId: 'org.example.clubform',
+    }),
     mailer: createSmtpMailer(
       `smtp://${LOOPBACK_HOST}:${DEV_PORTS.smtp}`,
       'Clubform <no-reply@school.example>',

@@ -11,6 +11,8 @@ import { notifyUser } from '../../functions/src/notifications/notifyUser';
 import { createTeamFixture } from '../support/teamFixture';
 import { createTestBackend } from '../support/testBackend';
 
+const IOS_BUNDLE_ID = 'org.example.clubform';
+
 async function createNotificationFixture() {
   const backend = createTestBackend();
   const { context, db } = backend;
@@ -25,7 +27,8 @@ async function createNotificationFixture() {
       await db.doc(`devices/${deviceId}`).set({ user_id: userId, push_token: token, platform });
       return deviceId;
     },
-    useRelay: (relayUrl) => void (context.pushSender = createGorushSender({ db, relayUrl })),
+    connectRelay: (relayUrl) =>
+      void (context.pushSender = createGorushSender({ db, relayUrl, iosBundleId: IOS_BUNDLE_ID })),
     notify: (fields = {}) =>
       notifyUser(context, {
         eventId: 'comment-1',
@@ -135,10 +138,10 @@ describe('notifyUser', () => {
   });
 
   it('stores the notification when the relay is down', async () => {
-    const { notify, listData, addDevice, useRelay, player } = await createNotificationFixture();
+    const { notify, listData, addDevice, connectRelay, player } = await createNotificationFixture();
     const inbox = await startPushInbox({ host: LOOPBACK_HOST, port: 0 });
     await inbox.close();
-    useRelay(inbox.url);
+    connectRelay(inbox.url);
     await addDevice(player, 'token');
 
     await notify();
@@ -152,16 +155,16 @@ it('deletes only the notifications of the given target', async () => {
   await notify();
   await notify({ eventId: 'comment-2', targetId: 'video-2' });
 
-  await deleteNotificationsForTarget(context, 'video-1');
+  await deleteNotificationsForTarget(context, 'video', 'video-1');
 
   expect(await listData('notifications')).toMatchObject([{ target_id: 'video-2' }]);
 });
 
 describe('the gorush sender', () => {
-  async function setUpRelay(errorByToken = {}) {
+  async function createRelayFixture(errorByToken = {}) {
     const fixture = await createNotificationFixture();
     const relay = await startRelay(errorByToken);
-    fixture.useRelay(relay.url);
+    fixture.connectRelay(relay.url);
     return {
       ...fixture,
       ...relay,
@@ -170,7 +173,7 @@ describe('the gorush sender', () => {
   }
 
   it('sends an iOS alert with the topic, and the target under data.body', async () => {
-    const { notify, addDevice, requests, player, teamId } = await setUpRelay();
+    const { notify, addDevice, requests, player, teamId } = await createRelayFixture();
     await addDevice(player, 'apns-token', 'ios');
 
     await notify();
@@ -181,7 +184,7 @@ describe('the gorush sender', () => {
         notification: {
           tokens: ['apns-token'],
           platform: 1,
-          topic: 'app.clubform',
+          topic: IOS_BUNDLE_ID,
           title: 'Dana Kim commented',
           message: 'Chest up.',
           data: {
@@ -193,7 +196,7 @@ describe('the gorush sender', () => {
   });
 
   it('sends an Android push with a channel and no topic', async () => {
-    const { notify, addDevice, requests, player } = await setUpRelay();
+    const { notify, addDevice, requests, player } = await createRelayFixture();
     await addDevice(player, 'fcm-token', 'android');
 
     await notify();
@@ -206,8 +209,8 @@ describe('the gorush sender', () => {
   });
 
   it('sends credentials in relayUrl as a Basic header', async () => {
-    const { notify, addDevice, useRelay, url, requests, player } = await setUpRelay();
-    useRelay(url.replace('//', '//backend:p%40ss@'));
+    const { notify, addDevice, connectRelay, url, requests, player } = await createRelayFixture();
+    connectRelay(url.replace('//', '//backend:p%40ss@'));
     await addDevice(player, 'token');
 
     await notify();
@@ -218,7 +221,7 @@ describe('the gorush sender', () => {
   it.each(['BadDeviceToken', 'Unregistered', 'Requested entity was not found.'])(
     'deletes only the device that fails with "%s"',
     async (error) => {
-      const { notify, addDevice, listData, player } = await setUpRelay({ invalid: error });
+      const { notify, addDevice, listData, player } = await createRelayFixture({ invalid: error });
       await addDevice(player, 'invalid');
       await addDevice(player, 'valid');
 
@@ -229,7 +232,9 @@ describe('the gorush sender', () => {
   );
 
   it('keeps a device after a temporary failure', async () => {
-    const { notify, addDevice, listData, player } = await setUpRelay({ token: 'TooManyRequests' });
+    const { notify, addDevice, listData, player } = await createRelayFixture({
+      token: 'TooManyRequests',
+    });
     await addDevice(player, 'token');
 
     await notify();
@@ -238,7 +243,7 @@ describe('the gorush sender', () => {
   });
 
   it('sends once to a token that one account registered twice', async () => {
-    const { notify, addDevice, listTokens, player } = await setUpRelay();
+    const { notify, addDevice, listTokens, player } = await createRelayFixture();
     await addDevice(player, 'token');
     await addDevice(player, 'token');
 
@@ -248,7 +253,7 @@ describe('the gorush sender', () => {
   });
 
   it('sends to a shared token only for the account that registered it last', async () => {
-    const { notify, addDevice, requests, player, teammate } = await setUpRelay();
+    const { notify, addDevice, requests, player, teammate } = await createRelayFixture();
     await addDevice(player, 'shared');
     await addDevice(teammate, 'shared');
 
@@ -259,7 +264,7 @@ describe('the gorush sender', () => {
   });
 
   it('sends nothing to a device that was detached after sign-out', async () => {
-    const { notify, addDevice, callOperation, requests, player } = await setUpRelay();
+    const { notify, addDevice, callOperation, requests, player } = await createRelayFixture();
     await callOperation(null, 'detachDevice', { deviceId: await addDevice(player, 'token') });
 
     await notify();
@@ -268,10 +273,10 @@ describe('the gorush sender', () => {
   });
 
   it('is recorded by the dev push inbox', async () => {
-    const { notify, addDevice, useRelay, player } = await createNotificationFixture();
+    const { notify, addDevice, connectRelay, player } = await createNotificationFixture();
     const inbox = await startPushInbox({ host: LOOPBACK_HOST, port: 0 });
     onTestFinished(inbox.close);
-    useRelay(inbox.url);
+    connectRelay(inbox.url);
     await addDevice(player, 'token');
 
     await notify();

@@ -3,11 +3,9 @@ import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { buildComment } from '../../dev/seed/documentBuilders';
 import { deleteFeedback } from '../../functions/src/timeline/deleteFeedback';
+import { deletePostDependents } from '../../functions/src/timeline/deletePost';
+import { handleCommentChange } from '../../functions/src/timeline/handleCommentChange';
 import { recountFeedback } from '../../functions/src/timeline/recountFeedback';
-import {
-  handleCommentChange,
-  handlePostDeletion,
-} from '../../functions/src/timeline/timelineEvents';
 import { storeFeedbackTargets } from '../support/feedbackTargets';
 import { createTeamFixture } from '../support/teamFixture';
 import { createTestBackend } from '../support/testBackend';
@@ -194,11 +192,21 @@ describe('deletion', () => {
       await storeReaction(team.coach, 'fire');
       await handleCommentChange(context, await storeComment('coach', 'post'));
 
-      await handlePostDeletion(context, postId);
+      await deletePostDependents(context, postId);
 
       expect(await countDocuments(collectionId)).toBe(0);
     },
   );
+
+  it("keeps a video's notifications when a post with the video's id is deleted", async () => {
+    const { context, storeComment, countDocuments } = await createTimelineFixture();
+    const comment = await storeComment('coach', 'video');
+    await handleCommentChange(context, comment);
+
+    await deletePostDependents(context, comment.target_id);
+
+    expect(await countDocuments('notifications')).toBe(1);
+  });
 
   it("keeps another target's feedback", async () => {
     const { context, postId, storeComment, countDocuments } = await createTimelineFixture();

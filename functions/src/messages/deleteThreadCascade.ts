@@ -16,6 +16,6 @@ export async function deleteThreadCascade(
   await deleteDocuments(getMessageCollection(db, threadId));
   const images = await db.collection('media').where('thread_id', '==', threadId).select().get();
   for (const image of images.docs) await deleteMedia(context, image.id);
-  await deleteNotificationsForTarget(context, threadId);
+  await deleteNotificationsForTarget(context, 'thread', threadId);
   await getThreadReference(db, threadId).delete();
 }

@@ -1,4 +1,8 @@
-import { dmMessageSchema, dmThreadSchema } from '@clubform/domain/documents/directMessage';
+import {
+  dmMessageSchema,
+  dmThreadSchema,
+  isThreadParticipant,
+} from '@clubform/domain/documents/directMessage';
 import { commentSchema } from '@clubform/domain/documents/feedback';
 import { postSchema } from '@clubform/domain/documents/post';
 import type { ContentCopy, ContentReference } from '@clubform/domain/documents/report';
@@ -60,7 +64,7 @@ async function loadMessage(
 ): Promise<ReportableContent> {
   const threadReference = db.doc(`dm_threads/${threadId}`);
   const thread = await requireDocument(threadReference, dmThreadSchema);
-  if (![thread.coach_id, thread.player_id].includes(readerId)) throw createNotFoundError();
+  if (!isThreadParticipant(thread, readerId)) throw createNotFoundError();
   const { sender_id, body, image_key, created_at } = await requireDocument(
     threadReference.collection('dm_messages').doc(messageId),
     dmMessageSchema,

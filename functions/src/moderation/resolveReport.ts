@@ -11,16 +11,8 @@ import { createNotFoundError, listDocuments, requireDocument } from '../core/doc
 import { requireTeamMember } from '../core/membership';
 import type { Caller } from '../core/operationHandler';
 import { deleteMessage } from '../messages/deleteMessage';
+import { markPostDeleted } from '../timeline/deletePost';
 import { deleteVideoCascade } from '../videos/deleteVideoCascade';
-
-function markPostDeleted(db: Firestore, postId: string): Promise<void> {
-  return db.runTransaction(async (transaction) => {
-    const post = await transaction.get(db.doc(`posts/${postId}`));
-    if (!post.exists || post.get('deleted_at')) return;
-    const deleted_at = FieldValue.serverTimestamp();
-    transaction.update(post.ref, { body: '', video_id: null, deleted_at });
-  });
-}
 
 /** Succeeds when the content is already deleted. Triggers clean up after posts and comments. */
 async function removeContent(context: BackendContext, content: ContentReference): Promise<void> {

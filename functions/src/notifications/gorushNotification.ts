@@ -5,7 +5,7 @@ import {
   type PushPayload,
 } from '@clubform/domain/documents/notification';
 
-export const GORUSH_PLATFORM = { ios: 1, android: 2 } as const;
+const GORUSH_PLATFORM = { ios: 1, android: 2 } as const;
 
 /** Builds one entry of the notifications array of gorush's POST /api/push. */
 export function buildGorushNotification(

@@ -6,7 +6,6 @@ import { buildGorushNotification } from './gorushNotification';
 import { listCurrentDevices, type StoredDevice } from './listCurrentDevices';
 
 const RELAY_TIMEOUT_MS = 5000;
-const DEFAULT_IOS_BUNDLE_ID = 'app.clubform';
 
 /** The APNs reasons and FCM messages which mean that a token will never work again. */
 const INVALID_TOKEN_ERROR =
@@ -23,7 +22,7 @@ interface GorushOptions {
   /** The relay's base address. A user name and password in it are sent as HTTP Basic credentials. */
   relayUrl: string;
   /** The APNs topic. */
-  iosBundleId?: string;
+  iosBundleId: string;
 }
 
 async function postNotification(
@@ -47,11 +46,7 @@ async function postNotification(
 }
 
 /** Sends through a self-hosted gorush relay, and deletes devices whose token is invalid. */
-export function createGorushSender({
-  db,
-  relayUrl,
-  iosBundleId = DEFAULT_IOS_BUNDLE_ID,
-}: GorushOptions): PushSender {
+export function createGorushSender({ db, relayUrl, iosBundleId }: GorushOptions): PushSender {
   async function sendToDevice(device: StoredDevice, payload: PushPayload): Promise<void> {
     const notification = buildGorushNotification(device, payload, iosBundleId);
     const { counts, logs } = await postNotification(relayUrl, notification);

@@ -2,8 +2,9 @@ import { commentSchema, reactionSchema } from '@clubform/domain/documents/feedba
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import type { GetContext } from '../core/backendContext';
 import type { CloudFunctions } from '../core/cloudFunctions';
+import { deletePostDependents } from './deletePost';
+import { handleCommentChange } from './handleCommentChange';
 import { recountFeedback } from './recountFeedback';
-import { handleCommentChange, handlePostDeletion } from './timelineEvents';
 
 export function createTimelineFunctions(getContext: GetContext): CloudFunctions {
   return {
@@ -25,7 +26,7 @@ export function createTimelineFunctions(getContext: GetContext): CloudFunctions 
       { document: 'posts/{postId}', retry: true },
       async ({ data, params }) => {
         const wasDeleted = !data?.before.get('deleted_at') && data?.after.get('deleted_at');
-        if (wasDeleted) await handlePostDeletion(getContext(), params.postId);
+        if (wasDeleted) await deletePostDependents(getContext(), params.postId);
       },
     ),
   };

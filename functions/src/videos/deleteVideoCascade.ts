@@ -9,13 +9,14 @@ import { findDocument } from '../core/documents';
 import { deleteMedia } from '../media/deleteMedia';
 import { deleteNotificationsForTarget } from '../notifications/deleteNotificationsForTarget';
 import { deleteFeedback } from '../timeline/deleteFeedback';
+import { getVideoReference } from './storedVideo';
 
 /** video_deletions/{videoId}: exists from the video's deletion until its dependents are gone. */
 const videoDeletionSchema = z.object({ media_keys: z.array(z.string()) });
 
 /** Once the row is gone, no comment, post or analysis result can be added to the video. */
 export async function deleteVideoRow(db: Firestore, videoId: string): Promise<void> {
-  const videoReference = db.doc(`videos/${videoId}`);
+  const videoReference = getVideoReference(db, videoId);
   const analysisReference = db.doc(`analyses/${videoId}`);
   await db.runTransaction(async (transaction) => {
     const video = await findDocument(videoReference, videoSchema, transaction);
@@ -59,7 +60,7 @@ export async function deleteVideoDependents(
     detachVideo(context.db, 'practice_logs', videoId),
     deleteFeedback(context, 'video', videoId),
     deleteCoachSessions(context, videoId),
-    deleteNotificationsForTarget(context, videoId),
+    deleteNotificationsForTarget(context, 'video', videoId),
   ]);
   await Promise.all(deletion.media_keys.map((key) => deleteMedia(context, key)));
   await reference.delete();

@@ -7,7 +7,7 @@ import { createNotFoundError, findDocument } from '../core/documents';
 import { requireTeamMember } from '../core/membership';
 
 /** videos/{videoId}, with the fields that only the backend uses. */
-export const storedVideoSchema = videoSchema.extend({
+const storedVideoSchema = videoSchema.extend({
   /** The latest analysis job. The task and result of any other job are discarded. */
   job_id: z.string().nullable().default(null),
   /** When the cleanup job treats the queued job as lost, or the running job as stalled. */

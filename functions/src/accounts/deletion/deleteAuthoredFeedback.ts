@@ -2,13 +2,13 @@ import { uniqBy } from 'es-toolkit';
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import type { BackendContext } from '../../core/backendContext';
 import { recountFeedback } from '../../timeline/recountFeedback';
-import { feedbackTargetSchema, type FeedbackTarget } from './deletionRecords';
+import { recountTargetSchema, type RecountTarget } from './deletionRecords';
 
 const PAGE_SIZE = 50;
 
 export async function recountTargets(
   context: BackendContext,
-  targets: FeedbackTarget[],
+  targets: RecountTarget[],
 ): Promise<void> {
   await Promise.all(
     targets.map((target) => recountFeedback(context, target.target_type, target.target_id)),
@@ -28,7 +28,7 @@ export async function deleteAuthoredFeedback(
     const page = await query.limit(PAGE_SIZE).get();
     if (page.empty) return;
     const targets = uniqBy(
-      page.docs.map((document) => feedbackTargetSchema.parse(document.data())),
+      page.docs.map((document) => recountTargetSchema.parse(document.data())),
       (target) => `${target.target_type}/${target.target_id}`,
     );
 

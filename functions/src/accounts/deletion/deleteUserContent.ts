@@ -1,10 +1,9 @@
-import { FieldValue, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 import type { BackendContext } from '../../core/backendContext';
 import { deleteDocuments } from '../../core/documents';
 import { deleteMedia } from '../../media/deleteMedia';
 import { deleteThreadCascade } from '../../messages/deleteThreadCascade';
-import { deleteNotificationsForTarget } from '../../notifications/deleteNotificationsForTarget';
-import { deleteFeedback } from '../../timeline/deleteFeedback';
+import { deletePostCascade } from '../../timeline/deletePost';
 import { deleteVideoCascade } from '../../videos/deleteVideoCascade';
 import { deleteAuthoredFeedback } from './deleteAuthoredFeedback';
 import { getDeletionReference } from './deletionRecords';
@@ -20,15 +19,6 @@ const PRIVATE_COLLECTIONS = [
   'former_memberships',
 ];
 
-async function deletePost(context: BackendContext, postId: string): Promise<void> {
-  const reference = context.db.doc(`posts/${postId}`);
-  // With deleted_at set the rules refuse new feedback, and a resumed run still finds the post.
-  await reference.update({ body: '', video_id: null, deleted_at: FieldValue.serverTimestamp() });
-  await deleteFeedback(context, 'post', postId);
-  await deleteNotificationsForTarget(context, postId);
-  await reference.delete();
-}
-
 /** Deletes what the user created in one team, or in every team when team_id is null. */
 export async function deleteUserContent(
   context: BackendContext,
@@ -42,7 +32,7 @@ export async function deleteUserContent(
     return scope.team_id === null ? query : query.where('team_id', '==', scope.team_id);
   }
 
-  await processDocuments(createQuery('posts', 'author_id'), (id) => deletePost(context, id));
+  await processDocuments(createQuery('posts', 'author_id'), (id) => deletePostCascade(context, id));
   for (const collectionId of ['videos', 'video_deletions']) {
     await processDocuments(createQuery(collectionId, 'owner_id'), (id) =>
       deleteVideoCascade(context, id),

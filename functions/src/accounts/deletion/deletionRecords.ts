@@ -18,14 +18,14 @@ export const deletionScopeSchema = z.union([
 ]);
 export type DeletionScope = z.infer<typeof deletionScopeSchema>;
 
-export const feedbackTargetSchema = commentSchema.pick({ target_type: true, target_id: true });
-export type FeedbackTarget = z.infer<typeof feedbackTargetSchema>;
+export const recountTargetSchema = commentSchema.pick({ target_type: true, target_id: true });
+export type RecountTarget = z.infer<typeof recountTargetSchema>;
 
 /** deletions/{id}: exists until the deletion has finished, so that an interrupted one resumes. */
 export const deletionSchema = z.object({
   scope: deletionScopeSchema,
   /** Targets that lost comments or reactions and whose counts are not yet corrected. */
-  pending_recounts: z.array(feedbackTargetSchema),
+  pending_recounts: z.array(recountTargetSchema),
   requested_at: timestampSchema,
 });
 

@@ -1,7 +1,5 @@
 import type { Comment } from '@clubform/domain/documents/feedback';
 import type { BackendContext } from '../core/backendContext';
-import { deleteNotificationsForTarget } from '../notifications/deleteNotificationsForTarget';
-import { deleteFeedback } from './deleteFeedback';
 import { recountFeedback } from './recountFeedback';
 import { syncCommentNotification } from './syncCommentNotification';
 
@@ -13,13 +11,5 @@ export async function handleCommentChange(
   await Promise.all([
     recountFeedback(context, comment.target_type, comment.target_id),
     syncCommentNotification(context, comment),
-  ]);
-}
-
-/** Removes what belongs to a post whose deleted_at is set. Idempotent. */
-export async function handlePostDeletion(context: BackendContext, postId: string): Promise<void> {
-  await Promise.all([
-    deleteFeedback(context, 'post', postId),
-    deleteNotificationsForTarget(context, postId),
   ]);
 }
