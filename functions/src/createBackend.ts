@@ -12,8 +12,9 @@ import { createModerationFunctions } from './moderation/moderationFunctions';
 import { createTimelineFunctions } from './timeline/timelineFunctions';
 import { createVideoFunctions } from './videos/videoFunctions';
 
-// Longer than any task runs, so that the queue keeps counting a running task against its limit.
-const DISPATCH_DEADLINE_SEC = 540;
+// The maximum of Cloud Tasks. It must exceed every task function's timeoutSeconds, or the queue
+// delivers a running task again and stops counting it against maxConcurrentDispatches.
+const DISPATCH_DEADLINE_SEC = 1800;
 
 const taskQueue: TaskQueue = {
   enqueue: (name, payload) =>

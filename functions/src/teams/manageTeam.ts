@@ -6,7 +6,7 @@ import type { BackendContext } from '../core/backendContext';
 import { requireDocument } from '../core/documents';
 import { requireTeamCoach } from '../core/membership';
 import type { Caller } from '../core/operationHandler';
-import { deleteMembership } from './memberships';
+import { revokeTeamAccess } from './memberships';
 
 export function renameTeam(
   { db }: BackendContext,
@@ -38,7 +38,7 @@ export async function deleteTeam(
     }
     const members = await transaction.get(teamReference.collection('members').select());
 
-    for (const member of members.docs) deleteMembership(db, transaction, teamId, member.id);
+    for (const member of members.docs) revokeTeamAccess(db, transaction, teamId, member.id);
     transaction.delete(db.doc(`team_invites/${teamId}`));
     transaction.delete(teamReference);
     recordDeletion(db, transaction, scope);

@@ -56,15 +56,25 @@ export function addMembership(
   transaction.delete(getFormerMembershipReference(db, teamId, user.id));
 }
 
-export function deleteMembership(
+/** Leaves member_count unchanged: a commit allows only 500 increments of one document. */
+export function revokeTeamAccess(
   db: Firestore,
   transaction: Transaction,
   teamId: string,
   userId: string,
 ): void {
   transaction.delete(getMemberReference(db, teamId, userId));
-  transaction.update(db.doc(`teams/${teamId}`), { member_count: FieldValue.increment(-1) });
   transaction.update(db.doc(`users/${userId}`), { team_ids: FieldValue.arrayRemove(teamId) });
+}
+
+export function deleteMembership(
+  db: Firestore,
+  transaction: Transaction,
+  teamId: string,
+  userId: string,
+): void {
+  revokeTeamAccess(db, transaction, teamId, userId);
+  transaction.update(db.doc(`teams/${teamId}`), { member_count: FieldValue.increment(-1) });
 }
 
 export function recordFormerMembership(
