@@ -11,6 +11,8 @@ import { createUploadFixture } from '../support/uploadFixture';
 
 const SMALL_CLIP = { durationSec: 3, shortSidePx: 360, fps: 15 };
 const squatClip = await readFile(await renderClip(SMALL_CLIP));
+// Too short to score, but it yields every derived file, at a fraction of the inference time.
+const shortClip = await readFile(await renderClip({ ...SMALL_CLIP, durationSec: 1, fps: 5 }));
 const emptyClip = await readFile(
   await renderClip({ ...SMALL_CLIP, durationSec: 1, isEmptyGym: true }),
 );
@@ -63,7 +65,7 @@ describe('a clip of the labelled movement', () => {
   });
 
   it('is playable by teammates before the analysis ends', async () => {
-    const fixture = await createJobFixture();
+    const fixture = await createJobFixture(shortClip);
     let urlCount = 0;
     interceptWrite(fixture, 'application/json', async () => {
       const { rendition, thumb_key } = await fixture.getVideo();
@@ -104,7 +106,7 @@ describe('a clip of the labelled movement', () => {
   });
 
   it('leaves no object or analysis after its deletion', async () => {
-    const { callAs, videoId, runJob, listObjectKeys, listData } = await createJobFixture();
+    const { callAs, videoId, runJob, listObjectKeys, listData } = await createJobFixture(shortClip);
     await runJob();
 
     await callAs('player', 'deleteVideo', { videoId });
@@ -151,7 +153,7 @@ describe('a fault during analysis', () => {
   it.each(['video/mp4', 'application/json'])(
     'discards the result when the video is deleted before its %s file is stored',
     async (contentType) => {
-      const fixture = await createJobFixture();
+      const fixture = await createJobFixture(shortClip);
       const { callAs, videoId, listObjectKeys, listData, pushes } = fixture;
       interceptWrite(fixture, contentType, () => callAs('player', 'deleteVideo', { videoId }));
 
@@ -163,7 +165,7 @@ describe('a fault during analysis', () => {
   );
 
   it("leaves nothing when the owner's account is deleted during the job", async () => {
-    const fixture = await createJobFixture();
+    const fixture = await createJobFixture(shortClip);
     const { context, team, callAs, tasks, listObjectKeys, listData } = fixture;
     await context.auth.createUser({ uid: team.player });
     interceptWrite(fixture, 'application/json', async () => {
@@ -177,6 +179,23 @@ describe('a fault during analysis', () => {
       ['videos', 'analyses', 'media', 'notifications'].map(listData),
     );
     expect([...remaining, await listObjectKeys()].flat()).toEqual([]);
+  });
+
+  it('leaves nothing when the team is deleted during the job', async () => {
+    const fixture = await createJobFixture(shortClip);
+    const { context, team, callAs, tasks, listObjectKeys, listData } = fixture;
+    interceptWrite(fixture, 'application/json', async () => {
+      await callAs('coach', 'deleteTeam', {
+        teamId: team.teamId,
+        typedName: 'Northside Basketball',
+      });
+      await runDeletion(context, tasks.at(-1).payload);
+    });
+
+    await fixture.runJob();
+
+    const remaining = await Promise.all(['videos', 'analyses', 'media', 'teams'].map(listData));
+    expect([...remaining, await listObjectKeys()].flat()).toMatchObject([{ id: team.otherTeamId }]);
   });
 
   it('does nothing for a video that was deleted while queued', async () => {
@@ -206,6 +225,16 @@ describe('a fault during analysis', () => {
 
     expect((await getVideo()).status).toBe('failed');
     expect((await getAnalysis()).error_code).toBe('internal');
+  });
+
+  it('fails the video, still playable, when storage goes down before the last write', async () => {
+    const fixture = await createJobFixture(shortClip);
+    interceptWrite(fixture, 'application/json', () => Promise.reject(new Error('storage is down')));
+
+    await fixture.runJob();
+
+    expect(await fixture.getVideo()).toMatchObject({ status: 'failed', rendition: { fps: 5 } });
+    expect((await fixture.getAnalysis()).error_code).toBe('internal');
   });
 
   it('fails the video at the deadline when storage never answers', async () => {

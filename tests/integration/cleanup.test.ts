@@ -1,21 +1,14 @@
 import { addDays, addHours, addMinutes } from 'date-fns';
 import { describe, expect, it, vi } from 'vitest';
+import { cleanUpMedia } from '../../functions/src/cleanup/cleanUpMedia';
 import { runCleanup } from '../../functions/src/cleanup/runCleanup';
 import { finishJob } from '../../functions/src/videos/finishJob';
 import { createFailedResult } from '../../functions/src/videos/jobResult';
 import { claimJob } from '../../functions/src/videos/jobState';
+import { runCleanupAt } from '../support/runCleanupAt';
 import { createUploadFixture } from '../support/uploadFixture';
 
-async function runCleanupAt({ context }, time) {
-  vi.setSystemTime(time);
-  try {
-    await runCleanup(context);
-  } finally {
-    vi.useRealTimers();
-  }
-}
-
-describe('a job whose worker was killed', () => {
+describe('a stalled job', () => {
   async function createStalledJob() {
     const fixture = await createUploadFixture();
     const videoId = await fixture.uploadVideo();
@@ -103,6 +96,15 @@ describe('an image', () => {
     await runCleanupAt(fixture, addDays(new Date(), 8));
 
     expect(await fixture.listObjectKeys()).toEqual([]);
+  });
+
+  it('is kept when it was completed after the cleanup job selected it', async () => {
+    const fixture = await createUploadFixture();
+    const { key } = await fixture.uploadImage('message_image');
+
+    await cleanUpMedia(fixture.context, key);
+
+    expect(await fixture.listObjectKeys()).toHaveLength(1);
   });
 
   it('is kept while a message shows it', async () => {

@@ -121,6 +121,20 @@ describe('deleteAccount', () => {
     expect(await scanStoredData(context)).toEqual(removeAccount(dataWithoutPlayer, teamId, player));
   });
 
+  it('finishes when its task is delivered twice at the same time', async () => {
+    const backend = await createDeletionBackend();
+    const { context, teamId, player } = backend;
+    await storeMemberContent(context, teamId, player);
+    await backend.callOperation(player, 'deleteAccount');
+    const [{ payload }] = backend.tasks;
+
+    await Promise.all([runDeletion(context, payload), runDeletion(context, payload)]);
+
+    const remainingData = await scanStoredData(context);
+    expect(listPathsMentioning(remainingData, player)).toEqual([`deletions/user=${player},team=`]);
+    expect(remainingData.objectKeys).toEqual([]);
+  });
+
   it('corrects counts when interrupted between deleting a comment and recounting', async () => {
     const backend = await createDeletionBackend();
     const { context, db, teamId, player, teammate } = backend;

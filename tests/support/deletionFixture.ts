@@ -10,6 +10,7 @@ import {
 } from '../../dev/seed/documentBuilders';
 import { getContentObjectKey, getPartObjectKey } from '../../functions/src/media/objectKeys';
 import { recountFeedback } from '../../functions/src/timeline/recountFeedback';
+import { FIRESTORE_EMULATOR_URL } from './emulators';
 
 /** Stores a media record and one object: the content, or the first part of an unfinished upload. */
 export async function storeMediaFile({ db, storage }, fields) {
@@ -95,25 +96,26 @@ export async function storeThread(context, team_id, coach_id, player_id) {
   }
 }
 
-/** Includes the subcollections of documents that do not exist. */
-async function listDocumentEntries(parent) {
-  const references = await Promise.all(
-    (await parent.listCollections()).map((collection) => collection.listDocuments()),
-  );
-  const entries = references.flat().map(async (reference) => {
-    const [snapshot, children] = await Promise.all([
-      reference.get(),
-      listDocumentEntries(reference),
-    ]);
-    return snapshot.exists ? [[reference.path, snapshot.data()], ...children] : children;
+/** A query without a collection, which only the REST API offers, also finds orphaned subcollections. */
+async function listAllDocumentPaths(db) {
+  const rootName = `projects/${db.projectId}/databases/(default)/documents`;
+  const response = await fetch(`${FIRESTORE_EMULATOR_URL}/v1/${rootName}:runQuery`, {
+    method: 'POST',
+    headers: { Authorization: 'Bearer owner' },
+    body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
   });
-  return (await Promise.all(entries)).flat();
+  const results = await response.json();
+  return results.flatMap(({ document }) => document?.name.slice(rootName.length + 1) ?? []);
 }
 
 /** Every document of every collection by path, and the key of every stored object. */
 export async function scanStoredData({ db, storage }) {
+  const paths = await listAllDocumentPaths(db);
+  const snapshots = await db.getAll(...paths.map((path) => db.doc(path)));
   return {
-    documents: Object.fromEntries(await listDocumentEntries(db)),
+    documents: Object.fromEntries(
+      snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]),
+    ),
     objectKeys: (await storage.list('')).map(({ key }) => key).sort(),
   };
 }

@@ -27,8 +27,8 @@ async function isMessageImage(db: Firestore, record: MediaRecord): Promise<boole
 export async function cleanUpMedia(context: BackendContext, key: string): Promise<void> {
   const { db } = context;
   const record = await findMediaRecord(db, key);
-  // Confirming a video or publishing a derived file clears cleanup_at.
-  if (!record || record.cleanup_at === null) return;
+  // Since the caller's query, a confirmation may have cleared cleanup_at, or a completion moved it.
+  if (!record?.cleanup_at || record.cleanup_at > Date.now()) return;
 
   const reference = getMediaReference(db, key);
   const readyKind = record.status === 'ready' ? record.kind : null;
