@@ -4,15 +4,17 @@ import path from 'node:path';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { createDirectoryStorage } from '../../dev/backend/directoryStorage';
 import { builtInCoach } from '../../functions/src/ai-coach/builtInCoach';
 import { runOperation } from '../../functions/src/runOperation';
 import { createProjectId } from './emulators';
+import { listMissingIndexes } from './missingIndexes';
 
 /**
  * Runs the backend's handlers in this process, on an empty emulator project, for one test.
  * Tasks, pushes and emails are recorded. overrides replaces parts of the context.
+ * The test fails if one of its queries needs an index that firestore.indexes.json lacks.
  */
 export function createTestBackend(overrides = {}) {
   const projectId = createProjectId();
@@ -21,6 +23,7 @@ export function createTestBackend(overrides = {}) {
   onTestFinished(async () => {
     await deleteApp(app);
     rmSync(storageDirectory, { recursive: true, force: true });
+    expect(await listMissingIndexes(projectId), 'missing from firestore.indexes.json').toEqual([]);
   });
 
   const tasks = [];
