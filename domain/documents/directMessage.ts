@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../fields';
-import { MAX_MESSAGE_LENGTH } from '../limits';
+import { idSchema, timestampSchema } from '../fields';
 import type { Member } from './team';
 
 /** dm_threads/{team_id}_{coach_id}_{player_id} */
@@ -49,8 +48,6 @@ export function isThreadParticipant(thread: ThreadKey, userId: string): boolean 
 export function getPeerId(thread: ThreadKey, userId: string): string {
   return thread.coach_id === userId ? thread.player_id : thread.coach_id;
 }
-
-export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH, 'Write a message.');
 
 /** dm_threads/{threadId}/dm_messages/{messageId} */
 export const dmMessageSchema = z.object({

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../fields';
-import { MAX_COMMENT_LENGTH } from '../limits';
+import { idSchema, timestampSchema } from '../fields';
 
 export const targetTypeSchema = z.enum(['post', 'video']);
 export type TargetType = z.infer<typeof targetTypeSchema>;
@@ -44,8 +43,6 @@ export const commentSchema = z.object({
   created_at: timestampSchema,
 });
 export type Comment = z.infer<typeof commentSchema>;
-
-export const commentBodySchema = createTextSchema(MAX_COMMENT_LENGTH, 'Write a comment first.');
 
 /** reactions/{target_type}_{target_id}_{user_id}_{kind} */
 export const reactionSchema = z.object({

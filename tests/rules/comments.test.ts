@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { commentBodySchema } from '@clubform/domain/documents/feedback';
 import { MAX_COMMENT_LENGTH } from '@clubform/domain/limits';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
@@ -14,7 +13,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { describe, expect, it } from 'vitest';
+import { describe, it } from 'vitest';
 import { buildComment } from '../../dev/seed/documentBuilders';
 import { storeFeedbackTargets } from '../support/feedbackTargets';
 import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
@@ -110,15 +109,12 @@ describe('creating a comment', () => {
   });
 });
 
-describe.each(createTextCases(MAX_COMMENT_LENGTH))('a body of $name', ({ text, isValid }) => {
-  it(`is ${isValid ? 'accepted' : 'refused'} by the form`, () => {
-    expect(commentBodySchema.safeParse(text).success).toBe(isValid);
-  });
-
-  it(`is ${isValid ? 'accepted' : 'refused'} by the rules`, async () => {
+it.each(createTextCases(MAX_COMMENT_LENGTH))(
+  'validates a body of $name as $isValid',
+  async ({ text, isValid }) => {
     await (isValid ? assertSucceeds : assertFails)(createComment('player', { body: text }));
-  });
-});
+  },
+);
 
 describe('changing a comment', () => {
   it('allows the author to delete it', async () => {

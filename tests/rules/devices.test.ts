@@ -12,15 +12,13 @@ import {
   where,
 } from 'firebase/firestore';
 import { describe, it } from 'vitest';
-import { createRulesEnvironment } from '../support/rulesEnvironment';
+import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
 import { createTeamFixture } from '../support/teamFixture';
 
-const { adminDb, getClientDb } = await createRulesEnvironment();
-const team = await createTeamFixture(adminDb);
+const { adminDb, team, getDb, getClientDb } = await createTeamRulesEnvironment();
 const device = { user_id: team.player, push_token: 'token', platform: 'ios' };
 
 const OTHERS = ['teammate', 'coach', 'outsider', 'removed', 'signedOut'];
-const getDb = (name) => getClientDb(team[name] ?? null);
 const storeDevice = async () => (await adminDb.collection('devices').add(device)).path;
 const createDevice = (db, fields = {}) =>
   setDoc(doc(db, `devices/${randomUUID()}`), { ...device, ...fields });

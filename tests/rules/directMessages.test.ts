@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { messageBodySchema } from '@clubform/domain/documents/directMessage';
 import { MAX_MESSAGE_LENGTH } from '@clubform/domain/limits';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
@@ -154,9 +153,8 @@ describe('sending a message', () => {
   ])('denies %s', (_name, fields) => assertFails(sendMessage('player', fields)));
 
   it.each(createTextCases(MAX_MESSAGE_LENGTH))(
-    'agrees with the form on $name',
+    'validates a body of $name as $isValid',
     async ({ text, isValid }) => {
-      expect(messageBodySchema.safeParse(text).success).toBe(isValid);
       await (isValid ? assertSucceeds : assertFails)(sendMessage('player', { body: text }));
     },
   );
@@ -164,24 +162,31 @@ describe('sending a message', () => {
   describe.each([
     [
       'the player was removed',
-      (f) => adminDb.doc(`teams/${f.teamId}/members/${f.player}`).delete(),
+      (thread) => adminDb.doc(`teams/${thread.teamId}/members/${thread.player}`).delete(),
     ],
-    ['the coach was removed', (f) => adminDb.doc(`teams/${f.teamId}/members/${f.coach}`).delete()],
+    [
+      'the coach was removed',
+      (thread) => adminDb.doc(`teams/${thread.teamId}/members/${thread.coach}`).delete(),
+    ],
     [
       'the player became a coach',
-      (f) => adminDb.doc(`teams/${f.teamId}/members/${f.player}`).update({ role: 'coach' }),
+      (thread) =>
+        adminDb.doc(`teams/${thread.teamId}/members/${thread.player}`).update({ role: 'coach' }),
     ],
     [
       'the coach became a player',
-      (f) => adminDb.doc(`teams/${f.teamId}/members/${f.coach}`).update({ role: 'player' }),
+      (thread) =>
+        adminDb.doc(`teams/${thread.teamId}/members/${thread.coach}`).update({ role: 'player' }),
     ],
     [
       'the player blocked the coach',
-      (f) => adminDb.doc(`users/${f.player}`).update({ blocked_user_ids: [f.coach] }),
+      (thread) =>
+        adminDb.doc(`users/${thread.player}`).update({ blocked_user_ids: [thread.coach] }),
     ],
     [
       'the coach blocked the player',
-      (f) => adminDb.doc(`users/${f.coach}`).update({ blocked_user_ids: [f.player] }),
+      (thread) =>
+        adminDb.doc(`users/${thread.coach}`).update({ blocked_user_ids: [thread.player] }),
     ],
   ])('after %s', (_name, closeThread) => {
     it.each(PARTICIPANTS)('denies %s', async (name) => {
