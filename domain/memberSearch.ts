@@ -1,13 +1,16 @@
 import { deburr } from 'es-toolkit';
 import type { Member } from './documents/team';
 
+// localeCompare can construct a collator for every comparison.
+const NAME_COLLATOR = new Intl.Collator();
+
 function normalizeSearchText(text: string): string {
   return deburr(text.normalize('NFKC')).toLowerCase().replace(/\s/g, '');
 }
 
 function compareMembers(first: Member, second: Member): number {
   if (first.role !== second.role) return first.role === 'coach' ? -1 : 1;
-  return first.display_name.localeCompare(second.display_name);
+  return NAME_COLLATOR.compare(first.display_name, second.display_name);
 }
 
 /** The members whose name or position contains searchText: coaches first, then by name. */
