@@ -3,24 +3,25 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { configurePlayer } from '@/hooks/playback/configurePlayer';
 import { formatClipDuration, formatFileSize, type PickedClip } from '@/services/uploads/pickedClip';
 
 const FILL = { width: '100%', height: '100%' } as const;
 
 interface ClipPreviewProps {
   clip: PickedClip;
-  onReplace(): void;
+  /** At the end of the row below the video. */
+  action: ReactNode;
 }
 
-export function ClipPreview({ clip, onReplace }: ClipPreviewProps): ReactElement {
+export function ClipPreview({ clip, action }: ClipPreviewProps): ReactElement {
   const player = useVideoPlayer(clip.uri, (newPlayer) => {
+    configurePlayer(newPlayer);
     newPlayer.muted = true;
     newPlayer.loop = true;
   });
@@ -63,13 +64,7 @@ export function ClipPreview({ clip, onReplace }: ClipPreviewProps): ReactElement
         <Text variant="label" tone="muted" isNumeric className="flex-1">
           {details.join(' · ')}
         </Text>
-        <Button
-          label="Replace"
-          icon={RefreshCw}
-          variant="secondary"
-          size="pill"
-          onPress={onReplace}
-        />
+        {action}
       </View>
     </Card>
   );

@@ -113,6 +113,34 @@ describe('UploadScreen', () => {
     expect(screen.queryByRole('button', { name: 'Upload and analyze' })).toBeNull();
   });
 
+  it.each([
+    ['cancelled', { canceled: true, assets: null }],
+    [
+      'too long',
+      { canceled: false, assets: [{ uri: 'file:///cache/long.mov', duration: 90_000 }] },
+    ],
+  ])('keeps a recorded clip when its replacement is %s', async (_name, result) => {
+    await renderUpload();
+    await pressButton('Record a clip');
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(result);
+
+    await pressButton('Replace');
+    await pressButton('Choose from gallery');
+
+    await screen.findByRole('button', { name: 'Replace', disabled: false });
+    expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalled();
+    expect(screen.getByText('0:20 · 5 MB')).toBeOnTheScreen();
+  });
+
+  it("previews a clip without stopping the user's music", async () => {
+    await renderUpload();
+
+    await pressButton('Record a clip');
+
+    const { player } = (await screen.findByTestId('video-view')).props;
+    expect(player).toMatchObject({ muted: true, audioMixingMode: 'auto' });
+  });
+
   it('guards against leaving once a clip is recorded', async () => {
     await renderUpload();
 

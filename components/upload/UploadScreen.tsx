@@ -1,67 +1,60 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
 import { Notice, OfflineBanner } from '@/components/ui/Notice';
-import { BottomBar, FormContent, Screen, ScrollContent } from '@/components/ui/Screen';
+import { BottomBar, FormContent, Screen } from '@/components/ui/Screen';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { useClipPicker } from '@/hooks/uploads/useClipPicker';
 import { useUploadForm } from '@/hooks/uploads/useUploadForm';
 import { ClipDetailsFields } from './ClipDetailsFields';
+import { ClipPermissionSheet } from './ClipPermissionSheet';
 import { ClipPreview } from './ClipPreview';
 import { ClipSourceCard } from './ClipSourceCard';
 import { DiscardClipGuard } from './DiscardClipGuard';
-import { PermissionDeniedState } from './PermissionDeniedState';
-
-const TITLE = 'Upload a clip';
+import { ReplaceClipButton } from './ReplaceClipButton';
 
 export function UploadScreen(): ReactElement {
   const { team } = useTeamSession();
   const picker = useClipPicker();
   const form = useUploadForm();
-  const { selection } = picker;
+  const { clip, failure } = picker;
 
-  if (selection.status === 'denied') {
-    return (
-      <Screen>
-        <StackHeader title={TITLE} onBack={picker.clearSelection} />
-        <ScrollContent>
-          <PermissionDeniedState
-            source={selection.source}
-            onRetry={() => picker.pickClip(selection.source)}
-          />
-        </ScrollContent>
-      </Screen>
-    );
-  }
-
-  const clip = selection.status === 'picked' ? selection.clip : null;
   return (
     <Screen>
-      <StackHeader title={TITLE} subtitle={`Only ${team.name} can see it`} />
+      <StackHeader title="Upload a clip" subtitle={`Only ${team.name} can see it`} />
       <OfflineBanner detail="Your clip uploads when you reconnect." />
       <FormContent>
-        {selection.status === 'rejected' && (
-          <Notice icon={CircleAlert} tone="danger" message={selection.message} />
+        {failure?.status === 'rejected' && (
+          <Notice
+            icon={CircleAlert}
+            tone="danger"
+            message={clip ? `${failure.message} Your earlier clip is still here.` : failure.message}
+          />
         )}
         {clip ? (
-          <ClipPreview clip={clip} onReplace={picker.clearSelection} />
+          <ClipPreview key={clip.uri} clip={clip} action={<ReplaceClipButton picker={picker} />} />
         ) : (
           <ClipSourceCard picker={picker} />
         )}
         <ClipDetailsFields control={form.control} />
       </FormContent>
       {clip && (
-        <BottomBar>
-          <Button
-            label="Upload and analyze"
-            icon={Upload}
-            isLoading={form.isSubmitting}
-            onPress={() => form.submit(clip)}
-          />
-        </BottomBar>
+        <KeyboardStickyView>
+          <BottomBar>
+            <Button
+              label="Upload and analyze"
+              icon={Upload}
+              isLoading={form.isSubmitting}
+              disabled={picker.pendingSource !== null}
+              onPress={() => form.submit(clip)}
+            />
+          </BottomBar>
+        </KeyboardStickyView>
       )}
+      <ClipPermissionSheet picker={picker} />
       <DiscardClipGuard hasClip={clip !== null && !form.isSubmitted} />
     </Screen>
   );

@@ -6,63 +6,67 @@ import { findInterruptedVideo, pickMedia, type MediaSource } from '@/services/me
 import { describeExceededLimit, type PickedClip } from '@/services/uploads/pickedClip';
 import { useServices } from '../useServices';
 
-export type ClipSelection =
-  | { status: 'empty' }
-  | { status: 'picked'; clip: PickedClip }
-  | { status: 'rejected'; message: string }
-  | { status: 'denied'; source: MediaSource };
+type PickFailure =
+  { status: 'rejected'; message: string } | { status: 'denied'; source: MediaSource };
 
 export interface ClipPicker {
-  selection: ClipSelection;
+  /** Changes only when a pick succeeds, because a recorded clip has no other copy. */
+  clip: PickedClip | null;
+  /** Why the last pick gave no clip. */
+  failure: PickFailure | null;
   /** The source that is open, or still copying its clip. */
   pendingSource: MediaSource | null;
   pickClip(source: MediaSource): void;
-  clearSelection(): void;
+  clearFailure(): void;
 }
 
 /** Picks or records a clip, and checks its limits before anything is sent. */
 export function useClipPicker(): ClipPicker {
   const { fileSystem, pickerDurationUnitSec } = useServices();
-  const [selection, setSelection] = useState<ClipSelection>({ status: 'empty' });
+  const [clip, setClip] = useState<PickedClip | null>(null);
+  const [failure, setFailure] = useState<PickFailure | null>(null);
 
-  async function selectClip(source: MediaSource): Promise<ClipSelection> {
-    const result = await pickMedia('video', source);
-    if (result.status === 'cancelled') return { status: 'empty' };
-    if (result.status === 'denied') return { status: 'denied', source };
-    return checkAsset(result.asset);
-  }
-
-  async function checkAsset({ uri, duration }: ImagePickerAsset): Promise<ClipSelection> {
+  async function selectAsset({ uri, duration }: ImagePickerAsset): Promise<void> {
     // The picker's fileSize can be absent. So can its duration, which the backend then checks.
     const sizeBytes = await fileSystem.getSizeBytes(uri);
     if (sizeBytes === 0) throw new AppError('video_unreadable', `file ${uri} is empty`);
     const durationSec =
       duration && Number.isFinite(duration) ? duration * pickerDurationUnitSec : null;
 
-    const clip = { uri, sizeBytes, durationSec };
-    const message = describeExceededLimit(clip);
-    return message ? { status: 'rejected', message } : { status: 'picked', clip };
+    const pickedClip = { uri, sizeBytes, durationSec };
+    const message = describeExceededLimit(pickedClip);
+    if (message) setFailure({ status: 'rejected', message });
+    else setClip(pickedClip);
+  }
+
+  function showError(error: Error): void {
+    setFailure({ status: 'rejected', message: getErrorMessage(error) });
   }
 
   const picking = useMutation({
-    mutationFn: selectClip,
-    onSuccess: (nextSelection) => setSelection(nextSelection),
-    onError: (error) => setSelection({ status: 'rejected', message: getErrorMessage(error) }),
+    async mutationFn(source: MediaSource) {
+      setFailure(null);
+      const result = await pickMedia('video', source);
+      if (result.status === 'denied') setFailure({ status: 'denied', source });
+      if (result.status === 'picked') await selectAsset(result.asset);
+    },
+    onError: showError,
   });
 
   const { mutate: recoverClip } = useMutation({
     async mutationFn() {
       const asset = await findInterruptedVideo();
-      if (asset) setSelection(await checkAsset(asset));
+      if (asset) await selectAsset(asset);
     },
-    onError: (error) => setSelection({ status: 'rejected', message: getErrorMessage(error) }),
+    onError: showError,
   });
   useEffect(() => recoverClip(), [recoverClip]);
 
   return {
-    selection,
+    clip,
+    failure,
     pendingSource: picking.isPending ? picking.variables : null,
     pickClip: picking.mutate,
-    clearSelection: () => setSelection({ status: 'empty' }),
+    clearFailure: () => setFailure(null),
   };
 }
