@@ -1,8 +1,9 @@
 import { AppError, getErrorMessage, type ErrorCode } from '@clubform/domain/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Confirmation } from '@/components/ui/Confirmation';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -22,16 +23,30 @@ interface UploadControlsProps {
   onCancelled?(): void;
 }
 
-/** The progress or failure of an upload from this device, with Try again and Cancel upload. */
+/** The progress or failure of an upload from this device, with Try again and Discard clip. */
 export function UploadControls({ upload, onCancelled }: UploadControlsProps): ReactElement {
   const { label, progress = 0 } = useUploadProgress(upload);
+  const [isConfirming, setIsConfirming] = useState(false);
 
-  async function handleCancel(): Promise<void> {
+  async function discardUpload(): Promise<void> {
     await cancelUpload(upload.id);
-    showToast('Upload cancelled');
+    showToast('Clip discarded');
     onCancelled?.();
   }
 
+  if (isConfirming) {
+    return (
+      <View className="gap-4">
+        <Confirmation
+          message="This clip won't be uploaded. If you recorded it in Clubform, it will be lost."
+          confirmLabel="Discard"
+          onConfirm={discardUpload}
+          onConfirmed={() => setIsConfirming(false)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      </View>
+    );
+  }
   return (
     <View className="gap-4">
       {upload.errorCode ? (
@@ -43,8 +58,8 @@ export function UploadControls({ upload, onCancelled }: UploadControlsProps): Re
           </Text>
           <ProgressBar fraction={progress} label={label} />
           <Text variant="caption" tone="muted">
-            You can keep using Clubform. If you close it or lose your connection, the upload picks
-            up where it stopped.
+            You can keep using Clubform. If you close it or lose your connection, the upload pauses
+            and picks up when you're back.
           </Text>
         </View>
       )}
@@ -55,11 +70,7 @@ export function UploadControls({ upload, onCancelled }: UploadControlsProps): Re
             onPress={() => void retryUpload(upload.id).catch(showErrorToast)}
           />
         )}
-        <Button
-          label="Cancel upload"
-          variant="danger"
-          onPress={() => void handleCancel().catch(showErrorToast)}
-        />
+        <Button label="Discard clip" variant="danger" onPress={() => setIsConfirming(true)} />
       </View>
     </View>
   );

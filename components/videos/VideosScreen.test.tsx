@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { getFirstPlayersQuery } from '@/services/videos/playerQueries';
 import { getUserVideosQuery, getVideosQuery } from '@/services/videos/videoQueries';
 import { useUploadStore } from '@/stores/uploadStore';
+import { pressButton } from '@/tests/support/pressButton';
 import { MEMBERS, renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import { VideosScreen } from './VideosScreen';
 
@@ -85,6 +86,7 @@ describe('VideosScreen for a player', () => {
   });
 
   it('offers a retry when the list fails to load', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     await renderAsPlayer(new Error('listener failed'));
 
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
@@ -121,6 +123,17 @@ describe('VideosScreen for a player', () => {
 
     expect(screen.getByText(/Your storage is full/)).toBeOnTheScreen();
     await waitFor(() => expect(manager.retry).toHaveBeenCalledWith('upload'));
+  });
+
+  it('cancels an upload only after confirmation', async () => {
+    await renderAsPlayer([], { uploads: [UPLOAD] });
+    await pressButton(/Uploading 64%/);
+    await pressButton('Discard clip');
+    expect(manager.cancel).not.toHaveBeenCalled();
+
+    await pressButton('Discard');
+
+    await waitFor(() => expect(manager.cancel).toHaveBeenCalledWith('upload'));
   });
 });
 

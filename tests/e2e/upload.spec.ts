@@ -108,7 +108,8 @@ test('a cancelled upload leaves no row and no object', async ({ backend, team, o
   await page.getByRole('button', { name: /Uploading \d+%/ }).click();
   await inspectScreen(page, 'upload-progress-sheet');
 
-  await page.getByRole('button', { name: 'Cancel upload' }).click();
+  await page.getByRole('button', { name: 'Discard clip' }).click();
+  await page.getByRole('button', { name: 'Discard', exact: true }).click();
 
   await expect(page.getByText('No clips yet')).toBeVisible();
   await expect.poll(() => backend.storage.list(video.id)).toEqual([]);
