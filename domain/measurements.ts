@@ -26,3 +26,10 @@ export function formatTargetRange({
   // A dash beside a minus sign is unreadable.
   return [formatNumber(min, unit), formatMeasuredValue(max, unit)].join(min < 0 ? ' to ' : '–');
 }
+
+/** Returns 0 for a value inside the target range. */
+export function getDistanceFromTarget(value: number, target: Measurement): number {
+  const shortfall = (target.target_min ?? -Infinity) - value;
+  const excess = value - (target.target_max ?? Infinity);
+  return Math.max(0, shortfall, excess);
+}

@@ -8,17 +8,16 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ChatBubble } from '@/components/chat/ChatBubble';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/classNames';
-import { ChatBubble } from '../chat/ChatBubble';
-import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
+import { preventAmountWrap } from '@/lib/drillText';
 import { CoachAvatar } from './CoachAvatar';
-
-const UNBREAKABLE_TIMES_SIGN = '\u00a0×\u00a0';
 
 function Line({ text }: { text: string }): ReactElement {
   // Splitting on a capturing group puts the bold spans at the odd indexes.
-  const spans = text.replaceAll(' × ', UNBREAKABLE_TIMES_SIGN).split(/\*\*(.+?)\*\*/);
+  const spans = preventAmountWrap(text).split(/\*\*(.+?)\*\*/);
   return (
     <Text>
       {spans.map((span, index) =>

@@ -5,20 +5,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Card } from '@/components/ui/Card';
+import { SpringPressable } from '@/components/ui/SpringPressable';
+import { Text } from '@/components/ui/Text';
+import { VideoThumbnail } from '@/components/videos/VideoThumbnail';
+import { useVideoAnalysis } from '@/hooks/analysis/useVideoAnalysis';
 import { useMember } from '@/hooks/members/useMember';
-import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useUser } from '@/hooks/session/useSession';
-import { getAnalysisQuery } from '@/services/videos/videoQueries';
-import { Card } from '../ui/Card';
-import { SpringPressable } from '../ui/SpringPressable';
-import { Text } from '../ui/Text';
-import { VideoThumbnail } from '../videos/VideoThumbnail';
 
 /** The clip under discussion. It gives its space to the conversation while the keyboard is open. */
 export function ClipSummary({ video }: { video: Video }): ReactElement | null {
   const user = useUser();
   const athlete = useMember(video.owner_id);
-  const analysis = useLiveQuery(getAnalysisQuery(video.team_id, video.id));
+  const analysis = useVideoAnalysis(video);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible) return null;
 

@@ -2,7 +2,7 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 
 export function CoachAvatar({ isReferral = false }: { isReferral?: boolean }): ReactElement {
   return (

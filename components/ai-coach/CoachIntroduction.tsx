@@ -1,9 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../ui/EmptyState';
-import { Notice } from '../ui/Notice';
-import { ScrollContent } from '../ui/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollContent } from '@/components/ui/Screen';
 
 interface CoachIntroductionProps {
   hasScore: boolean;

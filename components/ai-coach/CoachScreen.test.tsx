@@ -1,6 +1,7 @@
 import { AppError } from '@clubform/domain/errors';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 import { getCoachMessagesQuery } from '@/services/ai-coach/coachQueries';
 import { getVideoQuery } from '@/services/videos/videoQueries';
 import { useCoachQuestionStore } from '@/stores/coachQuestionStore';
@@ -49,13 +50,19 @@ function buildExchange(questionId = 'question-1') {
 async function renderCoach({ video = VIDEO, messages = [], status = {}, ...options } = {}) {
   const askCoach = jest.fn(async () => ({ ...STATUS, remainingQuestionCount: 26 }));
   const giveCoachConsent = jest.fn(async () => STATUS);
+  const withdrawCoachConsent = async () => ({ ...STATUS, ...status, isConsentRequired: true });
   const { emitResult } = await renderScreen(<CoachScreen />, {
     params: { videoId: VIDEO.id },
     queries: [
       [getVideoQuery(TEAM_ID, VIDEO.id), video],
       [MESSAGES_QUERY, messages],
     ],
-    operations: { askCoach, giveCoachConsent, getCoachStatus: () => ({ ...STATUS, ...status }) },
+    operations: {
+      askCoach,
+      giveCoachConsent,
+      withdrawCoachConsent,
+      getCoachStatus: () => ({ ...STATUS, ...status }),
+    },
     ...options,
   });
   if (options.isOnline !== false) await screen.findByText(/left today/);
@@ -124,6 +131,18 @@ describe('CoachScreen', () => {
     expect(getComposer()).toHaveDisplayValue('How is my back?');
   });
 
+  it('announces a failed question to screen readers', async () => {
+    const { askCoach } = await renderCoach();
+    askCoach.mockRejectedValueOnce(new AppError('daily_limit_reached', 'no questions left'));
+
+    sendQuestion();
+
+    await screen.findByText(/^Not answered/);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Not answered. Daily limit reached.',
+    );
+  });
+
   it('resends the question after consent', async () => {
     const { askCoach, giveCoachConsent } = await renderCoach();
     askCoach.mockRejectedValueOnce(new AppError('consent_required', 'no consent'));
@@ -144,6 +163,21 @@ describe('CoachScreen', () => {
 
     await waitFor(() => expect(getComposer()).toHaveDisplayValue('How is my back?'));
     expect(giveCoachConsent).not.toHaveBeenCalled();
+  });
+
+  it('withdraws consent to an external model', async () => {
+    await renderCoach({ status: { isExternalModel: true } });
+    await pressButton('AI coach privacy');
+
+    await pressButton('Stop sharing');
+
+    await waitFor(() => expect(screen.queryByLabelText('AI coach privacy')).toBeNull());
+  });
+
+  it('offers no withdrawal with the built-in coach', async () => {
+    await renderCoach();
+
+    expect(screen.queryByLabelText('AI coach privacy')).toBeNull();
   });
 
   it('stays able to send at the daily limit, for safety questions', async () => {

@@ -1,40 +1,30 @@
-import { idSchema } from '@clubform/domain/fields';
 import type { CoachStatus } from '@clubform/domain/operations/coachOperations';
 import { formatCount } from '@clubform/domain/plural';
 import { useLocalSearchParams } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
+import { ChatSkeleton } from '@/components/chat/ChatSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { LinkedVideoFallback } from '@/components/videos/LinkedVideoFallback';
 import { useCoachStatus } from '@/hooks/ai-coach/useCoachStatus';
-import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
-import { useTeamSession } from '@/hooks/session/useSession';
-import { getVideoQuery } from '@/services/videos/videoQueries';
-import { ChatSkeleton } from '../chat/ChatSkeleton';
-import { OtherTeamState } from '../members/OtherTeamState';
-import { EmptyState } from '../ui/EmptyState';
-import { StackHeader } from '../ui/Header';
-import { NotFoundState, QueryFallback } from '../ui/QueryFallback';
-import { Screen } from '../ui/Screen';
+import { useLinkedVideo } from '@/hooks/analysis/useLinkedVideo';
+import { hasFinishedAnalysis } from '@/hooks/analysis/useVideoAnalysis';
 import { CoachConversation } from './CoachConversation';
+import { WithdrawConsentButton } from './WithdrawConsentButton';
 
 function describeQuota({ remainingQuestionCount: count }: CoachStatus): string {
   if (count === 0) return 'No questions left today';
   return `${formatCount(count, 'question')} left today`;
 }
 
-function CoachContent({
-  videoId,
-  status,
-}: {
-  videoId: string;
-  status: CoachStatus | undefined;
-}): ReactElement {
-  const { team } = useTeamSession();
-  const query = useLiveQuery(getVideoQuery(team.id, videoId));
-
-  if (query.status !== 'ready') return <QueryFallback query={query} skeleton={<ChatSkeleton />} />;
-  const video = query.data;
-  if (video.team_id !== team.id) return <OtherTeamState teamId={video.team_id} />;
-  if (video.status !== 'analyzed' && video.status !== 'failed') {
+function CoachContent({ status }: { status: CoachStatus | undefined }): ReactElement {
+  const linkedVideo = useLinkedVideo(useLocalSearchParams().videoId);
+  if (linkedVideo.status !== 'ready') {
+    return <LinkedVideoFallback linkedVideo={linkedVideo} skeleton={<ChatSkeleton />} />;
+  }
+  if (!hasFinishedAnalysis(linkedVideo.data)) {
     return (
       <EmptyState
         icon={Hourglass}
@@ -43,16 +33,17 @@ function CoachContent({
       />
     );
   }
-  return <CoachConversation video={video} status={status} />;
+  return <CoachConversation video={linkedVideo.data} status={status} />;
 }
 
 export function CoachScreen(): ReactElement {
-  const videoId = idSchema.safeParse(useLocalSearchParams().videoId).data;
   const status = useCoachStatus();
   return (
     <Screen avoidsKeyboard>
-      <StackHeader title="AI coach" subtitle={status && describeQuota(status)} />
-      {videoId ? <CoachContent videoId={videoId} status={status} /> : <NotFoundState />}
+      <StackHeader title="AI coach" subtitle={status && describeQuota(status)}>
+        {status?.isExternalModel && !status.isConsentRequired && <WithdrawConsentButton />}
+      </StackHeader>
+      <CoachContent status={status} />
     </Screen>
   );
 }

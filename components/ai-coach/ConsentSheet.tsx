@@ -1,14 +1,15 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Send from 'lucide-react-native/icons/send';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useOperation } from '@/hooks/queries/useOperation';
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { ErrorNotice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 const DISCLOSURES = [
   {
@@ -18,6 +19,10 @@ const DISCLOSURES = [
   {
     icon: EyeOff,
     text: "It never gets the video, and we remove team members' names, emails and phone numbers. Don't type anything else that's personal.",
+  },
+  {
+    icon: ShieldCheck,
+    text: 'You can stop sharing at any time, with the shield at the top of this chat.',
   },
   { icon: TriangleAlert, text: 'AI can be wrong. When in doubt, go with your coach.' },
 ];

@@ -2,12 +2,12 @@ import { MAX_QUESTION_LENGTH } from '@clubform/domain/limits';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Composer } from '@/components/ui/Composer';
+import { Notice } from '@/components/ui/Notice';
+import { BottomBar } from '@/components/ui/Screen';
 import type { CoachQuestions } from '@/hooks/ai-coach/useCoachQuestions';
 import { useIsOnline } from '@/hooks/platform/useIsOnline';
-import { Chip, ChipRow } from '../ui/Chip';
-import { Composer } from '../ui/Composer';
-import { Notice } from '../ui/Notice';
-import { BottomBar } from '../ui/Screen';
 
 interface QuestionBarProps {
   questions: CoachQuestions;

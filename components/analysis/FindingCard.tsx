@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/classNames';
+import { preventAmountWrap } from '@/lib/drillText';
 import type { FindingKind, PlaybackStore } from '@/stores/playbackStore';
 import { RangeBar } from './RangeBar';
 
@@ -18,7 +19,6 @@ interface FindingCardProps {
   playback: PlaybackStore;
 }
 
-const NON_BREAKING_TIMES = '\u00A0×\u00A0';
 const SELECTED_BORDERS = { improvement: 'border-accent/60', strength: 'border-success/60' };
 
 export function FindingCard({ finding, kind, playback }: FindingCardProps): ReactElement {
@@ -56,7 +56,7 @@ export function FindingCard({ finding, kind, playback }: FindingCardProps): Reac
               <Text variant="label" className="font-semibold">
                 Try:{' '}
               </Text>
-              {finding.drill.replaceAll(' × ', NON_BREAKING_TIMES)}
+              {preventAmountWrap(finding.drill)}
             </Text>
           </View>
         )}

@@ -3,19 +3,17 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { OtherTeamState } from '@/components/members/OtherTeamState';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { OfflineBanner } from '@/components/ui/Notice';
-import { NotFoundState, QueryFallback } from '@/components/ui/QueryFallback';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { LinkedVideoFallback } from '@/components/videos/LinkedVideoFallback';
 import { useLinkedVideo } from '@/hooks/analysis/useLinkedVideo';
 import { useVideoAnalysis } from '@/hooks/analysis/useVideoAnalysis';
-import type { QueryResult } from '@/hooks/queries/useLiveQuery';
-import { useTeamSession } from '@/hooks/session/useSession';
 import { Comparison } from './Comparison';
 
 const SKELETON = (
@@ -29,13 +27,10 @@ const SKELETON = (
   </Skeleton>
 );
 
-/** A failure of either query takes precedence over the other one's loading. */
-function PairFallback({
-  first,
-  second,
-}: Record<'first' | 'second', QueryResult<unknown>>): ReactElement {
-  const hasFirstFailed = first.status === 'error' || first.status === 'not-found';
-  return <QueryFallback query={hasFirstFailed ? first : second} skeleton={SKELETON} />;
+/** Of two results that are not both ready, a failure takes precedence over the other's loading. */
+function selectUnready<Result extends { status: string }>(first: Result, second: Result): Result {
+  if (second.status === 'ready') return first;
+  return first.status === 'ready' || first.status === 'loading' ? second : first;
 }
 
 function NotComparableState({ reason }: { reason: string }): ReactElement {
@@ -47,19 +42,16 @@ function NotComparableState({ reason }: { reason: string }): ReactElement {
 }
 
 function VideoPair({ first, second }: Record<'first' | 'second', Video>): ReactElement {
-  const { team } = useTeamSession();
   const firstQuery = useVideoAnalysis(first);
   const secondQuery = useVideoAnalysis(second);
   const unscoredState = <NotComparableState reason="Both clips need a score first." />;
 
-  if (first.team_id !== second.team_id) return <NotFoundState />;
-  if (first.team_id !== team.id) return <OtherTeamState teamId={first.team_id} />;
   if (first.movement_key !== second.movement_key)
     return <NotComparableState reason="Pick two clips of the same movement." />;
   if (first.score === null || second.score === null || !first.rendition || !second.rendition)
     return unscoredState;
   if (firstQuery.status !== 'ready' || secondQuery.status !== 'ready')
-    return <PairFallback first={firstQuery} second={secondQuery} />;
+    return <QueryFallback query={selectUnready(firstQuery, secondQuery)} skeleton={SKELETON} />;
   if (firstQuery.data.error !== null || secondQuery.data.error !== null) return unscoredState;
   return (
     <>
@@ -89,7 +81,7 @@ export function CompareScreen(): ReactElement {
       {first.status === 'ready' && second.status === 'ready' ? (
         <VideoPair first={first.data} second={second.data} />
       ) : (
-        <PairFallback first={first} second={second} />
+        <LinkedVideoFallback linkedVideo={selectUnready(first, second)} skeleton={SKELETON} />
       )}
     </Screen>
   );

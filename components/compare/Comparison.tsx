@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PlaybackControls } from '@/components/player/PlaybackControls';
+import { PAGE_MARGIN } from '@/components/player/playerStyles';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,6 @@ import { computeCheckpointDifferences } from './checkpointDifferences';
 import { CheckpointTable, CLIP_NAMES } from './CheckpointTable';
 import { ComparePane } from './ComparePane';
 
-const PAGE_MARGIN = 20;
 const PANE_GAP = 8;
 const PANE_HEIGHT_TO_WIDTH = 1.4;
 

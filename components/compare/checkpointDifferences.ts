@@ -1,5 +1,5 @@
 import type { CheckpointResult, MeasurementUnit } from '@clubform/domain/documents/analysis';
-import { roundMeasuredValue } from '@clubform/domain/measurements';
+import { getDistanceFromTarget, roundMeasuredValue } from '@clubform/domain/measurements';
 
 export interface CheckpointDifference {
   id: string;
@@ -19,10 +19,6 @@ export interface ComparedRepetition {
 
 /** A smaller difference is within the pose model's error. */
 const MIN_DIFFERENCE = { degrees: 3, percent: 3, ratio: 0.1 };
-
-function getDistanceFromRange(value: number, { target_min, target_max }: CheckpointResult): number {
-  return Math.max(0, (target_min ?? -Infinity) - value, value - (target_max ?? Infinity));
-}
 
 /** A checkpoint of the whole clip, such as rhythm, has no value for any single repetition. */
 function getValue(checkpoint: CheckpointResult, repetitionIndex: number): number {
@@ -45,8 +41,8 @@ export function computeCheckpointDifferences(
 
     const firstValue = getValue(firstCheckpoint, first.repetitionIndex);
     const secondValue = getValue(secondCheckpoint, second.repetitionIndex);
-    const firstDistance = getDistanceFromRange(firstValue, firstCheckpoint);
-    const secondDistance = getDistanceFromRange(secondValue, secondCheckpoint);
+    const firstDistance = getDistanceFromTarget(firstValue, firstCheckpoint);
+    const secondDistance = getDistanceFromTarget(secondValue, secondCheckpoint);
     const isDistinct = Math.abs(firstDistance - secondDistance) >= MIN_DIFFERENCE[unit];
     const closerClip = firstDistance < secondDistance ? 'first' : 'second';
     return {

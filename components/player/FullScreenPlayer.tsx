@@ -7,7 +7,7 @@ import { Overlay } from '@/components/ui/Overlay';
 import { useLayoutSize } from '@/hooks/playback/useLayoutSize';
 import type { PlaybackStore } from '@/stores/playbackStore';
 import { PlaybackControls } from './PlaybackControls';
-import { POINTER_STYLES } from './pointerStyles';
+import { POINTER_STYLES } from './playerStyles';
 import type { ScrubberMarker } from './ScrubberMarkers';
 import { StageControls } from './StageControls';
 import { VideoStage, type PlayableClip } from './VideoStage';

@@ -2,12 +2,12 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import type { PlaybackStore } from '@/stores/playbackStore';
 import { PlaybackTime } from './PlaybackTime';
 import { Scrubber } from './Scrubber';
 import type { ScrubberMarker } from './ScrubberMarkers';
+import { SpeedButton } from './SpeedButton';
 import { TransportButtons } from './TransportButtons';
 
 interface PlaybackControlsProps {
@@ -21,7 +21,6 @@ export function PlaybackControls({
   markers,
   hasSkeleton,
 }: PlaybackControlsProps): ReactElement {
-  const speed = useStore(playback, (state) => state.speed);
   const isSkeletonVisible = useStore(playback, (state) => state.isSkeletonVisible);
   return (
     <View>
@@ -32,12 +31,7 @@ export function PlaybackControls({
         </View>
         <TransportButtons playback={playback} />
         <View className="min-w-[100px] flex-1 flex-row items-center justify-end gap-1">
-          <Chip
-            label={`${speed}×`}
-            aria-label={`Speed ${speed}×`}
-            className="w-[54px] px-0"
-            onPress={playback.getState().cycleSpeed}
-          />
+          <SpeedButton playback={playback} />
           {hasSkeleton && (
             <IconButton
               icon={PersonStanding}

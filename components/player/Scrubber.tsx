@@ -12,12 +12,13 @@ import {
   selectElapsedWholeSec,
   type PlaybackStore,
 } from '@/stores/playbackStore';
+import { PAGE_MARGIN } from './playerStyles';
 import { ScrubberMarkers, type ScrubberMarker } from './ScrubberMarkers';
 
 const THUMB_SIZE = 18;
 const TRACK_HEIGHT = 5;
 /** The page margin is part of the touch area, so that both ends are easy to reach. */
-const TRACK_INSET = 20;
+const TRACK_INSET = PAGE_MARGIN;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const styles = StyleSheet.create({

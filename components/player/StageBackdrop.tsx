@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MediaImage } from '@/components/media/MediaImage';
-import { POINTER_STYLES } from './pointerStyles';
+import { POINTER_STYLES } from './playerStyles';
 
 /** Fills the space around a video that does not cover its stage. */
 export function StageBackdrop({ thumbKey }: { thumbKey: string | null }): ReactElement {

@@ -10,7 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { useRepetitionLabel } from '@/hooks/playback/useRepetitionLabel';
 import type { PlaybackStore } from '@/stores/playbackStore';
-import { POINTER_STYLES } from './pointerStyles';
+import { POINTER_STYLES } from './playerStyles';
 
 interface StageControlsProps {
   playback: PlaybackStore;

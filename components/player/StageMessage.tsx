@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { POINTER_STYLES } from './pointerStyles';
+import { POINTER_STYLES } from './playerStyles';
 
 interface StageMessageProps {
   icon: LucideIcon;

@@ -8,7 +8,7 @@ import { useKeypoints } from '@/hooks/analysis/useKeypoints';
 import { useRenditionSource } from '@/hooks/playback/useRenditionSource';
 import { computeAthleteBounds, computeVideoRect, type Size } from '@/lib/playback/videoLayout';
 import type { PlaybackStore } from '@/stores/playbackStore';
-import { POINTER_STYLES } from './pointerStyles';
+import { POINTER_STYLES } from './playerStyles';
 import { SkeletonOverlay } from './SkeletonOverlay';
 import { StageBackdrop } from './StageBackdrop';
 import { StageError, StageSpinner } from './StageMessage';

@@ -1,11 +1,12 @@
-import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { configurePlayer } from '@/hooks/playback/configurePlayer';
 import { connectPlayer } from '@/hooks/playback/connectPlayer';
+import { useHasPlayerLoaded } from '@/hooks/playback/useHasPlayerLoaded';
 import type { Rect } from '@/lib/playback/videoLayout';
 import type { PlaybackStore } from '@/stores/playbackStore';
-import { POINTER_STYLES } from './pointerStyles';
+import { POINTER_STYLES } from './playerStyles';
 import { StageSpinner } from './StageMessage';
 
 interface VideoSurfaceProps {
@@ -25,17 +26,9 @@ export function VideoSurface({
   onError,
   children,
 }: VideoSurfaceProps): ReactElement {
-  const player = useVideoPlayer(url, (newPlayer) => {
-    // Compare plays two muted clips at once, and a muted clip should not stop the user's music.
-    newPlayer.audioMixingMode = 'auto';
-  });
-  const [hasLoaded, setHasLoaded] = useState(false);
-
+  const player = useVideoPlayer(url, configurePlayer);
+  const hasLoaded = useHasPlayerLoaded(player, onError);
   useEffect(() => connectPlayer(player, playback), [player, playback]);
-  useEventListener(player, 'statusChange', ({ status, error }) => {
-    if (status === 'readyToPlay') setHasLoaded(true);
-    if (status === 'error') onError(error?.message ?? 'the player gave no reason');
-  });
 
   const { x, y, width, height } = videoRect;
   return (

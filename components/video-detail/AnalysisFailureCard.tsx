@@ -1,10 +1,10 @@
 import type { AnalysisFailure } from '@clubform/domain/documents/analysis';
 import type { Video } from '@clubform/domain/documents/video';
 import { MAX_ANALYSIS_RETRY_COUNT } from '@clubform/domain/limits';
+import { formatCount } from '@clubform/domain/plural';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { formatCount } from '@clubform/domain/plural';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +15,7 @@ import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useOperation } from '@/hooks/queries/useOperation';
 import { useTeamSession } from '@/hooks/session/useSession';
+import { AskCoachButton } from './AskCoachButton';
 
 function RetryButton({
   video,
@@ -91,6 +92,7 @@ export function AnalysisFailureCard({
           )}
         </>
       )}
+      <AskCoachButton videoId={video.id} variant="secondary" />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { describeVideoStatus } from '@/components/videos/describeVideoStatus';
 import { UploadControls } from '@/components/videos/UploadControls';
+import { useAnnouncement } from '@/hooks/platform/useAnnouncement';
 import { useIsOnline } from '@/hooks/platform/useIsOnline';
 import { useVideoUpload } from '@/hooks/uploads/useUploads';
 
@@ -20,6 +21,8 @@ function describeStep({ status }: Video, isOnline: boolean): string {
 export function AnalysisProgressCard({ video }: { video: Video }): ReactElement {
   const upload = useVideoUpload(video.id);
   const isOnline = useIsOnline();
+  const statusLabel = describeVideoStatus(video);
+  useAnnouncement(statusLabel);
   if (upload && video.status === 'uploading') {
     return (
       <Card>
@@ -31,8 +34,8 @@ export function AnalysisProgressCard({ video }: { video: Video }): ReactElement 
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center justify-between gap-3">
-        <Text role="heading" aria-live="polite" variant="subheading" className="shrink">
-          {describeVideoStatus(video)}
+        <Text role="heading" variant="subheading" className="shrink">
+          {statusLabel}
         </Text>
         {video.status === 'analyzing' && (
           <Text variant="subheading" tone="accent-text" isNumeric>

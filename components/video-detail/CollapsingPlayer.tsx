@@ -10,12 +10,12 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { POINTER_STYLES } from '@/components/player/pointerStyles';
+import { PAGE_MARGIN, POINTER_STYLES } from '@/components/player/playerStyles';
 import { StageControls } from '@/components/player/StageControls';
 import { VideoStage, type PlayableClip } from '@/components/player/VideoStage';
 import type { PlaybackStore } from '@/stores/playbackStore';
 import { CollapsedControls } from './CollapsedControls';
-import { PAGE_MARGIN, type PlayerLayout } from './playerLayout';
+import type { PlayerLayout } from './playerLayout';
 
 const COLLAPSED_THRESHOLD = 0.7;
 const COLLAPSED_RADIUS = 12;

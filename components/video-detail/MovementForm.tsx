@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { MovementField } from '@/components/upload/MovementField';
 import { useOperation } from '@/hooks/queries/useOperation';
 import { useTeamSession } from '@/hooks/session/useSession';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { ReanalyzeButton } from './ReanalyzeButton';
 
 const formSchema = z.object({ movementLabel: movementLabelSchema });
@@ -20,6 +21,8 @@ export function MovementForm({ video, onDone }: { video: Video; onDone(): void }
     defaultValues: { movementLabel: video.movement_label },
   });
   const { field, fieldState } = useController({ control, name: 'movementLabel' });
+  const isChanged = normalizeMovementLabel(field.value) !== video.movement_key;
+  useUnsavedChanges(isChanged);
   const submit = handleSubmit(({ movementLabel }) =>
     reanalysis.mutate({ videoId: video.id, movementLabel }),
   );
@@ -36,7 +39,7 @@ export function MovementForm({ video, onDone }: { video: Video; onDone(): void }
       <ReanalyzeButton
         video={video}
         request={reanalysis}
-        isDisabled={normalizeMovementLabel(field.value) === video.movement_key}
+        isDisabled={!isChanged}
         onPress={submit}
       />
     </>

@@ -1,8 +1,15 @@
 import type { ScoredAnalysis } from '@clubform/domain/documents/analysis';
 import { Stack } from 'expo-router';
-import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { FullScreenPlayer } from '@/components/player/FullScreenPlayer';
 import { PlaybackControls } from '@/components/player/PlaybackControls';
 import type { ScrubberMarker } from '@/components/player/ScrubberMarkers';
@@ -45,8 +52,9 @@ export function PlayerScrollView({
   children,
 }: PlayerScrollViewProps): ReactElement {
   const layout = computePlayerLayout(useWindowDimensions(), clip?.rendition ?? null);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const [summarySize, onSummaryLayout] = useLayoutSize();
   const [viewportSize, onViewportLayout] = useLayoutSize();
   const [isFullScreen, setIsFullScreen] = useState(false);
@@ -76,6 +84,7 @@ export function PlayerScrollView({
         testID="video-detail-scroll"
         tabIndex={0}
         onLayout={onViewportLayout}
+        onScroll={onScroll}
         scrollEventThrottle={16}
         stickyHeaderIndices={[TABS_CHILD_INDEX]}
         keyboardShouldPersistTaps="handled"

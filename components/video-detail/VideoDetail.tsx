@@ -1,9 +1,9 @@
 import { formatPracticeDate } from '@clubform/domain/dates';
 import type { FeedbackTarget } from '@clubform/domain/documents/feedback';
 import type { Video } from '@clubform/domain/documents/video';
-import { router, useIsFocused } from 'expo-router';
+import { compact } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AnglesSection } from '@/components/analysis/AnglesSection';
@@ -11,7 +11,6 @@ import { FeedbackSection } from '@/components/analysis/FeedbackSection';
 import { CommentComposer } from '@/components/feedback/CommentComposer';
 import { CommentList } from '@/components/feedback/CommentList';
 import { ReactionBar } from '@/components/feedback/ReactionBar';
-import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -22,6 +21,7 @@ import { useMember } from '@/hooks/members/useMember';
 import { usePlaybackStore } from '@/hooks/playback/usePlaybackStore';
 import { selectTimeSec } from '@/stores/playbackStore';
 import { AnalysisSummary } from './AnalysisSummary';
+import { AskCoachButton } from './AskCoachButton';
 import { DetailTabs, type DetailTab } from './DetailTabs';
 import { PendingStage } from './PendingStage';
 import { PlayerScrollView, type PlayerScrollViewHandle } from './PlayerScrollView';
@@ -67,9 +67,7 @@ export function VideoDetail({ video, onDelete }: VideoDetailProps): ReactElement
     <Screen avoidsKeyboard>
       <StackHeader
         title={video.movement_label}
-        subtitle={[owner.displayName, formatPracticeDate(video.practiced_on)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={compact([owner.displayName, formatPracticeDate(video.practiced_on)]).join(' · ')}
       >
         <IconButton
           icon={Ellipsis}
@@ -130,11 +128,7 @@ export function VideoDetail({ video, onDelete }: VideoDetailProps): ReactElement
         />
       ) : (
         <BottomBar>
-          <Button
-            label="Ask AI coach"
-            icon={Sparkles}
-            onPress={() => router.push(`/videos/${video.id}/coach`)}
-          />
+          <AskCoachButton videoId={video.id} />
         </BottomBar>
       )}
       <VideoSheets video={video} analysis={analysis} actions={actions} onDelete={onDelete} />

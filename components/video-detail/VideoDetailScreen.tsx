@@ -1,23 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { OtherTeamState } from '@/components/members/OtherTeamState';
-import { BlockedContentState } from '@/components/moderation/BlockedContentState';
 import { StackHeader } from '@/components/ui/Header';
 import { navigateBack } from '@/components/ui/navigateBack';
-import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { LinkedVideoFallback } from '@/components/videos/LinkedVideoFallback';
 import { useLinkedVideo } from '@/hooks/analysis/useLinkedVideo';
 import { useOperation } from '@/hooks/queries/useOperation';
-import { useTeamSession } from '@/hooks/session/useSession';
 import { showToast } from '@/stores/toastStore';
 import { VideoDetail } from './VideoDetail';
 import { VideoDetailSkeleton } from './VideoDetailSkeleton';
 
 /** /videos/[videoId]; the optional search parameter t is the time in seconds to show. */
 export function VideoDetailScreen(): ReactElement {
-  const { videoId } = useLocalSearchParams();
-  const { team, user } = useTeamSession();
-  const query = useLinkedVideo(videoId);
+  const linkedVideo = useLinkedVideo(useLocalSearchParams().videoId);
   // The mutation lives here because the row, and with it VideoDetail, is gone before it resolves.
   const deletion = useOperation('deleteVideo');
 
@@ -26,22 +21,14 @@ export function VideoDetailScreen(): ReactElement {
     navigateBack();
   }
 
-  if (query.status === 'ready' && user.blocked_user_ids.includes(query.data.owner_id)) {
-    return (
-      <Screen>
-        <StackHeader title="Video" />
-        <BlockedContentState userId={query.data.owner_id} noun="video" />
-      </Screen>
-    );
-  }
-  if (query.status === 'ready' && query.data.team_id === team.id) {
+  if (linkedVideo.status === 'ready') {
+    const video = linkedVideo.data;
     return (
       <VideoDetail
-        key={query.data.id}
-        video={query.data}
-
+        key={video.id}
+        video={video}
         onDelete={() =>
-          deletion.mutateAsync({ videoId: query.data.id }, { onSuccess: leaveDeletedVideo })
+          deletion.mutateAsync({ videoId: video.id }, { onSuccess: leaveDeletedVideo })
         }
       />
     );
@@ -50,13 +37,11 @@ export function VideoDetailScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Video" />
-      {query.status === 'ready' && <OtherTeamState teamId={query.data.team_id} />}
-      {query.status !== 'ready' &&
-        (isDeleting ? (
-          <VideoDetailSkeleton />
-        ) : (
-          <QueryFallback query={query} skeleton={<VideoDetailSkeleton />} />
-        ))}
+      {isDeleting ? (
+        <VideoDetailSkeleton />
+      ) : (
+        <LinkedVideoFallback linkedVideo={linkedVideo} skeleton={<VideoDetailSkeleton />} />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { CompareScreen } from '@/components/compare/CompareScreen';
+import { useHasPlayerLoaded } from '@/hooks/playback/useHasPlayerLoaded';
 import { getCommentsQuery } from '@/services/feedback/comments';
 import { buildScoredAnalysis, buildScoredVideo } from '@/tests/support/analysisFixtures';
+import { FakeVideoPlayer } from '@/tests/support/fakeVideoPlayer';
 import { listRenderedComponents } from '@/tests/support/listRenderedComponents';
+import { pressButton } from '@/tests/support/pressButton';
 import { renderScreen, TEAM_ID } from '@/tests/support/renderScreen';
 import {
   listVideoQueries,
@@ -16,10 +19,6 @@ import {
 jest.mock('expo-video', () => require('@/tests/support/mockExpoVideo'));
 
 const FPS = 30;
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 function getFrameIndex(player) {
   return Math.floor(player.currentTime * FPS);
@@ -40,7 +39,7 @@ describe('seeking', () => {
 
   it("pauses on a tapped finding's frame", async () => {
     const { player } = await renderVideoDetail();
-    pressButton('Play');
+    await pressButton('Play');
 
     fireEvent.press(screen.getByText('Keep your chest up'));
 
@@ -52,7 +51,7 @@ describe('seeking', () => {
     fireEvent.press(screen.getByText('Keep your chest up'));
     expect(await screen.findByTestId('finding-highlight')).toHaveTextContent('54°');
 
-    pressButton('Next frame');
+    await pressButton('Next frame');
 
     expect(screen.queryByTestId('finding-highlight')).toBeNull();
   });
@@ -61,7 +60,7 @@ describe('seeking', () => {
     const { player } = await renderVideoDetail();
     fireEvent.press(screen.getByText('Angles'));
 
-    pressButton('Rep 1, score 94');
+    await pressButton('Rep 1, score 94');
 
     expect(getFrameIndex(player)).toBe(60);
   });
@@ -89,7 +88,7 @@ describe('seeking', () => {
   it('keeps the position in full screen', async () => {
     await renderVideoDetail({ params: { t: '7' } });
 
-    pressButton('Full screen');
+    await pressButton('Full screen');
 
     const [fullScreenPlayer] = await loadPlayers();
     expect(getFrameIndex(fullScreenPlayer)).toBe(210);
@@ -104,7 +103,7 @@ describe('playing', () => {
     const { player } = await renderVideoDetail();
     await screen.findByTestId('skeleton');
     fireEvent.press(screen.getByText(tab));
-    pressButton('Play');
+    await pressButton('Play');
 
     const rendered = listRenderedComponents(() => {
       for (const frameIndex of range(1, 20)) act(() => player.advanceTo(frameIndex / FPS));
@@ -115,7 +114,7 @@ describe('playing', () => {
 
   it('pauses when the app goes to the background', async () => {
     const { player } = await renderVideoDetail();
-    pressButton('Play');
+    await pressButton('Play');
 
     act(() =>
       AppState.addEventListener.mock.calls.forEach(
@@ -124,6 +123,27 @@ describe('playing', () => {
     );
 
     expect(player.playing).toBe(false);
+  });
+});
+
+describe('a status that the player reached before the first commit', () => {
+  it('counts as loaded when it is "readyToPlay"', () => {
+    const player = new FakeVideoPlayer('clip.mp4');
+    player.finishLoading();
+
+    const { result } = renderHook(() => useHasPlayerLoaded(player, jest.fn()));
+
+    expect(result.current).toBe(true);
+  });
+
+  it('is reported when it is "error"', () => {
+    const player = new FakeVideoPlayer('clip.mp4');
+    const onError = jest.fn();
+    player.fail('HTTP 403');
+
+    renderHook(() => useHasPlayerLoaded(player, onError));
+
+    expect(onError).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -163,10 +183,11 @@ describe('an expired URL', () => {
 });
 
 describe('Compare', () => {
-  function renderCompare(secondFields = {}) {
+  function renderCompare(secondFields = {}, options = {}) {
     const repetitions = [{ start_sec: 4, key_event_sec: 5, end_sec: 6, score: 82 }];
     serveKeypoints();
     return renderScreen(<CompareScreen />, {
+      ...options,
       params: { first: 'video-1', second: 'video-2' },
       queries: [
         ...listVideoQueries(buildScoredVideo(), buildScoredAnalysis()),
@@ -188,7 +209,7 @@ describe('Compare', () => {
     await renderCompare();
     const players = await loadPlayers();
 
-    pressButton('Next frame');
+    await pressButton('Next frame');
 
     expect(players.map(getFrameIndex)).toEqual([61, 151]);
   });
@@ -197,9 +218,15 @@ describe('Compare', () => {
     await renderCompare();
     const players = await loadPlayers();
 
-    pressButton('Next rep of clip A');
+    await pressButton('Next rep of clip A');
 
     expect(players.map(getFrameIndex)).toEqual([210, 150]);
+  });
+
+  it("hides a blocked member's clip", async () => {
+    await renderCompare({ owner_id: 'teammate' }, { user: { blocked_user_ids: ['teammate'] } });
+
+    expect(screen.getByText('This video is from someone you blocked')).toBeOnTheScreen();
   });
 
   it.each([

@@ -1,8 +1,6 @@
 import { clamp } from 'es-toolkit';
 import type { Size } from '@/lib/playback/videoLayout';
 
-export const PAGE_MARGIN = 20;
-
 const DEFAULT_VIDEO_SIZE = { width: 16, height: 9 };
 const MIN_HEIGHT_TO_WIDTH = 0.7;
 /** Leaves room on the first screen for the controls and the score. */

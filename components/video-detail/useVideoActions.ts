@@ -29,9 +29,8 @@ export interface VideoActions {
 /** What the viewer may do with video, and the sheet that is open for it. */
 export function useVideoActions(video: Video, analysis: Analysis | null): VideoActions {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const user = useUser();
   const owner = useMember(video.owner_id);
-  const isOwner = user.id === video.owner_id;
+  const isOwner = useUser().id === video.owner_id;
   const canReanalyze = isOwner && analysis !== null && video.rendition !== null;
   const hasSeveralPeople = (analysis?.detected_people?.boxes.length ?? 0) > 1;
 
@@ -57,7 +56,6 @@ export function useVideoActions(video: Video, analysis: Analysis | null): VideoA
         onPress: () => setOpenSheet('athlete'),
       },
   ]);
-  const blockVerb = user.blocked_user_ids.includes(video.owner_id) ? 'Unblock' : 'Block';
   const removals = isOwner
     ? [
         {
@@ -70,7 +68,7 @@ export function useVideoActions(video: Video, analysis: Analysis | null): VideoA
     : [
         { label: 'Report video', icon: Flag, onPress: () => setOpenSheet('report') },
         {
-          label: `${blockVerb} ${owner.displayName}`,
+          label: `Block ${owner.displayName}`,
           icon: Ban,
           onPress: () => setOpenSheet('block'),
         },

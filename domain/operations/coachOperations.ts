@@ -21,4 +21,5 @@ export const coachOperations = {
   },
   getCoachStatus: { input: z.object({}), output: coachStatusSchema },
   giveCoachConsent: { input: z.object({}), output: coachStatusSchema },
+  withdrawCoachConsent: { input: z.object({}), output: coachStatusSchema },
 } satisfies OperationDefinitions;

@@ -12,7 +12,7 @@ import {
 } from '@/stores/coachQuestionStore';
 import { useUser } from '../session/useSession';
 import { useServices } from '../useServices';
-import { getCoachStatusKey } from './useCoachStatus';
+import { getCoachStatusKey, useSetCoachStatus } from './useCoachStatus';
 
 export interface CoachQuestions {
   /** Newest first. */
@@ -33,7 +33,6 @@ export function useCoachQuestions(videoId: string, messages: CoachMessage[]): Co
   const queryClient = useQueryClient();
   const user = useUser();
   const sessionId = getCoachSessionId(videoId, user.id);
-  const queryKey = getCoachStatusKey(user.id);
   const store = useCoachQuestionStore();
   const draft = store.drafts[sessionId] ?? '';
 
@@ -47,11 +46,11 @@ export function useCoachQuestions(videoId: string, messages: CoachMessage[]): Co
     mutationFn: ({ id, body }: OpenQuestion) =>
       callOperation('askCoach', { videoId, questionId: id, question: body }),
     onMutate: (question) => saveOpenQuestion({ ...question, error: null }),
-    onSuccess: (status) => queryClient.setQueryData(queryKey, status),
+    onSuccess: useSetCoachStatus(),
     onError(error, question) {
       saveOpenQuestion({ ...question, error });
       // Another device may have used the remaining questions.
-      void queryClient.invalidateQueries({ queryKey });
+      void queryClient.invalidateQueries({ queryKey: getCoachStatusKey(user.id) });
     },
   });
 

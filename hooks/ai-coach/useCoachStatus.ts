@@ -1,5 +1,5 @@
 import type { CoachStatus } from '@clubform/domain/operations/coachOperations';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useUser } from '../session/useSession';
 import { useServices } from '../useServices';
 
@@ -20,4 +20,11 @@ export function useCoachStatus(): CoachStatus | undefined {
     refetchInterval: ({ state }) =>
       Math.max(MIN_REFETCH_INTERVAL_MS, (state.data?.resetsAtMs ?? 0) - Date.now()),
   }).data;
+}
+
+/** Returns a function that stores the status that another operation responded with. */
+export function useSetCoachStatus(): (status: CoachStatus) => void {
+  const queryClient = useQueryClient();
+  const queryKey = getCoachStatusKey(useUser().id);
+  return (status) => void queryClient.setQueryData(queryKey, status);
 }

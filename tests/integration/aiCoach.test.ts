@@ -224,6 +224,16 @@ describe('with an external model', () => {
     expect((await listMessages()).at(-1).body).toBe('Keep your chest up.');
   });
 
+  it('sends nothing after consent is withdrawn', async () => {
+    const { askQuestion, callOperation, player, requests } = await createExternalFixture();
+    await callOperation(player, 'giveCoachConsent');
+
+    await callOperation(player, 'withdrawCoachConsent');
+
+    await expect(askQuestion(player)).rejects.toMatchObject({ code: 'consent_required' });
+    expect(requests).toEqual([]);
+  });
+
   it("requires each user's own consent", async () => {
     const { callOperation, getStatus, player, teammate } = await createExternalFixture();
 
@@ -263,11 +273,14 @@ describe('coach status', () => {
     expect(await getStatus(player)).toMatchObject({ isConsentRequired: false });
   });
 
-  it.each(['getCoachStatus', 'giveCoachConsent'])('rejects a signed-out %s', async (name) => {
-    const { callOperation } = createTestBackend();
+  it.each(['getCoachStatus', 'giveCoachConsent', 'withdrawCoachConsent'])(
+    'rejects a signed-out %s',
+    async (name) => {
+      const { callOperation } = createTestBackend();
 
-    await expect(callOperation(null, name)).rejects.toMatchObject({ code: 'unauthenticated' });
-  });
+      await expect(callOperation(null, name)).rejects.toMatchObject({ code: 'unauthenticated' });
+    },
+  );
 });
 
 describe('deleteCoachSessions', () => {

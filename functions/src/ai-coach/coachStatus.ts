@@ -37,3 +37,12 @@ export async function giveCoachConsent(
   }
   return { ...status, isConsentRequired: false };
 }
+
+export async function withdrawCoachConsent(
+  context: BackendContext,
+  caller: Caller,
+): Promise<CoachStatus> {
+  const status = await getCoachStatus(context, caller);
+  await context.db.doc(`users/${caller.userId}`).update({ coach_model_consent_at: null });
+  return { ...status, isConsentRequired: status.isExternalModel };
+}

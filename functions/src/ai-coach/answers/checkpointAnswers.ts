@@ -1,8 +1,9 @@
 import type { Moment } from '@clubform/domain/documents/coachChat';
+import { getDistanceFromTarget } from '@clubform/domain/measurements';
 import { compact, lowerFirst } from 'es-toolkit';
 import { findBodyArea } from '../knowledge/bodyAreas';
 import { compilePhrases } from '../language/phrasePattern';
-import { getDistanceFromTarget, type ClipCheckpoint } from '../retrieval/clipCheckpoints';
+import type { ClipCheckpoint } from '../retrieval/clipCheckpoints';
 import { searchCheckpoints } from '../retrieval/searchCheckpoints';
 import type { Draft, Question, ScoredQuestion } from './draft';
 import { explainUnmeasured } from './unmeasuredAnswers';

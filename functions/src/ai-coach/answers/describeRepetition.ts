@@ -1,8 +1,8 @@
-import { formatMeasuredValue } from '@clubform/domain/measurements';
+import { formatMeasuredValue, getDistanceFromTarget } from '@clubform/domain/measurements';
 import type { Repetition } from '@clubform/domain/documents/analysis';
 import { formatCount } from '@clubform/domain/plural';
 import { sumBy } from 'es-toolkit';
-import { findFault, getDistanceFromTarget } from '../retrieval/clipCheckpoints';
+import { findFault } from '../retrieval/clipCheckpoints';
 import { findNamedCheckpoint } from './checkpointAnswers';
 import type { Draft, ScoredQuestion } from './draft';
 import { formatList, formatTarget, getCheckpointName } from './wording';

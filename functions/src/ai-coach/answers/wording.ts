@@ -1,10 +1,14 @@
 import type { Measurement } from '@clubform/domain/documents/analysis';
 import type { Moment } from '@clubform/domain/documents/coachChat';
-import { formatMeasuredValue, formatTargetRange } from '@clubform/domain/measurements';
+import {
+  formatMeasuredValue,
+  formatTargetRange,
+  getDistanceFromTarget,
+} from '@clubform/domain/measurements';
 import { isMovementId, MOVEMENTS } from '@clubform/domain/movements';
 import { lowerFirst } from 'es-toolkit';
 import { findDrillInstructions } from '../knowledge/drillInstructions';
-import { getDistanceFromTarget, type ClipCheckpoint } from '../retrieval/clipCheckpoints';
+import type { ClipCheckpoint } from '../retrieval/clipCheckpoints';
 
 const MAX_LISTED_REPETITION_COUNT = 4;
 const LIST_FORMAT = new Intl.ListFormat('en-GB');

@@ -21,13 +21,6 @@ export interface ClipCheckpoint {
   correction: Pick<FaultWording, 'cue' | 'drill'> | null;
 }
 
-/** Returns 0 for a value inside the target range. */
-export function getDistanceFromTarget(value: number, target: Measurement): number {
-  const shortfall = (target.target_min ?? -Infinity) - value;
-  const excess = value - (target.target_max ?? Infinity);
-  return Math.max(0, shortfall, excess);
-}
-
 export function findFault(
   value: number,
   target: Measurement,
