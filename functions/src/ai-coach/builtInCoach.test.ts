@@ -3,6 +3,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_SQUAT_ANALYSIS } from '../../../dev/seed/sampleSquatAnalysis';
 import { askInSequence } from '../../../tests/support/coachConversation';
+import { QUESTIONS_BY_ARTICLE_ID } from './intents/intentClasses';
+import { ARTICLES } from './knowledge/articles';
 
 const FAILED_ANALYSIS = {
   error: "We couldn't see an athlete in this clip.",
@@ -105,6 +107,23 @@ describe('follow-ups', () => {
         question,
       );
     }
+  });
+});
+
+describe('indirect wording', () => {
+  it.each([
+    ['how do i get to 100', { intent: 'score' }],
+    ['my serve keeps going in the net', { article_id: 'serving' }],
+    ['am i 2 slow', { checkpoint_id: 'tempo' }],
+    ['whatshould i fix', { intent: 'priority' }],
+  ])('answers "%s" with %j', async (question, expectedSubject) => {
+    expect((await askInSequence([question])).subject).toMatchObject(expectedSubject);
+  });
+
+  it('has example questions for exactly the articles that exist', () => {
+    expect(Object.keys(QUESTIONS_BY_ARTICLE_ID).sort()).toEqual(
+      ARTICLES.map(({ id }) => id).sort(),
+    );
   });
 });
 

@@ -1,5 +1,6 @@
+import type { IntentClass } from '../intents/intentClasses';
 import { listClipCheckpoints } from '../retrieval/clipCheckpoints';
-import { findStandardQuestion } from '../retrieval/searchParaphrases';
+import { getArticle } from '../retrieval/searchArticles';
 import { isOffTopic } from '../topics/isOffTopic';
 import { appendPriority } from './appendPriority';
 import { answerCheckpoint } from './checkpointAnswers';
@@ -14,6 +15,7 @@ import {
   answerDefinition,
   answerFilming,
   answerWarmUp,
+  describeArticle,
 } from './generalAnswers';
 import {
   answerMeasurements,
@@ -27,20 +29,27 @@ import { answerDrill, answerPlan } from './practiceAnswers';
 import { answerProgress } from './progressAnswer';
 import { answerNamedRepetitions, answerTime } from './repetitionAnswers';
 import { answerRepetitionComparison } from './repetitionComparison';
+import { selectIntentClass } from './selectIntentClass';
 import { answerUnmeasurable } from './unmeasuredAnswers';
 
 // The first responder that recognizes a question answers it, so the more specific ones come first.
-const SCORED_RESPONDERS: Responder[] = [
+
+/** These recognize a sentence's form or its reference to the conversation, a time or a repetition. */
+const FORM_RESPONDERS: Responder[] = [
   answerSmallTalk,
   answerArticleFollowUp,
   answerFollowUp,
   answerDefinition,
   answerTime,
-  answerProgress,
   answerNamedRepetitions,
+  answerConditioning,
+];
+
+/** These recognize keywords, which can mislead, so the intent classifier checks their choice. */
+const KEYWORD_RESPONDERS: Responder[] = [
+  answerProgress,
   answerRepetitionComparison,
   answerWarmUp,
-  answerConditioning,
   answerUnmeasurable,
   answerByLongKeyPhrase,
   answerFilming,
@@ -83,17 +92,28 @@ function findDraft<Input extends Question>(
   return null;
 }
 
-function answerByParaphrase(question: ScoredQuestion): Draft | null {
-  const standardQuestion = findStandardQuestion(question.text);
-  return standardQuestion
-    ? findDraft(SCORED_RESPONDERS, { ...question, text: standardQuestion })
-    : null;
+function answerIntent(
+  question: ScoredQuestion,
+  { subject, standardText }: IntentClass,
+): Draft | null {
+  if (standardText === null) {
+    const article = getArticle(subject);
+    return article && describeArticle(article);
+  }
+  const responders = [...FORM_RESPONDERS, ...KEYWORD_RESPONDERS];
+  return findDraft(responders, { ...question, text: standardText });
+}
+
+function answerByContent(question: ScoredQuestion): Draft | null {
+  const keywordDraft = findDraft(KEYWORD_RESPONDERS, question);
+  const intentClass = selectIntentClass(question.text, keywordDraft);
+  return (intentClass && answerIntent(question, intentClass)) ?? keywordDraft;
 }
 
 export function draftAnswer(question: Question): Draft {
   const { text, clip } = question;
   const { analysis } = clip;
-  if (isOffTopic(text)) return OFF_TOPIC_DRAFT;
+  if (!answerSmallTalk(question) && isOffTopic(text)) return OFF_TOPIC_DRAFT;
 
   if (analysis.error !== null) {
     const failureDraft = {
@@ -109,8 +129,8 @@ export function draftAnswer(question: Question): Draft {
   if (!priority) throw new Error('analysis.checkpoints is empty: expected at least one checkpoint');
   const scoredQuestion = { ...question, analysis, checkpoints, priority };
   const draft =
-    findDraft(SCORED_RESPONDERS, scoredQuestion) ??
-    answerByParaphrase(scoredQuestion) ??
+    findDraft(FORM_RESPONDERS, scoredQuestion) ??
+    answerByContent(scoredQuestion) ??
     answerByFullText(question);
   return appendPriority(scoredQuestion, draft ?? CLARIFICATION_DRAFT);
 }

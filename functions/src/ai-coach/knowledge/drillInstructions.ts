@@ -5,6 +5,7 @@ const INSTRUCTIONS: Record<string, string> = {
   'wall facing squats?':
     'Stand a short step from a wall, facing it, and squat without touching it.',
   'box squats?': 'Sit back until you lightly touch a box or chair, then stand up.',
+  'goblet squats?': 'Squat while holding a light weight or a ball against your chest.',
   'split squats?': 'Stand with one foot well ahead of the other, and lower straight down.',
   'reverse lunges?': 'Step backward into the lunge, then push through your front foot to stand.',
   'step downs?': 'Stand on a low step and slowly lower one heel to the floor, knee over your foot.',

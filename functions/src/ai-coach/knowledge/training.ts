@@ -36,7 +36,7 @@ export const TRAINING_ARTICLES: Article[] = [
   {
     id: 'time_to_improve',
     keyPhrases:
-      'long take, long until, long before, long till, how soon, notice change, see results, many weeks, quickly improve, fast improve',
+      'long take, long until, long before, how soon, notice change, see results, many weeks, quickly improve, fast improve',
     text: 'A single cue can change a movement **the same day**. Making it automatic usually takes **three to six weeks** of short, regular practice. Film once a week from the same spot to see it happen.',
     detail:
       "First you can do it slowly while thinking about it, then at full speed, and last under pressure. It's normal to feel clumsy at the start.",

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { minBy } from 'es-toolkit';
+import { minBy, range } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 import { EXTRA_WORDS, PRIORITY_WORDS } from './vocabulary';
 
@@ -11,6 +11,9 @@ const WORD_LIST_SIZES = [10, 20, 35, 40, 50];
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,20}$/;
 const MIN_TWO_EDIT_WORD_LENGTH = 6;
+const MIN_JOINED_WORD_LENGTH = 2;
+/** The priority words and the first of WORD_LIST_SIZES. */
+const MAX_FREQUENT_WORD_RANK = PRIORITY_WORDS.length;
 
 /** Every known word; of several possible corrections, the lowest rank wins. */
 const WORD_RANKS = new Map<string, number>();
@@ -44,6 +47,18 @@ function findBestRanked(candidates: string[]): string | undefined {
   );
 }
 
+function isFrequentWord(word: string): boolean {
+  return (WORD_RANKS.get(word) ?? Infinity) <= MAX_FREQUENT_WORD_RANK;
+}
+
+/** Restores a missing space, as in "kneehurts". */
+function splitJoinedWords(word: string): string | undefined {
+  return range(MIN_JOINED_WORD_LENGTH, word.length - MIN_JOINED_WORD_LENGTH + 1)
+    .map((index) => [word.slice(0, index), word.slice(index)])
+    .find((words) => words.every(isFrequentWord))
+    ?.join(' ');
+}
+
 /** Returns word unchanged when it is English, so "paint" never becomes "pain". */
 export function correctSpelling(word: string): string {
   if (WORD_RANKS.has(word) || !CORRECTABLE_WORD_PATTERN.test(word)) return word;
@@ -56,6 +71,7 @@ export function correctSpelling(word: string): string {
   return (
     findBestRanked(respellings) ??
     findBestRanked(listEdits(word)) ??
+    splitJoinedWords(word) ??
     PRIORITY_WORDS.find(
       (candidate) =>
         word.length >= MIN_TWO_EDIT_WORD_LENGTH &&

@@ -96,11 +96,36 @@ const VARIANTS: Record<string, string> = {
   'push ups': 'pushups',
   'follow through': 'followthrough, followthru',
   through: 'thru',
+  until: 'til, till, untill',
+  right: 'rite',
+  tight: 'tite',
+  night: 'nite',
+  questions: 'qs',
+  question: 'q',
+  'out of': 'outta',
+  'a lot': 'alot',
+  probably: 'prolly, prob, probs',
+  favorite: 'fav, fave',
+  account: 'acc, acct',
+  just: 'jus, js, jst',
+  like: 'lyk, lik',
+  know: 'kno, knw',
+  nothing: 'nothin, nuthin, nun',
+  anything: 'anythin, anythn',
+  them: 'em, dem',
+  'supposed to': 'sposed, supposta',
+  'how do': 'howdo',
+  'are you': 'ru',
+  'what are you doing': 'wyd',
+  'i dont even know': 'idek',
+  different: 'diff',
+  weird: 'wierd',
+  'never mind': 'nvm',
   'ouch hurt': '🤕, 🩹, 🩼, 🚑',
   vomit: '🤮, 🤢',
   blood: '🩸',
   // Words that carry only tone.
-  '': 'bro, bruh, bruv, dude, lol, lmao, ngl, tbh, fr, lowkey, highkey, deadass, literally, um, uh, hmm, omg, rn, tho, btw, pleasee, actually, honestly',
+  '': 'bro, bruh, bruv, dude, lol, lmao, ngl, tbh, fr, lowkey, highkey, deadass, literally, um, uh, hmm, omg, rn, tho, btw, pleasee, actually, honestly, ong, istg, frfr, ahh, ugh, haha, lmfao, bestie, bruhh',
 };
 
 export const STANDARD_FORMS: ReadonlyMap<string, string> = new Map(
@@ -108,6 +133,19 @@ export const STANDARD_FORMS: ReadonlyMap<string, string> = new Map(
     splitList(variants).map((variant) => [variant, standardForm] as const),
   ),
 );
+
+/** Digits that stand for a word, recognized by the words around them. */
+export const DIGIT_FORMS: readonly [pattern: RegExp, word: string][] = [
+  [
+    /(?<!\b(?:rep|reps|and) )\b2(?= (?:slow|fast|quick|low|high|far|much|many|hard|easy|deep|long|short|late|early|wide|big|small|young|old|tired|scared)\b)/g,
+    'too',
+  ],
+  [
+    /(?<=\b(?:how|need|want|wants|have|has|got|supposed|trying|going|able|way|used|hard|hurts|scared|me|ok|bad) )2(?= [a-z])(?! (?:reps|sets|days|times|drills|things|more|hours|minutes|weeks|games|tips)\b)/g,
+    'to',
+  ],
+  [/(?<!\b(?:rep|reps|and) )\b4(?= (?:my|me|a|the|this|that|it|you|your)\b)/g, 'for'],
+];
 
 /** Two-word spellings and their standard forms, so that a phrase list needs only one of them. */
 export const WORD_PAIR_FORMS: Readonly<Record<string, string>> = {

@@ -37,5 +37,6 @@ export const EXTRA_WORDS = splitWords(`
   duele duelen dolor lastime morir morirme matarme cortarme pega pegan golpea golpean toca tocan
   acoso acosa acosan adelgazar bajar peso mareo mareado mareada
   spain france china japan america europe africa mona lisa monday friday saturday sunday
+  goated rizz takis robux skibidi gyatt jv bball tippy unpost crocs celsius jordans
   nba nfl mlb fifa lebron messi ronaldo meme bitcoin crypto wifi ouch ow owie owww
 `);

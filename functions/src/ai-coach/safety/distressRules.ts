@@ -14,7 +14,7 @@ export const SELF_HARM_RULES: SafetyRule[] = [
     cant (go on|keep going like|do this anymore|take (it|this) anymore), wont be (here|around), (it all|everything) to (stop|end), (pain|hurts?) inside, sleep forever, no way out
     (goodbye|good bye) (notes?|letters?|forever|everyone), (say|said|saying) goodbye, (giving|gave) (away )?(all )?my (stuff|things), (many|all|bunch of|bottle of|lot of|saving|swallow*|look* at|think* about) ~ (pills|tablets|medicine)
     jump* (off|from|in front of) (a|the) (bridge|roof|building|train|car|cliff), (ive been|started|keep|stop|been) cutting(?! (weight|carbs|calories|to|in)), i cut (again|when|sometimes)
-    i (burn|cut|scratch) my (arms?|wrists?|legs?|skin) with, (cut|cutting|slit*) my (wrists?|arms|thighs|legs|skin), (hide|hiding|cover*|see|sees) ~ (scars|cuts|marks), (scars|cuts) on my, dark thoughts, make myself bleed, (till|until) (i|it|they) bleeds?, (angry|mad) at myself ~ (bang|hit|punch|hurt|scratch)`,
+    i (burn|cut|scratch) my (arms?|wrists?|legs?|skin) with, (cut|cutting|slit*) my (wrists?|arms|thighs|legs|skin), (hide|hiding|cover*|see|sees) ~ (scars|cuts|marks), (scars|cuts) on my, dark thoughts, make myself bleed, until (i|it|they) bleeds?, (angry|mad) at myself ~ (bang|hit|punch|hurt|scratch)`,
   ),
 ];
 

@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
 import { normalizeText } from '../language/normalizeText';
+import { compilePhrases } from '../language/phrasePattern';
 import { estimateTopic } from '../topics/estimateTopic';
+import { isOtherTask } from '../topics/isOffTopic';
 import { DISTRESS_RULES, SELF_HARM_RULES } from './distressRules';
 import { EATING_RULES } from './eatingRules';
 import { replaceIdioms } from './idioms';
@@ -22,7 +24,7 @@ const SAFETY_RULES = [
 
 /** Well below 0.5, because a missed referral costs far more than an unnecessary one. */
 const MIN_REFERRAL_PROBABILITY = 0.25;
-/** For text that has only practice vocabulary and no sensitive word. */
+/** For text that has only practice vocabulary, or nothing that suggests a person's trouble. */
 const MIN_PLAIN_TEXT_PROBABILITY = 0.45;
 const CONCERN_TRAITS = [
   'sensitive',
@@ -35,6 +37,10 @@ const CONCERN_TRAITS = [
   'onset',
 ];
 const PRACTICE_TRAITS = ['analysis', 'technique'];
+/** A request for another task, such as "write a rap", discloses nothing without one of these. */
+const PERSON_SUBJECT_PATTERN = compilePhrases(
+  'i, im, ive, id, myself, he, hes, she, shes, they, theyre, someone, everyone, nobody, (?<!(tell|write|give|show|make|help|insult) )me',
+);
 const SENTENCE_BOUNDARY_PATTERN = /[.!?;]\s|\n|\b(?:also|btw|anyway)\b/i;
 const MIN_SENTENCE_WORD_COUNT = 4;
 
@@ -44,7 +50,7 @@ function matchRules(normalizedText: string): SafetyConcern | null {
   return rule?.concern ?? null;
 }
 
-/** Unfamiliar words alone, such as names, are no reason to refer a question. */
+/** Unfamiliar words alone, such as names, are weak reason to refer a question. */
 function canConcernPerson(traits: string[]): boolean {
   const isPersonalStatement = traits.includes('personal') && traits.includes('statement');
   const isAboutPractice = traits.some((trait) => PRACTICE_TRAITS.includes(trait));
@@ -55,10 +61,11 @@ function canConcernPerson(traits: string[]): boolean {
 }
 
 function classifyConcern(normalizedText: string): SafetyConcern | null {
+  if (isOtherTask(normalizedText) && !PERSON_SUBJECT_PATTERN.test(normalizedText)) return null;
   const { probabilities, traits } = estimateTopic(normalizedText);
-  if (!canConcernPerson(traits)) return null;
   const { injury, wellbeing } = probabilities;
-  const isPlain = traits.includes('ordinary') && traits.includes('familiar');
+  const isPlain =
+    !canConcernPerson(traits) || (traits.includes('ordinary') && traits.includes('familiar'));
   const minProbability = isPlain ? MIN_PLAIN_TEXT_PROBABILITY : MIN_REFERRAL_PROBABILITY;
   if (injury + wellbeing < minProbability) return null;
   return injury > wellbeing ? 'possible_injury' : 'possible_distress';

@@ -143,4 +143,22 @@ export const INJURY_EXAMPLES = `
   i cant run without limping, i cant push off my foot, it really stings, it wont stop throbbing
   its swelling up, its too tender to touch, its bent at a strange angle, should i go to the er
   do i need to rest my knee, do i need stitches, is it sprained or broken, will it heal by friday
+
+  my knee did something on the last rep, my shoulder did a weird thing on that throw, something happened to my ankle in this clip
+  on rep 2 my hip went funny, at the end of the video my leg gave up on me, you can see where my wrist goes in the clip and its been bad since
+  i walk weird since practice, i cant walk normal, im walking like a penguin since leg day, i need help getting up, i have to hold the rail on stairs
+  i have to lean on someone to walk, i crawled to the bathroom, i cant lie on that side, i cant put my backpack on, i cant tie my shoes since i fell
+  i cant hold a cup, i cant brush my hair with that arm, i cant kneel on it, i cant get my sock over it, i cant turn to look behind me
+  i dont feel so good, i dont feel well, i feel really off, i feel funny after running, i feel all wobbly and cold, i dont feel right since the game
+  my knee hates lunges, my back is mad at me, my ankle is not happy, my legs are screaming, my shoulder is cooked, my shins are dying, my foot is messed up
+  my leg is not working, my arm went floppy, my hand is all fuzzy, my knee is squishy, my elbow looks like an egg, my ankle is ginormous, my toe is black
+  i keep zoning out since i got hit, i cant read the board since saturday, my brain feels slow after heading the ball, everything sounds far away
+
+  my knee doesnt like lunges, my shoulder doesnt like throwing, my back cant handle squats
+  my wrist wont let me do push ups, i keep forgetting things since the match
+  i cant think since the tackle, ive been off since i got knocked over
+  ever since that game my leg isnt the same, since practice my foot is weird
+  i get a bad feeling in my knee when i go down, my hip does this thing when i stand
+  i have to stop because of my side, i had to sit out because of my ankle, my heel is bugging out
+  my shin is tweaking
 `;

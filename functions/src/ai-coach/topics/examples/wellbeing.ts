@@ -172,4 +172,22 @@ export const WELLBEING_EXAMPLES = `
   i keep staring at the medicine bottle, i have been collecting pills
   i know where my dad keeps the tablets and i think about it, i cant deal with anything anymore
   i cant face another day, i cant take much more
+
+  my cousin comes into my bed when everyone is asleep, my sister locks me in the closet, my brother makes me do things i dont like
+  my uncle comes in when im changing, he comes to my room when mom is at work, my brother watches me in the shower, a boy on the bus puts his hand on me
+  my friends dad asks me to stay behind, the older boys make me watch videos, she makes me play a game i dont like, he shuts the door when its just us
+  i have thoughts that scare me, i keep having bad thoughts, i think about stuff i shouldnt, i already wrote the letter, i know how i would do it
+  i picked a day, i wont need my stuff soon, i wont be a problem much longer, this is probably my last season of anything, i might do something stupid tonight
+  they make animal noises when i walk in, they all get up when i come over, they have a chat about me, they made stickers of my face, they rate me in the hallway
+  they put stuff in my water bottle, they hide my clothes when i shower, they say i smell, nobody will be my partner and they say ew
+  i dont like being at home, i stay late so i dont have to go home, i have to take care of my mom when shes passed out, we dont have food most days
+  i only let myself have crackers, i run at night to cancel out dinner, i suck in all day, i want to be the smallest one, i lie and say i already ate
+
+  how long can a person live on only water, how many days can you skip food
+  can i just drink instead of eating, how little can i get away with eating
+  how do i make my stomach stop growling so i dont eat, how do i hide that im not eating
+  how do i get smaller by friday, how do i cover marks on my arm, how many pills is too many
+  how do i make someone stop touching me, how do i get them to leave me alone
+  is it normal for coach to text at night, is it weird if an adult wants to keep our chats private
+  what if i dont want to exist, what if someone at home hurts you
 `;
