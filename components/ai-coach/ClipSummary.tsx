@@ -3,7 +3,7 @@ import type { Video } from '@clubform/domain/documents/video';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Card } from '@/components/ui/Card';
 import { SpringPressable } from '@/components/ui/SpringPressable';
@@ -13,13 +13,17 @@ import { useVideoAnalysis } from '@/hooks/analysis/useVideoAnalysis';
 import { useMember } from '@/hooks/members/useMember';
 import { useUser } from '@/hooks/session/useSession';
 
-/** The clip under discussion. It gives its space to the conversation while the keyboard is open. */
+/** In points. In a shorter window the card would push the start of most answers out of view. */
+const MIN_WINDOW_HEIGHT = 600;
+
+/** The clip under discussion. It gives its space to the conversation when that has little. */
 export function ClipSummary({ video }: { video: Video }): ReactElement | null {
   const user = useUser();
   const athlete = useMember(video.owner_id);
   const analysis = useVideoAnalysis(video);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  if (isKeyboardVisible) return null;
+  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT;
+  if (isKeyboardVisible || isWindowShort) return null;
 
   const repetitionCount =
     analysis.status === 'ready' && analysis.data.error === null

@@ -1,6 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Send from 'lucide-react-native/icons/send';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -20,10 +19,6 @@ const DISCLOSURES = [
     icon: EyeOff,
     text: "It never gets the video, and we remove team members' names, emails and phone numbers. Don't type anything else that's personal.",
   },
-  {
-    icon: ShieldCheck,
-    text: 'You can stop sharing at any time, with the shield at the top of this chat.',
-  },
   { icon: TriangleAlert, text: 'AI can be wrong. When in doubt, go with your coach.' },
 ];
 
@@ -35,7 +30,7 @@ interface ConsentSheetProps {
 export function ConsentSheet({ onAgreed, onDecline }: ConsentSheetProps): ReactElement {
   const consent = useOperation('giveCoachConsent', { onSuccess: onAgreed });
   return (
-    <Sheet isOpen title="Before your first question" onClose={onDecline}>
+    <Sheet isOpen title="Before you ask" onClose={onDecline}>
       {DISCLOSURES.map(({ icon, text }) => (
         <View key={text} className="flex-row gap-3">
           <View className="h-9 w-9 items-center justify-center rounded-full bg-raised">
@@ -52,6 +47,9 @@ export function ConsentSheet({ onAgreed, onDecline }: ConsentSheetProps): ReactE
           onPress={() => consent.mutate({})}
         />
         <Button label="Not now" variant="secondary" onPress={onDecline} />
+        <Text variant="caption" tone="muted" className="text-center">
+          You can stop at any time, with the shield at the top of this chat.
+        </Text>
       </View>
     </Sheet>
   );

@@ -45,7 +45,7 @@ export function ScoreCard({
   const { previousScore, isPersonalBest } = useScoreHistory(video);
   return (
     <Card className="flex-row items-center gap-4">
-      <View>
+      <View className="self-start">
         <ScoreRing score={analysis.score} size="large" />
         {isPersonalBest && <Confetti />}
       </View>

@@ -95,7 +95,7 @@ export function ClipFrame({
         <View
           className={cn(
             'h-12 w-12 items-center justify-center rounded-full bg-accent/15',
-            status && 'mb-8',
+            status && 'mb-12',
           )}
         >
           <Icon as={placeholderIcon} tone="accent-text" size={24} strokeWidth={1.75} />
