@@ -10,4 +10,4 @@ export const POINTER_STYLES = StyleSheet.create({
 });
 
 /** The controls share one row of fixed height, which larger text would overflow at 320 pt. */
-export const MAX_CONTROL_FONT_SCALE = 1.15;
+export const MAX_CONTROL_FONT_SCALE = 1.1;

@@ -19,7 +19,7 @@ const CONTENT_STYLE = { paddingHorizontal: 14, paddingTop: 4 };
 const NO_POSITION_ANCHOR = { disabled: true };
 
 function isAwaitingAnalysis(item: GridItem, userId: string): boolean {
-  if (item.kind === 'upload') return true;
+  if (item.kind === 'upload') return item.upload.status === 'pending';
   const { owner_id, status } = item.video;
   return owner_id === userId && (status === 'uploaded' || status === 'analyzing');
 }

@@ -147,6 +147,14 @@ describe('VideosScreen for a coach', () => {
     expect(screen.queryByText('Squat')).toBeNull();
   });
 
+  it('names the selected player in the header', async () => {
+    await renderAsCoach();
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Jun' }));
+
+    expect(await screen.findByText('1 clip · Jun Tanaka')).toBeOnTheScreen();
+  });
+
   it('says when no clip needs feedback', async () => {
     await renderAsCoach();
 

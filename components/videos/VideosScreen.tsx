@@ -1,4 +1,5 @@
 import { formatCount } from '@clubform/domain/plural';
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { useMember } from '@/hooks/members/useMember';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { useVideoGrid, type VideoGridData } from '@/hooks/videos/useVideoGrid';
 import type { VideoFilter } from '@/services/videos/videoQueries';
@@ -39,13 +41,16 @@ export function VideosScreen(): ReactElement {
   });
   const filter = isCoach ? coachFilter : { ownerId: user.id, needsFeedback: false };
   const grid = useVideoGrid(filter);
+  // The selected chip can be scrolled out of view, so the header names the player too.
+  const owner = useMember(filter.ownerId ?? user.id);
+  const overline = compact([
+    grid.items.length > 0 ? formatClipCount(grid) : team.name,
+    owner.userId !== user.id && owner.displayName,
+  ]).join(' · ');
 
   return (
     <Screen>
-      <TabHeader
-        title="Videos"
-        overline={grid.items.length > 0 ? formatClipCount(grid) : team.name}
-      >
+      <TabHeader title="Videos" overline={overline}>
         <IconButton
           icon={Upload}
           label="Upload a clip"

@@ -25,15 +25,6 @@ export const answerSubjectSchema = z.object({
 });
 export type AnswerSubject = z.infer<typeof answerSubjectSchema>;
 
-/** coach_sessions/{analysisId}_{userId} */
-export const coachSessionSchema = z.object({
-  id: idSchema,
-  analysis_id: idSchema,
-  user_id: idSchema,
-  team_id: idSchema,
-  created_at: timestampSchema,
-});
-
 /** coach_messages/{messageId} */
 export const coachMessageSchema = z.object({
   id: idSchema,
@@ -54,6 +45,7 @@ export const coachMessageSchema = z.object({
 });
 export type CoachMessage = z.infer<typeof coachMessageSchema>;
 
+/** The id of a document in coach_sessions, which only the backend writes. */
 export function getCoachSessionId(analysisId: string, userId: string): string {
   return `${analysisId}_${userId}`;
 }

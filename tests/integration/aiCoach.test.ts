@@ -31,7 +31,10 @@ async function createCoachFixture(model = builtInCoach) {
   }
   const getStatus = (userId) => backend.callOperation(userId, 'getCoachStatus');
   const getLastRequest = () => answerQuestion.mock.lastCall[0];
-  const helpers = {
+  return {
+    ...backend,
+    ...team,
+    videoId,
     askQuestion,
     listMessages,
     getStatus,
@@ -39,7 +42,6 @@ async function createCoachFixture(model = builtInCoach) {
     storeVideo,
     answerQuestion,
   };
-  return { ...backend, ...team, videoId, ...helpers };
 }
 
 async function createExternalFixture() {
