@@ -20,3 +20,6 @@ export const TYPE_SCALE = {
 
 /** Large system text is honoured up to this factor, beyond which controls would overlap. */
 export const MAX_FONT_SCALE = 1.6;
+
+/** The limit for figures and titles, which are large already and would break inside words. */
+export const MAX_DISPLAY_FONT_SCALE = 1.25;

@@ -3,13 +3,18 @@ import { create } from 'zustand';
 
 export interface Toast {
   message: string;
-  tone: 'success' | 'danger';
+  tone: 'success' | 'danger' | 'muted';
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export function showToast(message: string): void {
   useToastStore.setState({ toast: { message, tone: 'success' } });
+}
+
+/** For news that is neither a success nor a failure. */
+export function showInfoToast(message: string): void {
+  useToastStore.setState({ toast: { message, tone: 'muted' } });
 }
 
 export function showErrorToast(error: unknown): void {

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackHeader } from '@/components/ui/Header';
 import { Headline } from '@/components/ui/Headline';
-import { FormContent, Screen } from '@/components/ui/Screen';
+import { FormContent, Screen, ScrollContent } from '@/components/ui/Screen';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useServices } from '@/hooks/useServices';
 import { requestPasswordReset } from '@/services/account/authentication';
@@ -36,14 +36,16 @@ export function ResetPasswordScreen(): ReactElement {
     <Screen>
       <StackHeader title="" onBack={returnToSignIn} />
       {request.isSuccess ? (
-        <EmptyState
-          icon={MailCheck}
-          title="Check your email"
-          description={`If ${request.variables} has an account, a link to choose a new password is on its way. Look in spam too.`}
-        >
-          <Button label="Back to sign in" size="pill" onPress={returnToSignIn} />
-          <Button label="Use another email" variant="ghost" size="pill" onPress={request.reset} />
-        </EmptyState>
+        <ScrollContent className="px-0">
+          <EmptyState
+            icon={MailCheck}
+            title="Check your email"
+            description={`If ${request.variables} has an account, a link to choose a new password is on its way. Look in spam too.`}
+          >
+            <Button label="Back to sign in" size="pill" onPress={returnToSignIn} />
+            <Button label="Use another email" variant="ghost" size="pill" onPress={request.reset} />
+          </EmptyState>
+        </ScrollContent>
       ) : (
         <FormContent>
           <Headline

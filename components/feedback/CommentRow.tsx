@@ -28,10 +28,10 @@ export function CommentRow({ comment, onOpenMenu, onSeek }: CommentRowProps): Re
         <Avatar profile={author} size={32} />
       </View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2 pr-9">
+        <View className="flex-row flex-wrap items-center gap-x-2 pr-9">
           <MemberName profile={author} />
           {!outboxEntry && (
-            <Text variant="caption" tone="muted" className="shrink-0">
+            <Text variant="caption" tone="muted">
               {formatTimestamp(comment.created_at)}
             </Text>
           )}

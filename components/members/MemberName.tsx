@@ -5,11 +5,11 @@ import { Text } from '@/components/ui/Text';
 import type { MemberProfile } from '@/hooks/members/useMember';
 import { CoachBadge } from './CoachBadge';
 
-/** A name on one line, with the badge when the membership says coach. */
+/** A name on one line. The coach badge follows it, on a second line when both do not fit. */
 export function MemberName({ profile }: { profile: MemberProfile }): ReactElement {
   if (profile.displayName === '') return <SkeletonBlock className="my-1 h-3.5 w-24" />;
   return (
-    <View className="shrink flex-row items-center gap-2">
+    <View className="shrink flex-row flex-wrap items-center gap-x-2">
       <Text
         variant="strong"
         tone={profile.hasLeft ? 'muted' : 'foreground'}

@@ -16,16 +16,16 @@ export function ProfileHeader(): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const isLongName = profile.displayName.length > MAX_HEADING_NAME_LENGTH;
   return (
-    <View className="flex-row items-center gap-4 pb-1.5 pt-3">
-      <Avatar profile={profile} size={68} />
+    <View className="flex-row items-center gap-3.5 pb-1.5 pt-3">
+      <Avatar profile={profile} size={isLongName ? 48 : 68} />
       <View className="flex-1 gap-1">
-        <Text role="heading" variant={isLongName ? 'subheading' : 'heading'}>
+        <Text role="heading" numberOfLines={3} variant={isLongName ? 'subheading' : 'heading'}>
           {profile.displayName}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           {profile.isCoach ? <CoachBadge /> : <Badge label="Player" />}
           {profile.position && (
-            <Text variant="caption" tone="muted" className="shrink">
+            <Text variant="caption" tone="muted" numberOfLines={2} className="shrink">
               {profile.position}
             </Text>
           )}

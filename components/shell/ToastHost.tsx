@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +10,7 @@ import { useAnnouncement } from '@/hooks/platform/useAnnouncement';
 import { hideToast, useToastStore } from '@/stores/toastStore';
 
 const TOAST_DURATION_MS = 3500;
+const ICONS = { success: CircleCheck, danger: CircleAlert, muted: Info };
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
@@ -23,13 +25,9 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-5 items-center" style={{ top: top + 12 }}>
-      <View className="flex-row items-center gap-2 rounded-2xl border border-border bg-raised px-4 py-3">
-        <Icon
-          as={toast.tone === 'success' ? CircleCheck : CircleAlert}
-          tone={toast.tone}
-          size={18}
-        />
+    <View className="pointer-events-none absolute inset-x-3" style={{ top: top + 6 }}>
+      <View className="min-h-[52px] flex-row items-center gap-2.5 rounded-2xl border border-border bg-raised px-4 py-3">
+        <Icon as={ICONS[toast.tone]} tone={toast.tone} size={18} />
         <Text role="status" variant="label" className="shrink">
           {toast.message}
         </Text>

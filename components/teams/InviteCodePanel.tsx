@@ -23,7 +23,7 @@ export function InviteCodePanel({
 }: InviteCodePanelProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-between rounded-xl bg-raised py-3 pl-3.5 pr-1">
-      <View>
+      <View className="pr-3">
         <Text variant="caption" tone={isExpired ? 'danger' : 'muted'}>
           {caption}
         </Text>
@@ -37,7 +37,7 @@ export function InviteCodePanel({
           {formatInviteCode(code)}
         </Text>
       </View>
-      <View className="flex-row">
+      <View className="-ml-3 flex-row">
         {!isExpired && <IconButton icon={Copy} label="Copy code" onPress={() => copyText(code)} />}
         {children}
       </View>

@@ -14,8 +14,8 @@ export function TeamCard(): ReactElement {
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-32">
           <Text variant="subheading">{team.name}</Text>
           <Text variant="caption" tone="muted">
             {describeTeam(team)}

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '@/components/members/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { RowListSkeleton } from '@/components/ui/Skeleton';
@@ -40,7 +41,13 @@ function TeamRow({ teamId, onClose }: { teamId: string; onClose(): void }): Reac
       }
       label={team.data.name}
       description={describeTeam(team.data)}
-      trailing={isActive ? <Badge label="Current" icon={Check} tone="accent-text" /> : undefined}
+      trailing={
+        isActive ? (
+          <View role="img" aria-label="Current">
+            <Icon as={CircleCheck} tone="accent-text" />
+          </View>
+        ) : undefined
+      }
       onPress={() => {
         onClose();
         if (!isActive) switchTeam(teamId);

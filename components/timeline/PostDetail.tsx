@@ -47,8 +47,8 @@ export function PostDetail({ post, onOpenMenu }: PostDetailProps): ReactElement 
           </Text>
           <ReactionBar target={target} counts={post} />
         </Card>
-        {post.author_id === user.id && <PushPrompt category="comments" />}
         <CommentList target={target} />
+        {post.author_id === user.id && <PushPrompt category="comments" className="mt-2" />}
       </ScrollView>
       <CommentComposer
         target={target}

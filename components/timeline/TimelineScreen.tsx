@@ -11,7 +11,7 @@ import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useTeamSession } from '@/hooks/session/useSession';
 import { useTimeline } from '@/hooks/timeline/useTimeline';
 import { PostList } from './PostList';
@@ -35,13 +35,15 @@ function TimelineContent({
     return <QueryFallback query={query} skeleton={skeleton} />;
   }
   return (
-    <EmptyState
-      icon={Megaphone}
-      title="No posts yet — share today's practice."
-      description="Only your teammates and coaches can see what you post."
-    >
-      <Button label="Write a post" variant="tinted" size="pill" onPress={openNewPost} />
-    </EmptyState>
+    <ScrollContent className="px-0">
+      <EmptyState
+        icon={Megaphone}
+        title="No posts yet — share today's practice."
+        description="Only your teammates and coaches can see what you post."
+      >
+        <Button label="Write a post" variant="tinted" size="pill" onPress={openNewPost} />
+      </EmptyState>
+    </ScrollContent>
   );
 }
 

@@ -21,7 +21,16 @@ export function VideoPicker({ onPick, onUpload }: VideoPickerProps): ReactElemen
   const { user, team } = useTeamSession();
   const query = useLiveQuery(getUserVideosQuery(team.id, user.id));
   if (query.status !== 'ready') {
-    return <QueryFallback query={query} skeleton={<RowListSkeleton rowCount={3} />} />;
+    return (
+      <QueryFallback
+        query={query}
+        skeleton={
+          <ListGroup>
+            <RowListSkeleton rowCount={3} />
+          </ListGroup>
+        }
+      />
+    );
   }
 
   const videos = query.data.filter((video) => video.status !== 'uploading');

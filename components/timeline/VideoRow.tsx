@@ -15,7 +15,7 @@ export function VideoRow({ video, ...rowProps }: VideoRowProps): ReactElement {
   const details = [
     formatPracticeDate(video.practiced_on),
     formatPlaybackTime(video.duration_s),
-    video.score === null ? describeVideoStatus(video) : `Score ${video.score}`,
+    video.score === null ? describeVideoStatus(video) : `Score\u00A0${video.score}`,
   ];
   return (
     <ListRow

@@ -14,7 +14,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, description, children }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-10">
+    <View className="grow items-center justify-center gap-2 px-8 py-6">
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-accent/15">
         <Icon as={icon} tone="accent-text" size={28} strokeWidth={1.75} />
       </View>

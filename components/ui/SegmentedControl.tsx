@@ -39,7 +39,11 @@ export function SegmentedControl<Value extends string | number>({
                 isSelected && 'bg-raised',
               )}
             >
-              <Text variant="label" tone={isSelected ? 'foreground' : 'muted'} numberOfLines={1}>
+              <Text
+                variant="label"
+                tone={isSelected ? 'foreground' : 'muted'}
+                className="text-center"
+              >
                 {option.label}
               </Text>
             </View>

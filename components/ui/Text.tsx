@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { MAX_FONT_SCALE } from '@/constants/typography';
+import { MAX_DISPLAY_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
 import { cn } from '@/lib/classNames';
 
 const getTextClasses = cva('', {
@@ -53,9 +53,10 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const isDisplayText = variant === 'figure' || variant === 'title' || variant === 'heading';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isDisplayText ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       className={cn(getTextClasses({ variant, tone }), className)}
       style={[isNumeric && TABULAR_NUMBERS, style]}
       {...props}

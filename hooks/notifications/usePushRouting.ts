@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { getNotificationPath } from '@/services/notifications/notificationPath';
 import { markNotificationRead } from '@/services/notifications/notificationWrites';
 import { switchTeam } from '@/stores/sessionStore';
-import { showToast } from '@/stores/toastStore';
+import { showInfoToast } from '@/stores/toastStore';
 import { useServices } from '../useServices';
 
 /** Opens the target of a tapped push, and hides pushes about the screen that is already open. */
@@ -17,7 +17,7 @@ export function usePushRouting(user: User | null): void {
   const openTarget = useEffectEvent((data: PushData) => {
     if (data.user_id !== user?.id) return;
     if (!user.team_ids.includes(data.team_id)) {
-      showToast("You're no longer in that team.");
+      showInfoToast("You're no longer in that team.");
       return;
     }
     markNotificationRead(db, data.id).catch(console.error);

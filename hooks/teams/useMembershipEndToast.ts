@@ -1,6 +1,6 @@
 import type { Team } from '@clubform/domain/documents/team';
 import { use, useEffect, useRef } from 'react';
-import { showToast } from '@/stores/toastStore';
+import { showInfoToast } from '@/stores/toastStore';
 import { TeamSessionContext, UserContext } from '../session/useSession';
 
 /** Explains why the active team has closed: the user left, was removed, or it was deleted. */
@@ -11,7 +11,7 @@ export function useMembershipEndToast(): void {
 
   useEffect(() => {
     if (teamIds && lastTeam.current && !teamIds.includes(lastTeam.current.id)) {
-      showToast(`You're no longer in ${lastTeam.current.name}.`);
+      showInfoToast(`You're no longer in ${lastTeam.current.name}.`);
       lastTeam.current = null;
     }
     if (!teamIds) lastTeam.current = null;
