@@ -32,9 +32,11 @@ describe('ReactionBar', () => {
   }
 
   it('counts a reaction before the server answers', async () => {
-    await pressFire(() => new Promise(() => {}));
+    let acknowledgeWrite;
+    await pressFire(() => new Promise((resolve) => (acknowledgeWrite = resolve)));
 
     expect(screen.getByRole('checkbox', { name: 'Fire, 1' })).toBeChecked();
+    acknowledgeWrite();
   });
 
   it('gives haptic feedback', async () => {
