@@ -12,6 +12,5 @@ export function TeamLayout(): ReactElement {
   const session = use(TeamSessionContext);
   const pendingQuery = useRequiredContext(PendingTeamQueryContext, 'PendingTeamQueryContext');
   if (!session) return <LaunchScreen query={pendingQuery} />;
-  // The key discards every screen's state when the team changes.
-  return <Stack key={session.team.id} screenOptions={STACK_OPTIONS} />;
+  return <Stack screenOptions={STACK_OPTIONS} />;
 }

@@ -1,5 +1,5 @@
 import type { User } from '@clubform/domain/documents/user';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { getMembershipQuery, getTeamQuery, getUserQuery } from '@/services/session/sessionQueries';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useLiveQuery, type QueryResult } from '../queries/useLiveQuery';
@@ -17,7 +17,12 @@ export function useActiveTeam(user: User | null): ActiveTeam {
   const teamId = user?.team_ids.find((id) => id === selectedTeamId) ?? user?.team_ids[0];
   const teamQuery = useLiveQuery(teamId ? getTeamQuery(teamId) : null);
   const memberQuery = useLiveQuery(user && teamId ? getMembershipQuery(teamId, user.id) : null);
-  const team = teamQuery.status === 'ready' ? teamQuery.data : null;
+
+  // A switch renders once without a session, even when the next team has already loaded. That
+  // unmounts the team's navigator; replaced by its key, it would inherit the open screens.
+  const [previousTeamId, setPreviousTeamId] = useState(teamId);
+  useEffect(() => setPreviousTeamId(teamId), [teamId]);
+  const team = teamId === previousTeamId && teamQuery.status === 'ready' ? teamQuery.data : null;
   const member = memberQuery.status === 'ready' ? memberQuery.data : null;
 
   const { refresh: refreshUser } = useLiveQuery(user && getUserQuery(user.id));

@@ -16,7 +16,7 @@ import { defineListQuery } from '../liveQuery/listQuery';
 import type { LiveQuery } from '../liveQuery/liveQuery';
 import { runOnline } from '../runOnline';
 
-export const COMMENT_PAGE_SIZE = 30;
+const COMMENT_PAGE_SIZE = 30;
 
 /** Newest first. */
 export function getCommentsQuery(teamId: string, target: FeedbackTarget): LiveQuery<Comment[]> {

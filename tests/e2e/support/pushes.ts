@@ -11,7 +11,7 @@ export async function addPushDevice(db, userId) {
 }
 
 /** The payloads that the push relay has received for userId, oldest first. */
-export async function listPushes(userId) {
+async function listPushes(userId) {
   const response = await fetch(`http://${LOOPBACK_HOST}:${DEV_PORTS.push}/pushes`);
   return (await response.json())
     .filter((push) => push.userId === userId)
