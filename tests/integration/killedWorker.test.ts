@@ -8,13 +8,16 @@ import { execa } from 'execa';
 import { expect, it, onTestFinished } from 'vitest';
 import { LOOPBACK_HOST } from '../../dev/addresses';
 import { renderClip } from '../../dev/athlete/renderClip';
+import { CACHE_DIRECTORY } from '../../dev/stack/paths';
+import { bundleBackend } from '../../functions/scripts/bundleBackend';
 import { ensurePoseModels } from '../../functions/scripts/ensurePoseModels';
 import { getPartObjectKey } from '../../functions/src/media/objectKeys';
 import { runAnalysisJob } from '../../functions/src/videos/runAnalysisJob';
 import { runCleanupAt } from '../support/runCleanupAt';
 import { createUploadFixture } from '../support/uploadFixture';
 
-const WORKER_PATH = path.resolve('tests/support/analysisWorker.ts');
+const WORKER_DIRECTORY = path.join(CACHE_DIRECTORY, 'analysis-worker');
+await bundleBackend(path.resolve('tests/support/analysisWorker.ts'), WORKER_DIRECTORY);
 const clip = await readFile(await renderClip({ durationSec: 3, shortSidePx: 360, fps: 15 }));
 const modelDirectory = await ensurePoseModels();
 
@@ -33,8 +36,9 @@ async function runKilledWorker(killStage) {
 
   const { projectId } = fixture.db;
   const job = fixture.tasks[0].payload;
-  const input = JSON.stringify({ projectId, settings, job, killStage, temporaryDirectory });
-  const worker = await execa(process.execPath, ['--import', 'tsx', WORKER_PATH, input], {
+  const input = JSON.stringify({ projectId, settings, job, killStage });
+  const worker = await execa(process.execPath, [WORKER_DIRECTORY, input], {
+    env: { TMPDIR: temporaryDirectory },
     reject: false,
   });
   expect(worker.signal, worker.stderr).toBe('SIGKILL');

@@ -5,11 +5,9 @@ import { createDevDependencies } from '../../dev/backend/devDependencies';
 import { runAnalysisJob } from '../../functions/src/videos/runAnalysisJob';
 
 // A process that runs one analysis job, and sends itself SIGKILL at killStage.
-// Usage: node --import tsx analysisWorker.ts <the fields below, as JSON>
+// Its one argument is the fields below, as JSON.
 
-const { projectId, settings, job, killStage, temporaryDirectory } = JSON.parse(process.argv[2]);
-// Set after the imports, so that tsx keeps its cache in the shared temporary directory.
-process.env.TMPDIR = temporaryDirectory;
+const { projectId, settings, job, killStage } = JSON.parse(process.argv[2]);
 initializeApp({ projectId });
 const context = createDevDependencies(settings);
 

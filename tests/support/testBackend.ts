@@ -8,7 +8,7 @@ import { expect, onTestFinished } from 'vitest';
 import { createDirectoryStorage } from '../../dev/backend/directoryStorage';
 import { builtInCoach } from '../../functions/src/ai-coach/builtInCoach';
 import { runOperation } from '../../functions/src/runOperation';
-import { createProjectId } from './emulators';
+import { acquireProjectId, releaseProjectId } from './emulators';
 import { listMissingIndexes } from './missingIndexes';
 
 /**
@@ -17,13 +17,16 @@ import { listMissingIndexes } from './missingIndexes';
  * The test fails if one of its queries needs an index that firestore.indexes.json lacks.
  */
 export function createTestBackend(overrides = {}) {
-  const projectId = createProjectId();
+  const projectId = acquireProjectId();
   const app = initializeApp({ projectId }, projectId);
   const storageDirectory = mkdtempSync(path.join(tmpdir(), 'clubform-storage-'));
   onTestFinished(async () => {
+    // Work that outlives the test must not write to the next one's project.
+    await getFirestore(app).terminate();
     await deleteApp(app);
     rmSync(storageDirectory, { recursive: true, force: true });
     expect(await listMissingIndexes(projectId), 'missing from firestore.indexes.json').toEqual([]);
+    await releaseProjectId(projectId);
   });
 
   const tasks = [];
