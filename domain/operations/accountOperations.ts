@@ -35,4 +35,9 @@ export const accountOperations = {
     input: z.object({}),
     output: z.null(),
   },
+  /**
+   * Public so that a sign-out without a connection can finish later. deviceId is a random UUID
+   * that only the device and its account know.
+   */
+  detachDevice: { input: z.object({ deviceId: z.uuid() }), output: z.null(), isPublic: true },
 } satisfies OperationDefinitions;

@@ -13,9 +13,4 @@ export const messageOperations = {
     input: z.object({ threadId: idSchema, messageId: idSchema }),
     output: z.null(),
   },
-  /**
-   * Public so that a sign-out without a connection can finish later. deviceId is a random UUID
-   * that only the device and its account know.
-   */
-  detachDevice: { input: z.object({ deviceId: z.uuid() }), output: z.null(), isPublic: true },
 } satisfies OperationDefinitions;

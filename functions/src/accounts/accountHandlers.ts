@@ -3,6 +3,7 @@ import { redeemSignInCode } from '../auth/redeemSignInCode';
 import { requestSignInCode } from '../auth/requestSignInCode';
 import { verifyEmail } from '../auth/verifyEmail';
 import type { OperationHandlers } from '../core/operationHandler';
+import { detachDevice } from '../notifications/detachDevice';
 import { createProfile } from './createProfile';
 import { deleteAccount } from './deleteAccount';
 
@@ -12,4 +13,5 @@ export const accountHandlers: OperationHandlers<typeof accountOperations> = {
   verifyEmail,
   createProfile,
   deleteAccount,
+  detachDevice,
 };

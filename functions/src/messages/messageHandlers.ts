@@ -1,11 +1,9 @@
 import type { messageOperations } from '@clubform/domain/operations/messageOperations';
 import type { OperationHandlers } from '../core/operationHandler';
-import { detachDevice } from '../notifications/detachDevice';
 import { markThreadRead } from './markThreadRead';
 import { openThread } from './openThread';
 
 export const messageHandlers: OperationHandlers<typeof messageOperations> = {
   openThread,
   markThreadRead,
-  detachDevice,
 };
