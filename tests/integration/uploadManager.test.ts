@@ -120,6 +120,8 @@ describe('an interrupted upload', () => {
     const cut = fixture.cutConnection('part 1');
     await fixture.addUpload();
     await cut;
+    // Part 0 is sent at the same time, and would be repeated if the restart aborted it.
+    await expect.poll(fixture.listObjectKeys, POLLING).toHaveLength(1);
     fixture.manager.close();
 
     await fixture.openManager();
