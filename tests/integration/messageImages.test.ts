@@ -5,7 +5,7 @@ import { createMessageBackend } from '../support/messageBackend';
 import { createMessageImage } from '../support/messageImage';
 
 describe('images', () => {
-  async function setUpImage() {
+  async function createImageFixture() {
     const fixture = await createMessageBackend();
     const key = await createMessageImage(fixture, fixture.coach, fixture.threadId);
     const message = await fixture.sendMessage(fixture.coach, { body: null, image_key: key });
@@ -22,7 +22,7 @@ describe('images', () => {
     ['outsider', false],
     ['removed', false],
   ])('readable by %s: %s', async (name, isReadable) => {
-    const fixture = await setUpImage();
+    const fixture = await createImageFixture();
 
     expect(await fixture.listReadableKeys(fixture[name])).toEqual(isReadable ? [fixture.key] : []);
   });
@@ -30,7 +30,7 @@ describe('images', () => {
   it.each(['coach', 'player'])(
     'are unreadable by the %s after removal from the team',
     async (name) => {
-      const fixture = await setUpImage();
+      const fixture = await createImageFixture();
       await fixture.db.doc(`teams/${fixture.teamId}/members/${fixture[name]}`).delete();
 
       expect(await fixture.listReadableKeys(fixture[name])).toEqual([]);
@@ -38,7 +38,7 @@ describe('images', () => {
   );
 
   it('are deleted with their thread, its messages and its notifications', async () => {
-    const { context, listData, threadId } = await setUpImage();
+    const { context, listData, threadId } = await createImageFixture();
 
     await deleteThreadCascade(context, threadId);
 
@@ -48,7 +48,7 @@ describe('images', () => {
   });
 
   it('are deleted with their message', async () => {
-    const { context, listData, message, threadId } = await setUpImage();
+    const { context, listData, message, threadId } = await createImageFixture();
 
     await deleteMessage(context, threadId, message.id);
 

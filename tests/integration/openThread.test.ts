@@ -4,7 +4,7 @@ import { createTeamFixture } from '../support/teamFixture';
 import { createTestBackend } from '../support/testBackend';
 
 describe('openThread', () => {
-  async function setUpTeam() {
+  async function createOpenThreadFixture() {
     const { db, callOperation } = createTestBackend();
     const team = await createTeamFixture(db);
     const openThread = (caller, recipient) =>
@@ -19,7 +19,7 @@ describe('openThread', () => {
     ['coach', 'player'],
     ['player', 'coach'],
   ])('lets %s open a thread with %s', async (caller, recipient) => {
-    const { db, team, openThread } = await setUpTeam();
+    const { db, team, openThread } = await createOpenThreadFixture();
 
     const { threadId } = await openThread(caller, recipient);
 
@@ -40,7 +40,7 @@ describe('openThread', () => {
     ['removed', 'coach', 'not_found'],
     ['signedOut', 'coach', 'unauthenticated'],
   ])('refuses %s opening a thread with %s: %s', async (caller, recipient, code) => {
-    const { openThread } = await setUpTeam();
+    const { openThread } = await createOpenThreadFixture();
 
     await expect(openThread(caller, recipient)).rejects.toMatchObject({ code });
   });
@@ -49,14 +49,14 @@ describe('openThread', () => {
     ['coach', 'player'],
     ['player', 'coach'],
   ])('refuses %s and %s after a block', async (caller, recipient) => {
-    const { db, team, openThread } = await setUpTeam();
+    const { db, team, openThread } = await createOpenThreadFixture();
     await db.doc(`users/${team.player}`).update({ blocked_user_ids: [team.coach] });
 
     await expect(openThread(caller, recipient)).rejects.toMatchObject({ code: 'member_blocked' });
   });
 
   it('creates one thread when both open it at once', async () => {
-    const { db, openThread } = await setUpTeam();
+    const { db, openThread } = await createOpenThreadFixture();
 
     await Promise.all([openThread('coach', 'player'), openThread('player', 'coach')]);
 
