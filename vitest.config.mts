@@ -18,7 +18,12 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'emulator', include: ['tests/{rules,integration}/**/*.test.ts'] },
+        test: {
+          name: 'emulator',
+          include: ['tests/{rules,integration}/**/*.test.ts'],
+          // Otherwise each file imports the Firebase SDKs again.
+          isolate: false,
+        },
       },
     ],
   },
