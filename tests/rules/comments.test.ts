@@ -16,13 +16,11 @@ import {
 import { describe, it } from 'vitest';
 import { buildComment } from '../../dev/seed/documentBuilders';
 import { storeFeedbackTargets } from '../support/feedbackTargets';
-import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
+import { createTeamRulesEnvironment, MEMBERS, NON_MEMBERS } from '../support/rulesEnvironment';
 import { createTextCases } from '../support/textCases';
 
 const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const targets = await storeFeedbackTargets(adminDb, team);
-const MEMBERS = ['player', 'teammate', 'coach'];
-const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
 
 function createComment(caller, fields = {}) {
   const id = randomUUID();

@@ -17,12 +17,10 @@ import {
 } from 'firebase/firestore';
 import { describe, expect, it } from 'vitest';
 import { buildPost, buildVideo } from '../../dev/seed/documentBuilders';
-import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
+import { createTeamRulesEnvironment, MEMBERS, NON_MEMBERS } from '../support/rulesEnvironment';
 import { createTextCases } from '../support/textCases';
 
 const { adminDb, team, getDb } = await createTeamRulesEnvironment();
-const MEMBERS = ['player', 'teammate', 'coach'];
-const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
 
 function createPost(caller, fields = {}, id = randomUUID()) {
   const post = buildPost({ id, team_id: team.teamId, author_id: team[caller] ?? team.player });

@@ -3,12 +3,10 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, deleteDoc, doc, getDocs, query, setDoc, where } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 import { storeFeedbackTargets } from '../support/feedbackTargets';
-import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
+import { createTeamRulesEnvironment, MEMBERS, NON_MEMBERS } from '../support/rulesEnvironment';
 
 const { adminDb, team, getDb } = await createTeamRulesEnvironment();
 const targets = await storeFeedbackTargets(adminDb, team);
-const MEMBERS = ['player', 'teammate', 'coach'];
-const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
 
 function buildReaction(caller, fields = {}) {
   const user_id = team[caller] ?? team.player;

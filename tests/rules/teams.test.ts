@@ -11,12 +11,10 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { describe, it } from 'vitest';
-import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
+import { createTeamRulesEnvironment, MEMBERS, NON_MEMBERS } from '../support/rulesEnvironment';
 import { createTextCases } from '../support/textCases';
 
 const { adminDb, team, getDb } = await createTeamRulesEnvironment();
-const MEMBERS = ['player', 'teammate', 'coach'];
-const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
 const CALLERS = [...MEMBERS, ...NON_MEMBERS];
 
 const teamPath = `teams/${team.teamId}`;

@@ -11,11 +11,9 @@ import {
   where,
 } from 'firebase/firestore';
 import { describe, it } from 'vitest';
-import { createTeamRulesEnvironment } from '../support/rulesEnvironment';
+import { createTeamRulesEnvironment, MEMBERS, NON_MEMBERS } from '../support/rulesEnvironment';
 
 const { adminDb, team, getDb } = await createTeamRulesEnvironment();
-const MEMBERS = ['player', 'teammate', 'coach'];
-const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
 const TEAM_COLLECTIONS = ['videos', 'analyses'];
 const PRIVATE_COLLECTIONS = ['media', 'video_deletions'];
 

@@ -8,6 +8,10 @@ import { afterAll } from 'vitest';
 import { createProjectId } from './emulators';
 import { createTeamFixture } from './teamFixture';
 
+/** Callers for getDb, by whether they belong to the fixture's team. */
+export const MEMBERS = ['player', 'teammate', 'coach'];
+export const NON_MEMBERS = ['outsider', 'removed', 'signedOut'];
+
 /**
  * Loads firestore.rules into a new project. adminDb bypasses the rules;
  * getClientDb(userId) obeys them, and getClientDb(null) is signed out.
