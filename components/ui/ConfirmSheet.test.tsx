@@ -1,5 +1,6 @@
 import { AppError } from '@clubform/domain/errors';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useToastStore } from '@/stores/toastStore';
 import { renderScreen } from '@/tests/support/renderScreen';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -30,4 +31,14 @@ it('stays open with the cause when onConfirm rejects', async () => {
 
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('reports a failure in a toast once the sheet has closed', async () => {
+  let rejectRequest;
+  await confirmDeletion(() => new Promise((_resolve, reject) => (rejectRequest = reject)));
+  screen.unmount();
+
+  rejectRequest(new AppError('timeout', 'no response'));
+
+  await waitFor(() => expect(useToastStore.getState().toast?.message).toMatch(/took too long/));
 });

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { showErrorToast } from '@/stores/toastStore';
 import { Button } from './Button';
 import { ErrorNotice } from './Notice';
 import { Text } from './Text';
@@ -25,7 +26,21 @@ export function Confirmation({
   onConfirmed,
   onCancel,
 }: ConfirmationProps): ReactElement {
-  const confirmation = useMutation({ mutationFn: async () => onConfirm() });
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  const confirmation = useMutation({
+    mutationFn: async () => onConfirm(),
+    onError(error) {
+      // The user can close the sheet while the request is pending.
+      if (!isMounted.current) showErrorToast(error);
+    },
+  });
   return (
     <>
       <Text tone="muted">{message}</Text>
