@@ -7,7 +7,7 @@ import { defineListQuery } from '../liveQuery/listQuery';
 import type { LiveQuery } from '../liveQuery/liveQuery';
 import { defineLookupQuery, type Lookup } from '../liveQuery/lookupQuery';
 
-export const VIDEO_PAGE_SIZE = 20;
+const VIDEO_PAGE_SIZE = 20;
 
 export interface VideoFilter {
   /** null selects the whole team. */

@@ -32,7 +32,7 @@ const MEASUREMENTS_PATTERN = compilePhrases(
 );
 const MAX_LISTED_CHECKPOINT_COUNT = 3;
 
-export function describePriority(question: ScoredQuestion): Draft {
+function describePriority(question: ScoredQuestion): Draft {
   const { priority } = question;
   const draft = explainCheckpoint(question, priority);
   const opening = isInRange(priority)

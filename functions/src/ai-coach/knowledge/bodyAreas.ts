@@ -10,7 +10,7 @@ export interface BodyArea {
   stretch: string;
 }
 
-export const BODY_AREAS: BodyArea[] = [
+const BODY_AREAS: BodyArea[] = [
   {
     name: 'elbows',
     pattern: compilePhrases('elbows?, forearms?, chicken wing*, triceps?, biceps?'),
