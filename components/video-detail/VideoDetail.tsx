@@ -5,6 +5,7 @@ import { compact } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AnglesSection } from '@/components/analysis/AnglesSection';
 import { FeedbackSection } from '@/components/analysis/FeedbackSection';
@@ -28,6 +29,7 @@ import { PlayerScrollView, type PlayerScrollViewHandle } from './PlayerScrollVie
 import { useLinkedTime } from './useLinkedTime';
 import { useScrubberMarkers } from './useScrubberMarkers';
 import { useVideoActions } from './useVideoActions';
+import { FindingsSkeleton } from './VideoDetailSkeleton';
 import { VideoSheets } from './VideoSheets';
 
 interface VideoDetailProps {
@@ -47,7 +49,9 @@ export function VideoDetail({ video, onDelete }: VideoDetailProps): ReactElement
   const playback = usePlaybackStore(rendition);
   const scrollView = useRef<PlayerScrollViewHandle>(null);
   const [selectedTab, setSelectedTab] = useState<DetailTab>('feedback');
-  const tab = video.status === 'analyzed' ? selectedTab : 'comments';
+  const isLoadingScore = video.status === 'analyzed' && analysisQuery.status === 'loading';
+  const hasTabs = scored !== null || isLoadingScore;
+  const tab = hasTabs ? selectedTab : 'comments';
 
   useLinkedTime(playback, rendition !== null);
 
@@ -100,11 +104,12 @@ export function VideoDetail({ video, onDelete }: VideoDetailProps): ReactElement
           </>
         }
         tabs={
-          video.status === 'analyzed' && (
+          hasTabs && (
             <DetailTabs value={tab} commentCount={video.comment_count} onChange={selectTab} />
           )
         }
       >
+        {isLoadingScore && tab !== 'comments' && <FindingsSkeleton />}
         {scored && tab === 'feedback' && (
           <>
             <FeedbackSection analysis={scored} playback={playback} />
@@ -121,11 +126,14 @@ export function VideoDetail({ video, onDelete }: VideoDetailProps): ReactElement
         )}
       </PlayerScrollView>
       {tab === 'comments' ? (
-        <CommentComposer
-          target={target}
-          getPlaybackTimeSec={rendition ? () => selectTimeSec(playback.getState()) : undefined}
-          onSent={() => scrollView.current?.scrollToEnd()}
-        />
+        // Selecting the tab keeps the composer open when the score arrives during typing.
+        <View onFocus={() => setSelectedTab('comments')}>
+          <CommentComposer
+            target={target}
+            getPlaybackTimeSec={rendition ? () => selectTimeSec(playback.getState()) : undefined}
+            onSent={() => scrollView.current?.scrollToEnd()}
+          />
+        </View>
       ) : (
         <BottomBar>
           <AskCoachButton videoId={video.id} />

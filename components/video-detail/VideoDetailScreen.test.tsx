@@ -67,6 +67,18 @@ describe('status', () => {
     expect(screen.queryByText('Work on')).toBeNull();
   });
 
+  it('keeps the comment composer open when the score arrives during typing', async () => {
+    const { video, emitResult } = await renderVideoDetail({
+      video: { status: 'analyzing', score: null, rendition: null },
+    });
+    fireEvent(screen.getByLabelText('Add a comment'), 'focus');
+
+    await emitResult(getVideoQuery(TEAM_ID, video.id), { ...video, status: 'analyzed', score: 82 });
+
+    expect(screen.getByLabelText('Score 82 out of 100')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Add a comment')).toBeOnTheScreen();
+  });
+
   it('announces the status to screen readers', async () => {
     await renderVideoDetail({ video: { status: 'uploaded', score: null, rendition: null } });
 

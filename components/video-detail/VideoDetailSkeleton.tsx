@@ -23,3 +23,13 @@ export function ScoreCardSkeleton(): ReactElement {
     </Skeleton>
   );
 }
+
+export function FindingsSkeleton(): ReactElement {
+  return (
+    <Skeleton className="gap-3">
+      <SkeletonBlock className="mt-1 h-5 w-28" />
+      <SkeletonBlock className="h-44 rounded-2xl" />
+      <SkeletonBlock className="h-32 rounded-2xl" />
+    </Skeleton>
+  );
+}
