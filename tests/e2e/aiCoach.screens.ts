@@ -1,24 +1,24 @@
-import { storeAnalyzedVideo } from '../support/coachFixtures';
+import { consumeQuestions } from '../support/coachFixtures';
 import { askQuestion, sendQuestion } from './support/coachPage';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
+import { stallListeners } from './support/stallListeners';
+import { storeScoredVideo } from './support/storedVideos';
 
-function storeVideo({ backend, team }, fields = {}) {
-  return storeAnalyzedVideo(backend.db, { team_id: team.teamId, owner_id: team.player, ...fields });
-}
-
-/** Replaces the handling of askCoach requests; other operations reach the backend. */
-function interceptQuestions(page, handleRoute) {
+/** Replaces the handling of one operation's requests; other operations reach the backend. */
+function interceptOperation(page, operationName, handleRoute) {
   return page.route('**/api', (route) =>
-    route.request().postData()?.includes('askCoach') ? handleRoute(route) : route.fallback(),
+    route.request().postData()?.includes(operationName) ? handleRoute(route) : route.fallback(),
   );
 }
+
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 function refuseWith(code) {
   return (route) =>
     route.fulfill({
       status: 400,
-      headers: { 'Access-Control-Allow-Origin': '*' },
+      headers: CORS_HEADERS,
       json: { error: { status: 'FAILED_PRECONDITION', message: code, details: { code } } },
     });
 }
@@ -34,18 +34,21 @@ test('AI coach answers', async ({ addVideo, openApp, team }) => {
 });
 
 test('AI coach typing, failure and consent', async ({ backend, openApp, team }) => {
-  const page = await openApp(team.player, `/videos/${await storeVideo({ backend, team })}/coach`);
-  await interceptQuestions(page, refuseWith('unavailable'));
+  const page = await openApp(
+    team.player,
+    `/videos/${await storeScoredVideo(backend.db, team)}/coach`,
+  );
+  await interceptOperation(page, 'askCoach', refuseWith('unavailable'));
   await sendQuestion(page, 'Am I going low enough?');
   await expect(page.getByText(/^Not answered/)).toBeVisible();
   await inspectScreen(page, 'coach-failed');
 
-  await interceptQuestions(page, refuseWith('consent_required'));
+  await interceptOperation(page, 'askCoach', refuseWith('consent_required'));
   await page.getByRole('button', { name: 'Retry' }).click();
-  await expect(page.getByText('Before your first question')).toBeVisible();
+  await expect(page.getByText('Before you ask')).toBeVisible();
   await inspectScreen(page, 'coach-consent');
 
-  await interceptQuestions(page, () => {});
+  await interceptOperation(page, 'askCoach', () => {});
   await page.getByRole('button', { name: 'Agree and ask' }).click();
   await expect(page.getByLabel('The AI coach is typing')).toBeVisible();
   await inspectScreen(page, 'coach-typing');
@@ -56,14 +59,14 @@ test("AI coach on a player's clip, with long names", async ({ backend, openApp, 
     .doc(`teams/${team.teamId}/members/${team.player}`)
     .update({ display_name: 'Maximiliana Featherstonehaugh-Villanueva' });
   const movement_label = 'スクワット（朝練・フォーム確認用の横からの撮影）';
-  const videoId = await storeVideo({ backend, team }, { movement_label });
+  const videoId = await storeScoredVideo(backend.db, team, { movement_label });
   const page = await openApp(team.coach, `/videos/${videoId}/coach`);
   await askQuestion(page, 'What should she work on?');
   await inspectScreen(page, 'coach-other-athlete');
 });
 
 test('AI coach without a score', async ({ backend, openApp, team }) => {
-  const videoId = await storeVideo({ backend, team }, { status: 'analyzing', score: null });
+  const videoId = await storeScoredVideo(backend.db, team, { status: 'analyzing', score: null });
   const page = await openApp(team.player, `/videos/${videoId}/coach`);
   await expect(page.getByText('This clip is still being analyzed')).toBeVisible();
   await inspectScreen(page, 'coach-analyzing');
@@ -75,4 +78,45 @@ test('AI coach without a score', async ({ backend, openApp, team }) => {
   await page.goto('/videos/missing/coach');
   await expect(page.getByText('Not found')).toBeVisible();
   await inspectScreen(page, 'coach-not-found');
+});
+
+test('AI coach while it loads', async ({ backend, openApp, team }) => {
+  const page = await openApp(team.player, `/videos/${await storeScoredVideo(backend.db, team)}`);
+  await expect(page.getByText('Work on')).toBeVisible();
+
+  await stallListeners(page);
+  await page.getByRole('button', { name: 'Ask AI coach' }).click();
+
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  await inspectScreen(page, 'coach-loading');
+});
+
+test('AI coach referring an injury at the daily limit', async ({ backend, openApp, team }) => {
+  await consumeQuestions(backend.db, team.player);
+  const videoId = await storeScoredVideo(backend.db, team);
+  const page = await openApp(team.player, `/videos/${videoId}/coach`);
+
+  const answer = await askQuestion(page, 'my knee hurts at the bottom');
+
+  await expect(answer).toContainText('tell your coach, a parent or a doctor');
+  await inspectScreen(page, 'coach-injury');
+});
+
+test('AI coach with consent to an external model', async ({ backend, openApp, team }) => {
+  const page = await openApp(team.player, `/videos/${await storeScoredVideo(backend.db, team)}`);
+  const result = {
+    remainingQuestionCount: 30,
+    resetsAtMs: 0,
+    isExternalModel: true,
+    isConsentRequired: false,
+  };
+  await interceptOperation(page, 'getCoachStatus', (route) =>
+    route.fulfill({ headers: CORS_HEADERS, json: { result } }),
+  );
+  await page.getByRole('button', { name: 'Ask AI coach' }).click();
+  await expect(page.getByText(/An AI service outside Clubform/)).toBeVisible();
+  await inspectScreen(page, 'coach-external-model');
+
+  await page.getByRole('button', { name: 'AI coach privacy' }).click();
+  await inspectScreen(page, 'coach-withdraw-consent');
 });

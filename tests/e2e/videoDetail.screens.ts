@@ -1,11 +1,13 @@
-import { subDays } from 'date-fns';
 import { formatCalendarDate } from '@clubform/domain/dates';
+import { subDays } from 'date-fns';
 import { DEV_PORTS } from '../../dev/addresses';
-import { buildComment, buildVideo } from '../../dev/seed/documentBuilders';
+import { buildComment } from '../../dev/seed/documentBuilders';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 import { chooseMenuItem, openVideo } from './support/player';
+import { stallListeners } from './support/stallListeners';
+import { storeScoredVideo, storeVideo } from './support/storedVideos';
 
 const TIRING_SQUATS = {
   durationSec: 15,
@@ -21,12 +23,6 @@ const SHALLOW_SQUATS = {
   faults: [{ kind: 'shallow-depth' }, { kind: 'trunk-lean', severity: 0.5 }],
 };
 const LAST_WEEK = formatCalendarDate(subDays(new Date(), 7));
-
-async function storeVideo(db, team, fields) {
-  const video = buildVideo({ team_id: team.teamId, owner_id: team.player, ...fields });
-  await db.doc(`videos/${video.id}`).set(video);
-  return video.id;
-}
 
 test('a scored portrait clip', async ({ backend, team, addVideo, openApp }) => {
   await addVideo({ clip: SHALLOW_SQUATS, practicedOn: LAST_WEEK });
@@ -157,4 +153,79 @@ test('a clip whose media does not load', async ({ team, addVideo, openApp }) => 
 
   await expect(getButton(page, 'Reload clip')).toBeVisible();
   await inspectScreen(page, 'video-detail-media-error');
+});
+
+test('Video Detail while it loads', async ({ backend, team, openApp }) => {
+  const videoId = await storeScoredVideo(backend.db, team);
+  const page = await openApp(team.player, '/videos');
+  const tile = page.getByRole('button', { name: /Score 82$/ });
+  await expect(tile).toBeVisible();
+  const skeleton = page.getByRole('progressbar', { name: 'Loading' }).first();
+
+  await stallListeners(page, videoId);
+  await tile.click();
+  await expect(skeleton).toBeVisible();
+  await inspectScreen(page, 'video-detail-analysis-loading');
+
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Video', exact: true })).toBeVisible();
+  await expect(skeleton).toBeVisible();
+  await inspectScreen(page, 'video-detail-loading');
+});
+
+test('Compare while it loads', async ({ team, addVideo, openApp }) => {
+  await addVideo({ clip: SHALLOW_SQUATS });
+  const page = await openVideo(openApp, team.player, await addVideo({ clip: SHALLOW_SQUATS }));
+  await chooseMenuItem(page, 'Compare with another clip');
+  const otherClip = page.getByRole('dialog').getByRole('button', { name: /Score \d+/ });
+  await expect(otherClip).toBeVisible();
+
+  await stallListeners(page);
+  await otherClip.click();
+
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await inspectScreen(page, 'compare-loading');
+});
+
+test('documents that do not load', async ({ backend, team, openApp }) => {
+  const videoId = await storeScoredVideo(backend.db, team);
+  await backend.db.doc(`analyses/${videoId}`).update({ strengths: 'invalid' });
+  const page = await openApp(team.player, `/videos/${videoId}`);
+  await expect(page.getByText("This didn't load")).toBeVisible();
+  await inspectScreen(page, 'video-detail-analysis-error');
+
+  await backend.db.doc(`videos/${videoId}`).update({ status: 'invalid' });
+  for (const [path, name] of [
+    [`/videos/${videoId}`, 'video-detail-error'],
+    [`/compare?first=${videoId}&second=${videoId}`, 'compare-error'],
+    [`/videos/${videoId}/coach`, 'coach-error'],
+  ]) {
+    await page.goto(path);
+    await expect(page.getByText("This didn't load")).toBeVisible();
+    await inspectScreen(page, name);
+  }
+});
+
+test("a blocked member's clip", async ({ backend, team, openApp }) => {
+  const videoId = await storeScoredVideo(backend.db, team);
+  const page = await openApp(team.teammate, `/videos/${videoId}`);
+  await getButton(page, 'Video options').click();
+  await inspectScreen(page, 'video-detail-teammate-menu');
+  await getButton(page, 'Close').click();
+
+  await backend.db.doc(`users/${team.teammate}`).update({ blocked_user_ids: [team.player] });
+
+  await expect(page.getByText('This video is from someone you blocked')).toBeVisible();
+  await inspectScreen(page, 'video-detail-blocked');
+});
+
+test('a changed movement that is not sent', async ({ team, addVideo, openApp }) => {
+  const page = await openVideo(openApp, team.player, await addVideo({ clip: SHALLOW_SQUATS }));
+  await chooseMenuItem(page, 'Change movement');
+  await page.getByRole('textbox', { name: 'Movement' }).fill('Goblet squat');
+
+  await getButton(page, 'Close').click();
+
+  await expect(page.getByText('Discard changes?')).toBeVisible();
+  await inspectScreen(page, 'video-detail-discard-movement');
 });

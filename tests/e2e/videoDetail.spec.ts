@@ -15,6 +15,7 @@ import {
   trackPresentedFrames,
 } from './support/player';
 import { addPushDevice, waitForPush } from './support/pushes';
+import { storeScoredVideo } from './support/storedVideos';
 
 const FPS = 30;
 const SHORT_CLIP = { durationSec: 3, shortSidePx: 360 };
@@ -89,12 +90,11 @@ test('acceptance 6: tapping an improvement marked 0:07 jumps to 7 s', async ({
 test('acceptance 9: a coach comment is badged, and the player receives a push', async ({
   backend,
   team,
-  addVideo,
   openApp,
 }) => {
-  const videoId = await addVideo({ clip: SHORT_CLIP });
+  const videoId = await storeScoredVideo(backend.db, team);
   await addPushDevice(backend.db, team.player);
-  const page = await openVideo(openApp, team.coach, videoId);
+  const page = await openApp(team.coach, `/videos/${videoId}`);
 
   await page.getByRole('tab', { name: 'Comments' }).click();
   await page.getByLabel('Add a comment').fill('Good depth. Keep your heels down.');
@@ -105,8 +105,8 @@ test('acceptance 9: a coach comment is badged, and the player receives a push', 
   await waitForPush(team.player, { kind: 'coach_comment', target_id: videoId });
 });
 
-test('shows "Not found" to a member of another team', async ({ team, addVideo, openApp }) => {
-  const videoId = await addVideo({ clip: SHORT_CLIP });
+test('shows "Not found" to a member of another team', async ({ backend, team, openApp }) => {
+  const videoId = await storeScoredVideo(backend.db, team);
 
   const page = await openApp(team.outsider, `/videos/${videoId}`);
 
@@ -164,9 +164,9 @@ test('moves the skeleton to the person whom the owner picks', async ({
   }).toPass(ANALYSIS_TIMEOUT);
 });
 
-test('deletes a video after confirmation', async ({ backend, team, addVideo, openApp }) => {
-  const videoId = await addVideo({ clip: SHORT_CLIP });
-  const page = await openVideo(openApp, team.player, videoId);
+test('deletes a video after confirmation', async ({ backend, team, openApp }) => {
+  const videoId = await storeScoredVideo(backend.db, team);
+  const page = await openApp(team.player, `/videos/${videoId}`);
 
   await chooseMenuItem(page, 'Delete video');
   await inspectScreen(page, 'video-detail-delete');

@@ -2,6 +2,7 @@ import { renderClip } from '../../dev/athlete/renderClip';
 import { buildVideo } from '../../dev/seed/documentBuilders';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
+import { stallListeners } from './support/stallListeners';
 import { pickClip, uploadClip } from './support/uploadClip';
 
 const CLIP = { durationSec: 3, fps: 15 };
@@ -52,11 +53,15 @@ test('the grid while it loads', async ({ team, openApp }) => {
   await expect(page.getByText("You're all caught up")).toBeVisible();
   await inspectScreen(page, 'videos-caught-up');
 
-  await page.route(/Listen\/channel/, () => {});
+  await stallListeners(page);
   await page.getByRole('checkbox', { name: 'Maya' }).click();
 
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await inspectScreen(page, 'videos-loading');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('This loads as soon as you reconnect.')).toBeVisible();
+  await inspectScreen(page, 'videos-error');
 });
 
 test('the upload form', async ({ team, openApp }) => {
@@ -74,11 +79,35 @@ test('the upload form', async ({ team, openApp }) => {
   await page.getByRole('checkbox', { name: 'Squat' }).click();
   await inspectScreen(page, 'upload-ready');
 
+  await page.getByRole('button', { name: 'Replace' }).click();
+  await inspectScreen(page, 'upload-replace');
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('Leave without uploading?')).toBeVisible();
   await inspectScreen(page, 'upload-leave');
   await page.getByRole('button', { name: 'Leave' }).click();
   await page.waitForURL('**/videos');
+});
+
+test('denied permissions', async ({ team, openApp }) => {
+  const page = await openApp(team.player, '/upload');
+  // A browser grants both permissions, so opening its file input throws the picker's Android error.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error('denied'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    };
+  });
+
+  for (const [buttonName, source] of [
+    ['Choose from gallery', 'gallery'],
+    ['Record a clip', 'camera'],
+  ]) {
+    await page.getByRole('button', { name: buttonName }).click();
+    await expect(page.getByText(`Allow access to your ${source}`)).toBeVisible();
+    await inspectScreen(page, `upload-${source}-denied`);
+    await page.getByRole('button', { name: 'Close' }).click();
+  }
 });
 
 test('a failed upload', async ({ backend, team, openApp }) => {
@@ -90,4 +119,8 @@ test('a failed upload', async ({ backend, team, openApp }) => {
 
   await expect(page.getByText(/Your storage is full/)).toBeVisible();
   await inspectScreen(page, 'upload-failed');
+
+  await page.getByRole('button', { name: 'Discard clip' }).click();
+  await expect(page.getByText(/^This clip won't be uploaded/)).toBeVisible();
+  await inspectScreen(page, 'upload-discard');
 });
