@@ -21,9 +21,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 // FlashList renders no row until it has measured itself, which a test renderer cannot do.
+// FlatList's timer for further rows would update outside act(), so all rows render at once.
 jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),
-  FlashList: require('react-native').FlatList,
+  FlashList: class extends require('react-native').FlatList {
+    static defaultProps = { initialNumToRender: 1000, updateCellsBatchingPeriod: 3_600_000 };
+  },
 }));
 
 // Screens render without a navigator; a test reads navigation from the router's mock functions.
