@@ -1,3 +1,4 @@
+import { getThreadId } from '@clubform/domain/documents/directMessage';
 import { addPlayerToOtherTeam } from './support/accounts';
 import { getButton, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -71,6 +72,24 @@ for (const [state, { handleRequest, getIndicator }] of Object.entries(STATES)) {
     await pressButton(page, /^Former teams/);
     await expect(getHeading(page, 'Former teams')).toBeVisible();
     await inspectState(page, 'former-teams');
+  });
+
+  test(`${state} states of Growth and Messages`, async ({ openApp, backend, team }) => {
+    const page = await openTimeline(openApp, backend.db, team);
+    await page.getByRole('tab', { name: 'Growth' }).click();
+    await inspectState(page, 'growth-team');
+    await page.getByRole('tab', { name: 'Me', exact: true }).click();
+    await inspectState(page, 'growth');
+
+    await page.getByRole('tab', { name: 'Messages' }).click();
+    await inspectState(page, 'messages');
+    await pressButton(page, 'New message');
+    await inspectState(page, 'messages-new');
+
+    const threadKey = { team_id: team.teamId, coach_id: team.coach, player_id: team.player };
+    await page.goto(`/messages/${getThreadId(threadKey)}`);
+    await expect(getButton(page, 'Conversation options')).toBeVisible();
+    await inspectState(page, 'thread');
   });
 
   test(`${state} states of a link and of a first launch`, async ({ openApp, backend, team }) => {
