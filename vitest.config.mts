@@ -5,6 +5,8 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     env: { METADATA_SERVER_DETECTION: 'none', ORT_DISABLE_TELEMETRY: '1' },
+    // Otherwise each file imports the Firebase SDKs and the analysis code again.
+    isolate: false,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
@@ -21,8 +23,6 @@ export default defineConfig({
         test: {
           name: 'emulator',
           include: ['tests/{rules,integration}/**/*.test.ts'],
-          // Otherwise each file imports the Firebase SDKs again.
-          isolate: false,
         },
       },
     ],

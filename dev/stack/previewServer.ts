@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { execa } from 'execa';
 import express from 'express';
@@ -13,7 +14,9 @@ const PREVIEW_DIRECTORY = path.join(CACHE_DIRECTORY, 'preview');
 export async function startPreview(scope: CommandScope): Promise<void> {
   findChromium();
   await requireFreePort(PREVIEW_PORT);
-  await execa('expo', ['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY], {
+  // Metro's default leaves one core idle, which is half of a 2-core machine.
+  const options = [`--output-dir=${PREVIEW_DIRECTORY}`, `--max-workers=${availableParallelism()}`];
+  await execa('expo', ['export', '--platform=web', ...options], {
     cwd: DEV_DIRECTORY,
     preferLocal: true,
     cancelSignal: scope.signal,
