@@ -18,9 +18,10 @@ function getScoredTile(page) {
 /** Returns once the first of two parts is stored and the second is waiting. */
 async function startHeldUpload(page) {
   const releasePart = await holdSecondPart(page);
+  const firstPart = page.waitForResponse(/&part=0$/, { timeout: 90_000 });
   const secondPart = page.waitForRequest(/&part=1$/, { timeout: 90_000 });
   await uploadClip(page, await createTwoPartClip(await renderClip(SMALL_CLIP)));
-  await secondPart;
+  await Promise.all([firstPart, secondPart]);
   return releasePart;
 }
 
