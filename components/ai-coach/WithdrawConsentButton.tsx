@@ -12,7 +12,7 @@ export function WithdrawConsentButton(): ReactElement {
 
   async function withdrawConsent(): Promise<void> {
     await withdrawal.mutateAsync({});
-    showToast('Sharing stopped');
+    showToast('Sharing stopped.');
   }
 
   return (

@@ -32,7 +32,7 @@ export function GrowthScreen(): ReactElement {
 
   function finishLogging(): void {
     setIsLogging(false);
-    showToast('Practice logged');
+    showToast('Practice logged.');
   }
 
   const emptyState = (

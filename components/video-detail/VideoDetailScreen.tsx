@@ -17,7 +17,7 @@ export function VideoDetailScreen(): ReactElement {
   const deletion = useOperation('deleteVideo');
 
   function leaveDeletedVideo(): void {
-    showToast('Video deleted');
+    showToast('Video deleted.');
     navigateBack();
   }
 

@@ -30,7 +30,7 @@ export function UploadControls({ upload, onCancelled }: UploadControlsProps): Re
 
   async function discardUpload(): Promise<void> {
     await cancelUpload(upload.id);
-    showToast('Clip discarded');
+    showToast('Clip discarded.');
     onCancelled?.();
   }
 
