@@ -8,7 +8,8 @@ function normalizeSearchText(text: string): string {
   return deburr(text.normalize('NFKC')).toLowerCase().replace(/\s/g, '');
 }
 
-function compareMembers(first: Member, second: Member): number {
+/** Coaches first, then by name. */
+export function compareMembers(first: Member, second: Member): number {
   if (first.role !== second.role) return first.role === 'coach' ? -1 : 1;
   return NAME_COLLATOR.compare(first.display_name, second.display_name);
 }

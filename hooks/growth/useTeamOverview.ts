@@ -2,6 +2,7 @@ import { parseCalendarDate } from '@clubform/domain/dates';
 import type { PracticeDays } from '@clubform/domain/documents/practiceSummary';
 import type { Member } from '@clubform/domain/documents/team';
 import { mergeSummaries } from '@clubform/domain/growth/practiceDays';
+import { compareMembers } from '@clubform/domain/memberSearch';
 import { groupBy } from 'es-toolkit';
 import { getTeamSummariesQuery } from '@/services/growth/growthQueries';
 import { getMemberListQuery } from '@/services/teams/teamQueries';
@@ -25,7 +26,7 @@ export function useTeamOverview(today: string): QueryResult<PlayerPractice[]> {
   const summariesByUserId = groupBy(summaries.data, (summary) => summary.user_id);
   const players = members.data
     .filter((member) => member.role === 'player')
-    .sort((first, second) => first.display_name.localeCompare(second.display_name))
+    .sort(compareMembers)
     .map((member) => ({ member, days: mergeSummaries(summariesByUserId[member.user_id] ?? []) }));
   return { ...summaries, data: players };
 }

@@ -3,15 +3,13 @@ import { getRecipientsQuery } from '@/services/messages/messageQueries';
 import { useLiveQuery, type QueryResult } from '../queries/useLiveQuery';
 import { useTeamSession } from '../session/useSession';
 
-/** Whom the user can message, by name: players for a coach, and coaches for a player. */
+/** Whom the user can message: players for a coach, and coaches for a player. */
 export function useRecipients(): QueryResult<Member[]> {
   const { user, team, isCoach } = useTeamSession();
   const query = useLiveQuery(getRecipientsQuery(team.id, isCoach ? 'player' : 'coach'));
   if (query.status !== 'ready') return query;
-  const data = query.data
-    .filter(
-      (member) => member.user_id !== user.id && !user.blocked_user_ids.includes(member.user_id),
-    )
-    .sort((first, second) => first.display_name.localeCompare(second.display_name));
+  const data = query.data.filter(
+    (member) => member.user_id !== user.id && !user.blocked_user_ids.includes(member.user_id),
+  );
   return { ...query, data };
 }
