@@ -42,7 +42,7 @@ function createCrop(center: Point, upward: Point, radius: number): Region {
   return { center, width: side, height: side, rotation };
 }
 
-function sigmoid(logit: number): number {
+function computeSigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
 }
 
@@ -80,7 +80,7 @@ export async function estimatePose(
   function readLandmark(landmark: number): Keypoint {
     const values = getOutput('landmarks').subarray(landmark * VALUES_PER_LANDMARK);
     const [x = 0, y = 0, , visibility = 0, presence = 0] = values;
-    const confidence = sigmoid(Math.min(visibility, presence));
+    const confidence = computeSigmoid(Math.min(visibility, presence));
     return { x: x / INPUT_SIZE, y: y / INPUT_SIZE, confidence };
   }
 

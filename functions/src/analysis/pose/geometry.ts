@@ -26,12 +26,15 @@ export function getDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateNumber(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
-  return { x: interpolate(start.x, end.x, fraction), y: interpolate(start.y, end.y, fraction) };
+  return {
+    x: interpolateNumber(start.x, end.x, fraction),
+    y: interpolateNumber(start.y, end.y, fraction),
+  };
 }
 
 export function getMidpoint(points: Point[], jointA: number, jointB: number): Point {
@@ -75,12 +78,15 @@ export function interpolatePose(start: Pose, end: Pose, fraction: number): Pose 
   return {
     keypoints: start.keypoints.map((from, joint): Keypoint => {
       const to = getJoint(end.keypoints, joint);
-      const confidence = interpolate(from.confidence, to.confidence, fraction);
+      const confidence = interpolateNumber(from.confidence, to.confidence, fraction);
       return { ...interpolatePoint(from, to, fraction), confidence };
     }),
     worldPoints: start.worldPoints.map((from, joint) => {
       const to = getJoint(end.worldPoints, joint);
-      return { ...interpolatePoint(from, to, fraction), z: interpolate(from.z, to.z, fraction) };
+      return {
+        ...interpolatePoint(from, to, fraction),
+        z: interpolateNumber(from.z, to.z, fraction),
+      };
     }),
   };
 }

@@ -2,7 +2,7 @@ import { MIN_KEYPOINT_CONFIDENCE } from '@clubform/domain/keypoints';
 import { median, sumBy } from 'es-toolkit';
 import type { Pose, PoseTrack } from '../../poseTrack';
 import { createSkeleton, SIDES, type JointName, type Skeleton } from './skeleton';
-import { getDistance, getMidpoint, subtract, toDegrees, type Vector } from './vector';
+import { getDistance, getMidpoint, subtractVectors, toDegrees, type Vector } from './vector';
 
 /** The athlete in one video frame. */
 export interface Frame {
@@ -39,7 +39,7 @@ function sumProjectedBoneLengths(skeleton: Skeleton): number {
 }
 
 function getYawDegrees({ left, right }: Skeleton, previousYawDegrees: number): number {
-  const leftward = subtract(
+  const leftward = subtractVectors(
     getMidpoint(left.hip, left.shoulder),
     getMidpoint(right.hip, right.shoulder),
   );

@@ -7,7 +7,7 @@ import {
   getDistance,
   getDotProduct,
   getFlexion,
-  subtract,
+  subtractVectors,
   UP,
   type Vector,
 } from './vector';
@@ -30,7 +30,7 @@ export function getMeanKneeFlexion({ world }: Frame): number {
 
 /** Degrees from vertical, in any direction. */
 export function getTrunkTilt({ center }: Skeleton): number {
-  return getAngleBetween(subtract(center.shoulder, center.hip), UP);
+  return getAngleBetween(subtractVectors(center.shoulder, center.hip), UP);
 }
 
 /** Above the lower ankle, which cancels camera movement. */
@@ -118,7 +118,8 @@ export function getReach(
   direction: Vector,
 ): number {
   return (
-    getDotProduct(subtract(world[side][joint], world.center.hip), direction) / world.torsoLength
+    getDotProduct(subtractVectors(world[side][joint], world.center.hip), direction) /
+    world.torsoLength
   );
 }
 
@@ -128,7 +129,7 @@ const MAX_PRONE_HIP_FLEXION_DEGREES = 90;
 /** The trunk and the legs are near horizontal and in line, not folded as in a deep squat. */
 export function isProne(frame: Frame): boolean {
   return [frame.image, frame.world].some(({ center: { ankle, hip, shoulder } }) => {
-    const segments = [subtract(hip, ankle), subtract(shoulder, hip)];
+    const segments = [subtractVectors(hip, ankle), subtractVectors(shoulder, hip)];
     return (
       segments.every((segment) => getAngleBetween(segment, UP) > MIN_PRONE_TILT_DEGREES) &&
       getFlexion(ankle, hip, shoulder) < MAX_PRONE_HIP_FLEXION_DEGREES

@@ -7,7 +7,7 @@ export interface Vector {
 
 export const UP: Vector = { x: 0, y: 1, z: 0 };
 
-export function subtract(to: Vector, from: Vector): Vector {
+export function subtractVectors(to: Vector, from: Vector): Vector {
   return { x: to.x - from.x, y: to.y - from.y, z: to.z - from.z };
 }
 
@@ -24,7 +24,7 @@ export function getLength(vector: Vector): number {
 }
 
 export function getDistance(first: Vector, second: Vector): number {
-  return getLength(subtract(first, second));
+  return getLength(subtractVectors(first, second));
 }
 
 export function toDegrees(radians: number): number {
@@ -39,5 +39,5 @@ export function getAngleBetween(first: Vector, second: Vector): number {
 
 /** The flexion at vertex in degrees: 0 when the three points are collinear. */
 export function getFlexion(first: Vector, vertex: Vector, last: Vector): number {
-  return getAngleBetween(subtract(vertex, first), subtract(last, vertex));
+  return getAngleBetween(subtractVectors(vertex, first), subtractVectors(last, vertex));
 }

@@ -20,7 +20,7 @@ import {
   isUpright,
 } from '../body/posture';
 import type { Side } from '../body/skeleton';
-import { getDistance, subtract } from '../body/vector';
+import { getDistance, subtractVectors } from '../body/vector';
 import type { DetectedRepetition } from '../definition';
 import { findSwings, type Rotation } from './findSwings';
 
@@ -46,7 +46,7 @@ function getWristTravel(from: Frame, to: Frame, side: Side): number {
 }
 
 function getHorizontalReach({ world }: Frame, side: Side): number {
-  const { x, z } = subtract(world[side].wrist, world.center.hip);
+  const { x, z } = subtractVectors(world[side].wrist, world.center.hip);
   return Math.hypot(x, z) / world.torsoLength;
 }
 

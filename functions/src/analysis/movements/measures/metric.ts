@@ -6,7 +6,7 @@ import {
   type Side,
   type Skeleton,
 } from '../body/skeleton';
-import { getDistance, getDotProduct, subtract, type Vector } from '../body/vector';
+import { getDistance, getDotProduct, subtractVectors, type Vector } from '../body/vector';
 import type { Metric, Perspective } from '../definition';
 
 export function defineMetric(joints: JointName[], compute: Metric['compute']): Metric {
@@ -59,6 +59,6 @@ export function selectSkeleton(frame: Frame, { view }: Perspective): Skeleton {
 
 /** How far to is in front of from, for points of selectSkeleton(). */
 export function getForwardOffset(from: Vector, to: Vector, { view, forward }: Perspective): number {
-  const offset = subtract(to, from);
+  const offset = subtractVectors(to, from);
   return view === 'side' ? offset.x * Math.sign(forward.x) : getDotProduct(offset, forward);
 }
