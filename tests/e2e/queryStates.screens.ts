@@ -1,4 +1,5 @@
 import { getThreadId } from '@clubform/domain/documents/directMessage';
+import { createSignedInState } from '../../dev/stack/signedInState';
 import { addPlayerToOtherTeam } from './support/accounts';
 import { getButton, getHeading, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -106,3 +107,18 @@ for (const [state, { handleRequest, getIndicator }] of Object.entries(STATES)) {
     await inspectState(page, 'launch');
   });
 }
+
+// It uses a context of its own, because openApp fails a test on the error that React logs.
+test('a rendering error', async ({ browser, backend, team }) => {
+  const storageState = await createSignedInState(backend.auth, team.player);
+  const page = await (await browser.newContext({ storageState })).newPage();
+  await page.goto('/growth');
+  await pressButton(page, 'Log practice');
+  await page.getByLabel('Minutes').fill('30');
+  // The dashboard formats its totals with this method.
+  await page.evaluate(() => (Number.prototype.toLocaleString = null));
+  await pressSheetButton(page, 'Save');
+
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await inspectScreen(page, 'crash');
+});
