@@ -5,7 +5,7 @@ export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 8;
 
 /** Tolerates lower case, spaces, hyphens and full-width characters. */
-export function normalizeInviteCode(text: string): string {
+function normalizeInviteCode(text: string): string {
   return text
     .normalize('NFKC')
     .toUpperCase()

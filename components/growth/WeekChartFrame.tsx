@@ -5,7 +5,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/classNames';
 
-export const CHART_HEIGHT = 112;
+const CHART_HEIGHT = 112;
 // Room above the value range, so that a point at the maximum is not clipped.
 const CHART_TOP_MARGIN = 10;
 

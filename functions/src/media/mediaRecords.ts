@@ -8,7 +8,7 @@ import {
 import { createNotFoundError, findDocument } from '../core/documents';
 
 /** An upload that is unfinished or unreferenced after this long is removed. */
-export const UPLOAD_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const UPLOAD_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 export function getMediaReference(db: Firestore, key: string): DocumentReference {
   return db.doc(`media/${key}`);
