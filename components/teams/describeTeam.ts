@@ -4,5 +4,6 @@ import { SPORTS } from '@clubform/domain/sports';
 
 /** "Basketball · 14 members" */
 export function describeTeam({ sport, member_count }: Team): string {
-  return `${SPORTS[sport].name} · ${formatCount(member_count, 'member')}`;
+  const memberCount = formatCount(member_count, 'member').replace(' ', '\u00A0');
+  return `${SPORTS[sport].name} · ${memberCount}`;
 }

@@ -15,7 +15,7 @@ import type { RenditionInfo } from './transcode/renditionFormat';
 const NO_ATHLETE_FAILURE: AnalysisOutcome = {
   error: "We couldn't find an athlete in this clip.",
   error_code: 'no_athlete',
-  tip: 'Film in good light with your whole body in the picture, from about 3 to 5 metres away.',
+  tip: 'Film in good light with your whole body in the picture, from about 3 to 5 meters away.',
   score: null,
 };
 
