@@ -10,6 +10,7 @@ const VIEWPORTS = [
 const BROWSER_ONLY_RULES = ['document-title', 'html-has-lang', 'video-caption'];
 // Charts and lists measure themselves after a resize.
 const LAYOUT_FRAME_COUNT = 12;
+const BACKGROUND_COLORS = { light: 'rgb(250, 250, 250)', dark: 'rgb(10, 10, 15)' };
 
 async function expectNoSeriousViolation(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -28,6 +29,19 @@ function waitForLayout(page) {
   }, LAYOUT_FRAME_COUNT);
 }
 
+/** Chromium drops the change event when a render reads the media query first, so this retries. */
+async function applyColorScheme(page, colorScheme) {
+  const themeRoot = page.locator('.bg-background').first();
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await waitForLayout(page);
+    await page.emulateMedia({ colorScheme });
+    await waitForLayout(page);
+    const color = await themeRoot.evaluate((root) => getComputedStyle(root).backgroundColor);
+    expect(color).toBe(BACKGROUND_COLORS[colorScheme]);
+  }).toPass({ timeout: 30_000 });
+}
+
 /**
  * Fails the test on a serious axe violation. With SCREENSHOT_DIRECTORY set, it checks both themes
  * and saves <name>-<theme>-<width>.png for each theme and size.
@@ -39,8 +53,7 @@ export async function inspectScreen(page, name) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
-      await waitForLayout(page);
+      await applyColorScheme(page, colorScheme);
       const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });
       if (viewport === VIEWPORTS[0]) await expectNoSeriousViolation(page);
