@@ -1,5 +1,6 @@
 import { buildMember } from '../../dev/seed/documentBuilders';
 import { createThreadFixture } from '../support/threadFixture';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 import { addPushDevice, launchFromPush, tapPush, waitForPush } from './support/pushes';
@@ -61,7 +62,7 @@ test('clears the unread badge when the notification is opened', async ({ backend
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'Notifications' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
 test('detaches the device on reconnect after an offline sign-out', async ({
@@ -76,7 +77,7 @@ test('detaches the device on reconnect after an offline sign-out', async ({
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
 
   await page.context().setOffline(false);
 

@@ -1,4 +1,5 @@
 import { renderClip } from '../../dev/athlete/renderClip';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 import { addPushDevice, waitForPush } from './support/pushes';
@@ -110,7 +111,7 @@ test('a cancelled upload leaves no row and no object', async ({ backend, team, o
   await inspectScreen(page, 'upload-progress-sheet');
 
   await page.getByRole('button', { name: 'Discard clip' }).click();
-  await page.getByRole('button', { name: 'Discard', exact: true }).click();
+  await pressButton(page, 'Discard');
 
   await expect(page.getByText('No clips yet')).toBeVisible();
   await expect.poll(() => backend.storage.list(video.id)).toEqual([]);

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { pressButton } from './controls';
 
 const PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200">
   <rect width="900" height="1200" fill="#5a6b82"/>
@@ -11,7 +12,7 @@ const PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1
 
 export async function sendText(page, text) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('');
 }
 
