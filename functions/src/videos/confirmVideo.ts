@@ -5,8 +5,7 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import type { BackendContext } from '../core/backendContext';
 import type { Caller } from '../core/operationHandler';
 import { getMediaReference, requireOwnMediaRecord } from '../media/mediaRecords';
-import { createJob, enqueueJob } from './queueAnalysis';
-import { requireOwnVideo } from './storedVideo';
+import { queueAnalysis } from './queueAnalysis';
 
 async function createPracticeLogIfAbsent(
   db: Firestore,
@@ -42,8 +41,7 @@ export async function confirmVideo(
   { videoId }: OperationInput<'confirmVideo'>,
 ): Promise<null> {
   const { db } = context;
-  const job = await db.runTransaction(async (transaction) => {
-    const video = await requireOwnVideo(db, videoId, userId, transaction);
+  await queueAnalysis(context, userId, videoId, async (video, transaction) => {
     if (video.status !== 'uploading') return null;
     const record = await requireOwnMediaRecord(db, video.storage_key, userId, transaction);
     if (record.status !== 'ready') {
@@ -52,8 +50,7 @@ export async function confirmVideo(
 
     await createPracticeLogIfAbsent(db, transaction, video);
     transaction.update(getMediaReference(db, record.key), { cleanup_at: null });
-    return createJob(db, transaction, videoId);
+    return {};
   });
-  if (job) await enqueueJob(context, job);
   return null;
 }

@@ -5,8 +5,8 @@ import type { OperationInput } from '@clubform/domain/operations/operations';
 import type { BackendContext } from '../core/backendContext';
 import type { Caller } from '../core/operationHandler';
 import { findMediaRecord } from '../media/mediaRecords';
-import { createJob, enqueueJob } from './queueAnalysis';
-import { requireOwnVideo, type StoredVideo } from './storedVideo';
+import { queueAnalysis } from './queueAnalysis';
+import type { StoredVideo } from './storedVideo';
 
 /** getVideoFields checks the caller's limit and returns the changes that go with the new job. */
 async function restartAnalysis(
@@ -15,20 +15,17 @@ async function restartAnalysis(
   videoId: string,
   getVideoFields: (video: StoredVideo) => Record<string, unknown>,
 ): Promise<null> {
-  const { db } = context;
-  const job = await db.runTransaction(async (transaction) => {
-    const video = await requireOwnVideo(db, videoId, userId, transaction);
+  await queueAnalysis(context, userId, videoId, async (video, transaction) => {
     if (video.status !== 'analyzed' && video.status !== 'failed') {
       throw new AppError('analysis_in_progress', `video ${videoId} has status ${video.status}`);
     }
     const videoFields = getVideoFields(video);
-    const original = await findMediaRecord(db, video.storage_key, transaction);
+    const original = await findMediaRecord(context.db, video.storage_key, transaction);
     if (original?.status !== 'ready') {
       throw new AppError('reanalysis_limit_reached', `video ${videoId} has no original file`);
     }
-    return createJob(db, transaction, videoId, videoFields);
+    return videoFields;
   });
-  await enqueueJob(context, job);
   return null;
 }
 
